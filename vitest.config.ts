@@ -1,0 +1,21 @@
+import { defineConfig } from 'vitest/config';
+
+const project = (name: string, include: string[], globalSetup: string[] = []) => ({
+  extends: true as const,
+  test: { name, include, globalSetup },
+});
+
+export default defineConfig({
+  test: {
+    // Generous, because no test measures time and a small machine runs several at once.
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000, interval: 20 } },
+    projects: [
+      project('unit', ['{apps,packages}/*/src/**/*.test.ts']),
+      project('system', ['test/system/**/*.test.ts']),
+      project('browser', ['test/browser/**/*.test.ts']),
+      project('deployment', ['test/deployment/**/*.test.ts']),
+    ],
+  },
+});
