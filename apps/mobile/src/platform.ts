@@ -1,0 +1,23 @@
+import type { ClientParts } from '@waxwing/client/parts';
+
+export interface Clipboard {
+  copy: (text: string) => void;
+  read: () => Promise<string>;
+}
+
+export interface Haptics {
+  play: (feel: 'tap' | 'success' | 'warning') => void;
+}
+
+export interface DeviceInfo {
+  appVersion: string;
+  /** What the list of my devices calls this one, such as "Pixel 9". */
+  model: string;
+}
+
+/** Everything that differs between a phone and a browser. An entry point hands it to the app. */
+export interface Platform extends ClientParts {
+  clipboard: Clipboard;
+  haptics: Haptics;
+  deviceInfo: DeviceInfo;
+}

@@ -1,0 +1,3 @@
+export const accountErrors = {
+  NOT_A_CONTACT: [403, 'Only contacts can do this.'],
+} as const;

@@ -1,0 +1,10 @@
+import { z } from 'zod';
+import { base64Of } from '../fields';
+
+/** What the server reads of a post in order to admit it. Members receive it unchanged. */
+export const postHeader = z.object({
+  /** The hash of the roster entry that made the post's key. */
+  keyId: base64Of(32),
+  anonymous: z.literal(true).optional(),
+});
+export type PostHeader = z.infer<typeof postHeader>;

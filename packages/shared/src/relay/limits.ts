@@ -1,0 +1,23 @@
+import type { Rate } from '../contracts';
+import { DAY_MS, SECOND_MS } from '../time';
+
+export const ENVELOPE_LIFETIME_MS = 7 * DAY_MS;
+
+/** Holds the longest text, even if every grapheme is a long emoji sequence. */
+export const MAX_CIPHERTEXT_BYTES = 384 * 1024;
+
+/** Holds the largest ciphertext once for every device of two accounts. */
+export const MAX_SOCKET_MESSAGE_BYTES = 5 * 1024 * 1024;
+
+export const MAX_FRAMES_PER_MESSAGE = 500;
+
+/** Two accounts of five devices, less the sender and the first recipient. */
+export const MAX_ENVELOPE_COPIES = 8;
+
+/** Unacked rows that a reader may hold per stream. More hides latency; fewer bounds its memory. */
+export const READ_WINDOW_ROWS = 2000;
+
+/** Far above what a person types, and enough for the receipts of a long backlog. */
+export const FRAME_RATE: Rate = { count: 5000, perMs: 10 * SECOND_MS };
+
+export const SOCKET_BYTE_RATE: Rate = { count: 32 * 1024 * 1024, perMs: 10 * SECOND_MS };
