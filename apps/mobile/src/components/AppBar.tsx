@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsTab } from '../hooks/use-is-tab';
+import { themedStyles } from '../theme/theme';
+import { MAX_BAR_FONT_SCALE, size, space } from '../theme/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface AppBarProps {
+  title?: string | ReactElement;
+  /** IconButtons, at the end of the bar. */
+  actions?: ReactNode;
+  /** Replaces going to the screen before, which the bar offers whenever there is one. */
+  onBack?: () => void;
+}
+
+export function AppBar({ title, actions, onBack }: AppBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isTab = useIsTab();
+  const hasBack = onBack !== undefined || (!isTab && navigation.canGoBack());
+  return (
+    <View style={[styles.bar, title !== undefined && styles.ruled]}>
+      {hasBack && (
+        <IconButton
+          icon="back"
+          tone="accent"
+          label={t('common.back')}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
+      <View style={[styles.title, !hasBack && styles.inset]}>
+        {typeof title === 'string' ? (
+          <Text
+            role="heading"
+            variant={isTab ? 'title' : 'subtitle'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  bar: {
+    minHeight: size.bar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+  },
+  ruled: { borderBottomWidth: size.hairline, borderColor: theme.hairline },
+  title: { flex: 1, flexDirection: 'row' },
+  inset: { paddingStart: space.m },
+}));

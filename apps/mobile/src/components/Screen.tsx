@@ -1,0 +1,105 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsTab } from '../hooks/use-is-tab';
+import { ThemeContext, useTheme } from '../theme/theme';
+import { space, themes } from '../theme/tokens';
+import { OfflineBanner } from './OfflineBanner';
+
+interface BodyProps {
+  children: ReactNode;
+  /** Gives the content margins and gaps. Rows bring their own. */
+  padded?: boolean;
+  /** Stays at the bottom, above the keyboard: the place for the main button. */
+  footer?: ReactNode;
+}
+
+interface ScreenProps extends BodyProps {
+  /** An AppBar. The offline banner appears under it. */
+  header?: ReactNode;
+  /** Uses the fixed deep canvas instead of light or dark. */
+  stage?: boolean;
+  /** Turn this off when the content is a list, which scrolls by itself. */
+  scroll?: boolean;
+}
+
+export function Screen({ header, stage, scroll = true, ...body }: ScreenProps) {
+  const inherited = useTheme();
+  const theme = stage ? themes.stage : inherited;
+  const insets = useSafeAreaInsets();
+  const frame = {
+    backgroundColor: theme.canvas,
+    paddingTop: insets.top,
+    paddingHorizontal: Math.max(insets.left, insets.right),
+  };
+  return (
+    <ThemeContext value={theme}>
+      <FocusedStatusBar />
+      <View style={[styles.fill, frame]}>
+        {header}
+        {header ? <OfflineBanner /> : null}
+        {scroll ? <ScrollingBody {...body} /> : <FixedBody {...body} />}
+      </View>
+    </ThemeContext>
+  );
+}
+
+function FocusedStatusBar() {
+  const { isDark } = useTheme();
+  return useIsFocused() && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />;
+}
+
+/** The tab bar already keeps its screens clear of the home bar. */
+function useBottomInset() {
+  const { bottom } = useSafeAreaInsets();
+  return useIsTab() ? 0 : bottom;
+}
+
+function ScrollingBody({ children, padded, footer }: BodyProps) {
+  const { canvas } = useTheme();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <View style={[styles.fill, { paddingBottom: bottomInset }]}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + space.xxxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.grow, padded && styles.padded]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, { backgroundColor: canvas }]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+function FixedBody({ children, padded, footer }: BodyProps) {
+  const bottomInset = useBottomInset();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { marginBottom: bottomInset }]}>
+      <View style={[styles.fill, padded && styles.padded]}>{children}</View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  padded: { padding: space.l, gap: space.l },
+  footer: { padding: space.l, gap: space.s },
+});

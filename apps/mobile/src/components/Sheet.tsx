@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../theme/theme';
+import { motionMs, size, space } from '../theme/tokens';
+import { Text } from './Text';
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  children: ReactNode;
+  /** The person asked to leave: by the backdrop, the back button or the screen reader's gesture. */
+  onClose: () => void;
+  onHidden?: () => void;
+}
+
+/** The library takes a duration of 0 for "use the default". */
+const INSTANT_MS = 1;
+
+/** For a plain menu or a confirmation, call `showMenu` or `askToConfirm` instead. */
+export function Sheet({ visible, title, children, onClose, onHidden }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useSafeAreaFrame();
+  const still = useReducedMotion();
+  const inMs = still ? INSTANT_MS : motionMs.calm;
+  const outMs = still ? INSTANT_MS : motionMs.quick;
+  return (
+    <Modal
+      aria-label={title}
+      isVisible={visible}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalWillShow={() => Keyboard.dismiss()}
+      onModalHide={() => onHidden?.()}
+      animationInTiming={inMs}
+      animationOutTiming={outMs}
+      backdropTransitionInTiming={inMs}
+      backdropTransitionOutTiming={outMs}
+      backdropOpacity={0.6}
+      deviceHeight={height}
+      statusBarTranslucent
+      style={[styles.modal, { paddingTop: insets.top + size.bar }]}
+    >
+      <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.sheet}>
+        <Text role="heading" variant="subtitle" numberOfLines={3} style={styles.title}>
+          {title}
+        </Text>
+        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+        <View style={{ height: insets.bottom }} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  modal: { margin: 0, justifyContent: 'flex-end' },
+  sheet: { flexShrink: 1, backgroundColor: theme.isDark ? theme.surface : theme.canvas },
+  title: { marginHorizontal: space.l, marginTop: space.xl, marginBottom: space.s },
+}));

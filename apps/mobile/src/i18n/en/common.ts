@@ -1,0 +1,29 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  continue: 'Continue',
+  copied: 'Copied',
+  copy: 'Copy',
+  couldNotLoad: 'This could not be loaded',
+  loading: 'Loading',
+  more: 'More options',
+  offline: 'Offline',
+  save: 'Save',
+  tryAgain: 'Try again',
+  unexpectedError: 'Something went wrong. Try again.',
+  waitingForConnection: 'Waiting for a connection',
+  you: 'You',
+} as const;
+
+export const tabs = { Chats: 'Chats', Contacts: 'Contacts', Me: 'Me' } as const;
+
+export const commonErrors = {
+  BAD_REQUEST: 'Waxwing could not accept that. Check it and try again.',
+  UNAUTHORIZED: 'Sign in again to continue.',
+  FORBIDDEN: 'You are not allowed to do that.',
+  NOT_FOUND: 'That is no longer there.',
+  TOO_LARGE: 'That is too large to send.',
+  RATE_LIMITED: 'Too many tries. Wait a little, then try again.',
+  INTERNAL: 'Something went wrong on our side. Try again.',
+  UNREACHABLE: 'Waxwing cannot be reached. Check your connection.',
+} as const;

@@ -1,0 +1,19 @@
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '../theme/theme';
+import { rootStack } from './root-stack';
+
+const Navigation = createStaticNavigation(rootStack);
+
+export function Navigator() {
+  const { i18n } = useTranslation();
+  const { isDark, canvas } = useTheme();
+  const colors = { ...DefaultTheme.colors, background: canvas, card: canvas };
+  return (
+    <Navigation
+      direction={i18n.dir()}
+      documentTitle={{ enabled: false }}
+      theme={{ ...DefaultTheme, dark: isDark, colors }}
+    />
+  );
+}
