@@ -1,0 +1,21 @@
+import type { Client } from '@waxwing/client/client';
+import type { Platform } from '@waxwing/mobile/platform';
+import type { SwitchableNetwork } from '../../stand-ins/switchable-network';
+
+export interface BrowserPlatform extends Platform {
+  network: SwitchableNetwork;
+  /** Everything that this device has stored, as one text. */
+  dumpStorage: () => Promise<string>;
+}
+
+/** What the dev page, tests and benchmarks reach a browser phone by. */
+export interface PhoneHandle {
+  client: Client;
+  platform: BrowserPlatform;
+}
+
+declare global {
+  interface Window {
+    phone: PhoneHandle;
+  }
+}

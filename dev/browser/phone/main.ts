@@ -1,0 +1,38 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import { createElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import { browserPlatform } from './platform';
+
+const root = createRoot(document.getElementById('root') as HTMLElement);
+const showNotice = (text: string) => root.render(createElement('p', { className: 'notice' }, text));
+
+/** A device's database has one writer, so a second tab waits for the first to close. */
+async function claimDevice(name: string) {
+  const { held = [] } = await navigator.locks.query();
+  if (held.some((lock) => lock.name === name)) {
+    showNotice('This phone is open in another tab. Close that tab to use it here.');
+  }
+  await new Promise((claimed) => {
+    void navigator.locks.request(name, () => new Promise(() => claimed(name)));
+  });
+}
+
+async function start() {
+  const device = new URLSearchParams(location.search).get('device') ?? 'phone';
+  await claimDevice(device);
+  const [platform] = await Promise.all([
+    browserPlatform(device),
+    LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
+  ]);
+  // Skia reads CanvasKit as it is imported, so the app loads second.
+  const { createApp } = await import('@waxwing/mobile/app');
+  const { App, client } = createApp(platform);
+  window.phone = { client, platform };
+  root.render(createElement(App));
+}
+
+start().catch((error: unknown) => {
+  showNotice(`The phone could not start. ${String(error)}`);
+  reportError(error);
+});

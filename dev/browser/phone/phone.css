@@ -1,0 +1,43 @@
+@import '../fonts.css';
+
+html {
+  color-scheme: light dark;
+  background: #0a1d1c;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+.notice {
+  margin: auto;
+  padding: 32px;
+  color: #f3ecdf;
+  font:
+    15px/1.5 BricolageGrotesque-Regular,
+    sans-serif;
+  text-align: center;
+}
+
+/* In a desktop window, keep a phone's width. Containment holds sheets inside it too. */
+@media (width > 600px) {
+  body {
+    width: 430px;
+    margin: auto;
+    contain: paint;
+    outline: 1px solid #2b4441;
+  }
+}

@@ -1,0 +1,38 @@
+import { version } from '@waxwing/mobile/package.json';
+import { dumpSql } from '../../stand-ins/dump-sql';
+import { switchableNetwork } from '../../stand-ins/switchable-network';
+import { fetchDatabaseId } from '../dev-api';
+import { clipboard } from '../parts/clipboard';
+import { haptics } from '../parts/haptics';
+import { indexedStore } from '../parts/indexed-store';
+import { opfsSql } from '../parts/opfs-sql';
+import { webPrimitives } from '../parts/web-primitives';
+import type { BrowserPlatform } from './handle';
+
+export async function browserPlatform(device: string): Promise<BrowserPlatform> {
+  const storageName = `${await fetchDatabaseId()}/${device}`;
+  const sql = await opfsSql(storageName);
+  const keyStore = indexedStore(`${storageName}/keys`);
+  const settingsStore = indexedStore(`${storageName}/settings`);
+
+  // It starts online whatever the browser says, because loopback needs no network.
+  const network = switchableNetwork((url) => new WebSocket(url));
+  addEventListener('online', () => network.setOnline(true));
+  addEventListener('offline', () => network.setOnline(false));
+
+  return {
+    serverUrl: `${location.origin}/api`,
+    sql,
+    keyStore,
+    settingsStore,
+    primitives: webPrimitives,
+    network,
+    openSocket: network.openSocket,
+    clock: () => Date.now(),
+    clipboard,
+    haptics,
+    deviceInfo: { appVersion: version, model: `Browser (${device})` },
+    dumpStorage: async () =>
+      (await Promise.all([dumpSql(sql), keyStore.dump(), settingsStore.dump()])).join('\n'),
+  };
+}

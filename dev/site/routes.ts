@@ -1,0 +1,41 @@
+import { Refusal } from '@waxwing/shared/errors';
+import type { Connect, Plugin } from 'vite';
+import type { Inbox } from '../inbox/inbox';
+
+export interface DevFacts {
+  inbox: Inbox;
+  /** Phones name their storage after it, so a new database meets only fresh installs. */
+  databaseId: string;
+}
+
+function readInbox(inbox: Inbox, to: string | null) {
+  if (to === null) return { codes: inbox.codes };
+  // A phone number's plus sign reads as a space unless the caller escaped it.
+  const code = inbox.codeFor(to.replace(/^ (?=\d[^@]*$)/, '+'));
+  if (!code) throw new Refusal('NOT_FOUND', { message: 'No code has been sent to this address.' });
+  return { code };
+}
+
+function answer({ inbox, databaseId }: DevFacts, { pathname, searchParams }: URL) {
+  if (pathname === '/inbox') return readInbox(inbox, searchParams.get('to'));
+  if (pathname === '/database') return { id: databaseId };
+  throw new Refusal('NOT_FOUND');
+}
+
+export function devRoutes(facts: DevFacts): Plugin {
+  const mount = ({ middlewares }: { middlewares: Connect.Server }) => {
+    middlewares.use('/dev', (request, response) => {
+      const send = (status: number, body: object) =>
+        response
+          .writeHead(status, { 'content-type': 'application/json', 'cache-control': 'no-store' })
+          .end(JSON.stringify(body));
+      try {
+        send(200, answer(facts, new URL(request.url ?? '/', 'http://localhost')));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        send(error.status, error.body);
+      }
+    });
+  };
+  return { name: 'dev-routes', configureServer: mount, configurePreviewServer: mount };
+}

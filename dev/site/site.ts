@@ -1,0 +1,39 @@
+import { build, createServer, mergeConfig, preview } from 'vite';
+import type { InlineConfig, PreviewServer, ViteDevServer } from 'vite';
+import { LOOPBACK, type Listener } from '../loopback';
+import { bundlerConfig } from './bundler-config';
+import { devRoutes, type DevFacts } from './routes';
+
+export interface SiteOptions extends DevFacts {
+  apiUrl: string;
+  port: number;
+}
+
+function servingConfig({ apiUrl, port, ...facts }: SiteOptions): InlineConfig {
+  // The API serves phones and so has no CORS. A browser reaches it through the page's own origin.
+  const api = { target: apiUrl, ws: true, rewrite: (path: string) => path.slice('/api'.length) };
+  const serving = { host: LOOPBACK, port, strictPort: true, proxy: { '/api/': api } };
+  return { plugins: [devRoutes(facts)], server: serving, preview: serving };
+}
+
+const asListener = (server: ViteDevServer | PreviewServer): Listener => ({
+  url: new URL(String(server.resolvedUrls?.local[0])).origin,
+  close: () => server.close(),
+});
+
+/** Serves the pages from source, and updates them as files change. */
+export async function serveSource(options: SiteOptions): Promise<Listener> {
+  const server = await createServer(
+    mergeConfig(bundlerConfig('development'), servingConfig(options)),
+  );
+  return asListener(await server.listen());
+}
+
+export async function buildSite(outDir: string) {
+  await build(mergeConfig(bundlerConfig('production'), { build: { outDir, emptyOutDir: true } }));
+}
+
+export async function serveBuild(outDir: string, options: SiteOptions): Promise<Listener> {
+  const built = { configFile: false, appType: 'mpa', logLevel: 'silent', build: { outDir } };
+  return asListener(await preview(mergeConfig(built, servingConfig(options))));
+}
