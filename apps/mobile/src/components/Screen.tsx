@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -33,6 +33,11 @@ export function Screen({ header, stage, scroll = true, ...body }: ScreenProps) {
   const inherited = useTheme();
   const theme = stage ? themes.stage : inherited;
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  useLayoutEffect(() => {
+    if (stage) navigation.setOptions({ statusBarStyle: 'light' });
+  }, [navigation, stage]);
+
   const frame = {
     backgroundColor: theme.canvas,
     paddingTop: insets.top,
@@ -40,7 +45,6 @@ export function Screen({ header, stage, scroll = true, ...body }: ScreenProps) {
   };
   return (
     <ThemeContext value={theme}>
-      <FocusedStatusBar />
       <View style={[styles.fill, frame]}>
         {header}
         {header ? <OfflineBanner /> : null}
@@ -48,11 +52,6 @@ export function Screen({ header, stage, scroll = true, ...body }: ScreenProps) {
       </View>
     </ThemeContext>
   );
-}
-
-function FocusedStatusBar() {
-  const { isDark } = useTheme();
-  return useIsFocused() && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />;
 }
 
 /** The tab bar already keeps its screens clear of the home bar. */

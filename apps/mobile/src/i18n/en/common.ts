@@ -9,9 +9,11 @@ export const common = {
   more: 'More options',
   offline: 'Offline',
   save: 'Save',
+  today: 'Today',
   tryAgain: 'Try again',
   unexpectedError: 'Something went wrong. Try again.',
   waitingForConnection: 'Waiting for a connection',
+  yesterday: 'Yesterday',
   you: 'You',
 } as const;
 

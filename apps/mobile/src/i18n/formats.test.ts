@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { createI18n } from './create-i18n';
+import { createFormats } from './formats';
+
+const formatsIn = (locale) => {
+  const i18n = createI18n(locale);
+  return createFormats(i18n.t, i18n.language);
+};
+const local = (text) => new Date(text).getTime();
+const justAfterMidnight = local('2027-03-12T00:30');
+
+test.each([
+  ['2027-03-12T00:10', /^0?0:10$/, 'Today'],
+  ['2027-03-11T23:50', /^Yesterday$/, 'Yesterday'],
+  ['2027-03-06T12:00', /^Sat$/, 'Saturday'],
+  ['2027-03-05T12:00', /^5 Mar$/, '5 March'],
+  ['2026-12-31T12:00', /^31 Dec 2026$/, '31 Dec 2026'],
+])('%s is named by the calendar, not by hours passed', (at, moment, day) => {
+  const formats = formatsIn('en-GB');
+  expect(formats.moment(local(at), justAfterMidnight)).toMatch(moment);
+  expect(formats.day(local(at), justAfterMidnight)).toBe(day);
+});
+
+test("the clock follows the phone's region", () => {
+  const afternoon = local('2027-03-12T14:52');
+  expect(formatsIn('en-GB').time(afternoon)).toBe('14:52');
+  expect(formatsIn('en-US').time(afternoon)).toMatch(/^2:52\sPM$/);
+});
+
+test('a language that we do not speak gets English words and English dates', () => {
+  expect(formatsIn('fi-FI').day(local('2027-03-06T12:00'), justAfterMidnight)).toBe('Saturday');
+});

@@ -1,0 +1,50 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
+import { memoize } from 'es-toolkit';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+const DAYS_A_WEEK = 7;
+
+/** Building a formatter takes milliseconds on a phone, too long to repeat for each row. */
+const formattersFor = memoize((locale: string) => {
+  const date = (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options);
+  return {
+    number: new Intl.NumberFormat(locale),
+    time: date({ hour: 'numeric', minute: '2-digit' }),
+    weekday: { short: date({ weekday: 'short' }), long: date({ weekday: 'long' }) },
+    dayOfYear: {
+      short: date({ day: 'numeric', month: 'short' }),
+      long: date({ day: 'numeric', month: 'long' }),
+    },
+    date: date({ day: 'numeric', month: 'short', year: 'numeric' }),
+  };
+});
+
+export function createFormats(t: TFunction, locale: string) {
+  const formatters = formattersFor(locale);
+  const time = (at: number) => formatters.time.format(at);
+
+  function day(at: number, now: number, length: 'short' | 'long' = 'long'): string {
+    const daysAgo = differenceInCalendarDays(now, at);
+    if (daysAgo === 0) return t('common.today');
+    if (daysAgo === 1) return t('common.yesterday');
+    if (daysAgo > 1 && daysAgo < DAYS_A_WEEK) return formatters.weekday[length].format(at);
+    return (isSameYear(now, at) ? formatters.dayOfYear[length] : formatters.date).format(at);
+  }
+
+  return {
+    number: (value: number) => formatters.number.format(value),
+    time,
+    day,
+    /** The shortest way to say when: the time if it was today, otherwise the day. */
+    moment: (at: number, now: number) =>
+      differenceInCalendarDays(now, at) === 0 ? time(at) : day(at, now, 'short'),
+  };
+}
+
+export function useFormats() {
+  const { t, i18n } = useTranslation();
+  return useMemo(() => createFormats(t, i18n.language), [t, i18n.language]);
+}
