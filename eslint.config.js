@@ -47,7 +47,7 @@ const forbid = (files, ...patterns) => ({
 });
 
 const missingInHermes = (...names) =>
-  names.map((name) => ({ name, message: 'Phones run Hermes, which lacks it.' }));
+  names.map((name) => ({ name, message: 'Phones run Hermes, where it is missing or incomplete.' }));
 
 export default defineConfig(
   globalIgnores(['**/dist', 'apps/mobile/android', 'apps/mobile/ios']),
@@ -97,7 +97,18 @@ export default defineConfig(
     rules: {
       'no-restricted-globals': [
         'error',
-        ...missingInHermes('Buffer', 'crypto', 'process', 'structuredClone', 'WebAssembly'),
+        ...missingInHermes('Buffer', 'crypto', 'process', 'URL', 'WebAssembly'),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...missingInHermes(
+          'DisplayNames',
+          'ListFormat',
+          'Locale',
+          'RelativeTimeFormat',
+          'Segmenter',
+          'supportedValuesOf',
+        ).map(({ name, message }) => ({ object: 'Intl', property: name, message })),
       ],
     },
   },

@@ -45,6 +45,12 @@ export interface Notice<Data extends z.ZodType = z.ZodType> {
   data: Data;
 }
 
+/** What a handler returns: the output, or anything at all where the output is `nothing`. */
+export type Answer<Output extends z.ZodType> =
+  z.input<Output> extends Record<string, never>
+    ? unknown
+    : z.input<Output> | Promise<z.input<Output>>;
+
 export const DEFAULT_MAX_BODY_BYTES = 16 * 1024;
 
 export const defineEndpoint = <Input extends z.ZodType, Output extends z.ZodType>(

@@ -1,5 +1,7 @@
 import type { Rate } from '../contracts';
-import { DAY_MS, SECOND_MS } from '../time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
+
+export const SOCKET_PATH = '/socket';
 
 export const ENVELOPE_LIFETIME_MS = 7 * DAY_MS;
 
@@ -18,6 +20,7 @@ export const MAX_ENVELOPE_COPIES = 8;
 export const READ_WINDOW_ROWS = 2000;
 
 /** Far above what a person types, and enough for the receipts of a long backlog. */
-export const FRAME_RATE: Rate = { count: 5000, perMs: 10 * SECOND_MS };
+export const SOCKET_ALLOWANCE = { frames: 10_000, bytes: 32 * 1024 * 1024, perMs: 10 * SECOND_MS };
 
-export const SOCKET_BYTE_RATE: Rate = { count: 32 * 1024 * 1024, perMs: 10 * SECOND_MS };
+/** Each connection starts a new allowance, so a device may not make them freely. */
+export const CONNECT_RATE: Rate = { count: 120, perMs: MINUTE_MS };

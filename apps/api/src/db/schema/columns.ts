@@ -1,0 +1,4 @@
+import { bigint } from 'drizzle-orm/pg-core';
+
+/** A bigint that JavaScript holds exactly: a sequence number, or milliseconds since the epoch. */
+export const wholeNumber = (name: string) => bigint(name, { mode: 'number' });

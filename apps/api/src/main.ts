@@ -1,0 +1,20 @@
+import { fileURLToPath } from 'node:url';
+import { migrate } from './db/migrate';
+import { createLog } from './log';
+import { startServer } from './server';
+import { BadSettings, readSettings } from './settings';
+
+const MIGRATIONS = fileURLToPath(new URL('../../../infra/migrations', import.meta.url));
+
+try {
+  const settings = readSettings(process.env);
+  const log = createLog(settings.LOG_LEVEL);
+  await migrate(settings.DATABASE_URL, MIGRATIONS);
+  const server = await startServer(settings, { clock: Date.now, log });
+  log.info({ url: server.url }, 'listening');
+  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void server.close());
+} catch (error) {
+  if (!(error instanceof BadSettings)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

@@ -1,0 +1,15 @@
+import { Redis } from 'ioredis';
+import type { Logger } from 'pino';
+
+/** Redis holds nothing that we need, so while it is away commands fail at once and do not queue. */
+export async function connectRedis(url: string, log: Logger) {
+  const redis = new Redis(url, {
+    lazyConnect: true,
+    enableOfflineQueue: false,
+    enableAutoPipelining: true,
+    maxRetriesPerRequest: 0,
+    commandTimeout: 1000,
+  });
+  await redis.on('error', (err) => log.warn({ err }, 'cannot reach Redis')).connect();
+  return redis;
+}

@@ -1,0 +1,52 @@
+import { createLog } from '@waxwing/api/log';
+import type { ServerParts } from '@waxwing/api/parts';
+import { startServer } from '@waxwing/api/server';
+import { readSettings } from '@waxwing/api/settings';
+import { createThrowawayDatabase, dumpDatabase } from './database';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+interface Options {
+  /** With a DATABASE_URL, this becomes one more server on that database. */
+  settings?: Record<string, string>;
+  parts?: Partial<ServerParts>;
+}
+
+/** The real server on a throwaway database, with a clock that tests can move. */
+export async function startTestServer({ settings = {}, parts }: Options = {}) {
+  const database = settings.DATABASE_URL ? undefined : await createThrowawayDatabase();
+  const logLines: string[] = [];
+  const write = (line: string) => {
+    logLines.push(line);
+    if (process.env.SERVER_LOG) process.stderr.write(line);
+  };
+  let skippedMs = 0;
+  const clock = () => Date.now() + skippedMs;
+
+  const server = await startServer(
+    readSettings({
+      DATABASE_URL: database?.url,
+      PORT: '0',
+      PEOPLE_PER_ADDRESS: '100000',
+      ...settings,
+    }),
+    { clock, log: createLog('debug', { write }), ...parts },
+  );
+
+  return {
+    ...server,
+    db: server.context.db,
+    clock,
+    log: () => logLines.join(''),
+    dump: () => dumpDatabase(server.context.db),
+    /** Moves the clock on, then does the timed work once. */
+    async skip(ms: number) {
+      skippedMs += ms;
+      for (const job of server.jobs) await job.run();
+    },
+    async close() {
+      await server.close();
+      await database?.drop();
+    },
+  };
+}
