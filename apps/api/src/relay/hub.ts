@@ -1,0 +1,138 @@
+import { Refusal } from '@waxwing/shared/errors';
+import type { ServerFrame } from '@waxwing/shared/relay/frames';
+import { SECOND_MS } from '@waxwing/shared/time';
+import type { Context } from '../context';
+import { batched } from '../db/batcher';
+import type { Bus } from './bus';
+import { CursorLog } from './cursor-log';
+import { Feeds } from './feeds';
+import { createPageReader } from './pages';
+import { readFollows, readHeads, type Follow } from './positions';
+import { isBehind, lastReadable, Pump, type Feed, type Outlet } from './pump';
+
+/** The longest that a lost wake-up delays a message. Each check reads every stream that we hold. */
+const RECHECK_EVERY_MS = 5 * SECOND_MS;
+
+const MAX_IDS_PER_QUERY = 1000;
+
+/** Keeps each connected device's pump in step with the streams that it follows. */
+export class Hub {
+  private readonly pumps = new Map<string, Pump>();
+  private readonly feeds;
+  private readonly cursors;
+  private readonly readPage;
+  private readonly followsOf;
+  private readonly headOf;
+  private readonly timer: NodeJS.Timeout;
+
+  constructor(
+    private readonly context: Context,
+    bus: Bus,
+  ) {
+    this.cursors = new CursorLog(context);
+    this.readPage = createPageReader(context);
+    this.followsOf = batched(MAX_IDS_PER_QUERY, (ids: string[]) => readFollows(context.db, ids));
+    this.headOf = batched(MAX_IDS_PER_QUERY, (ids: string[]) => readHeads(context.db, ids));
+    this.feeds = new Feeds(bus, {
+      onBehind: (pump) => this.fill(pump),
+      onDeviceChanged: (deviceId, change) => {
+        const pump = this.pumps.get(deviceId);
+        if (change === 'signed-out') pump?.outlet.close(new Refusal('UNAUTHORIZED'));
+        else if (pump) this.inBackground(this.load(pump).then(() => this.fill(pump)));
+      },
+    });
+    this.timer = setTimeout(() => this.recheckAll(), RECHECK_EVERY_MS);
+  }
+
+  /** Greets a device and starts on its backlog. Its earlier socket, if we hold one, is closed. */
+  async attach(deviceId: string, outlet: Outlet) {
+    const earlier = this.pumps.get(deviceId)?.outlet;
+    if (earlier) this.detach(deviceId, earlier);
+    earlier?.close(new Refusal('REPLACED'));
+
+    const pump = new Pump(deviceId, outlet);
+    this.pumps.set(deviceId, pump);
+    await this.load(pump);
+    const backlog = [...pump.readers.values()]
+      .filter(isBehind)
+      .map((reader) => ({ stream: reader.feed.id, seq: lastReadable(reader) }));
+    const ready: ServerFrame = { type: 'ready', now: this.context.clock(), backlog };
+    outlet.write(JSON.stringify(ready));
+    this.fill(pump);
+  }
+
+  detach(deviceId: string, outlet: Outlet) {
+    const pump = this.pumps.get(deviceId);
+    if (pump?.outlet !== outlet) return;
+    this.pumps.delete(deviceId);
+    for (const reader of pump.readers.values()) this.feeds.release(reader);
+  }
+
+  acknowledge(deviceId: string, streamId: string, claimed: number) {
+    const reader = this.pumps.get(deviceId)?.readers.get(streamId);
+    if (!reader) return;
+    const seq = Math.min(claimed, reader.sent);
+    if (seq <= reader.acked) return;
+    reader.acked = seq;
+    this.cursors.record({ deviceId, streamId, seq });
+    if (seq >= reader.until) this.feeds.release(reader);
+    else if (isBehind(reader)) this.fill(reader.pump);
+  }
+
+  async close() {
+    clearTimeout(this.timer);
+    await this.cursors.flush();
+  }
+
+  private async load(pump: Pump) {
+    const follows = await this.followsOf(pump.deviceId);
+    if (this.pumps.get(pump.deviceId) !== pump) return;
+    const own = follows.find(({ streamId }) => streamId === pump.deviceId);
+    if (!own) {
+      pump.outlet.close(new Refusal('UNAUTHORIZED'));
+      return;
+    }
+    pump.revision = own.revision;
+    for (const follow of follows) this.follow(pump, follow);
+  }
+
+  private follow(pump: Pump, { streamId, seq, until, head }: Follow) {
+    const { feed, subscribed } = this.feeds.hold(streamId);
+    if (subscribed) this.inBackground(subscribed.then(() => this.recheck(feed)));
+    feed.head = Math.max(feed.head, head);
+
+    const known = pump.readers.get(streamId);
+    const startsAfresh = !known || seq > known.sent || (seq >= known.until && until === null);
+    if (!startsAfresh) return;
+    if (known) feed.readers.delete(known);
+    const reader = { pump, feed, sent: seq, acked: seq, until: until ?? Infinity };
+    pump.readers.set(streamId, reader);
+    feed.readers.add(reader);
+  }
+
+  private recheckAll() {
+    const checks = [...this.feeds.held.values()].map((feed) => this.recheck(feed));
+    this.inBackground(Promise.all(checks).finally(() => this.timer.refresh()));
+  }
+
+  /** Finds in PostgreSQL whatever a lost wake-up would have told us. */
+  private async recheck(feed: Feed) {
+    const stream = await this.headOf(feed.id);
+    const owner = this.pumps.get(feed.id);
+    if (owner && owner.revision !== stream?.revision) {
+      await this.load(owner);
+      this.fill(owner);
+    }
+    feed.head = Math.max(feed.head, stream?.head ?? 0);
+    for (const reader of feed.readers) if (isBehind(reader)) this.fill(reader.pump);
+  }
+
+  private fill(pump: Pump) {
+    this.inBackground(pump.fill(this.readPage));
+  }
+
+  /** For work that the next recheck does again if it fails. */
+  private inBackground(work: Promise<unknown>) {
+    work.catch((err: unknown) => this.context.log.warn({ err }, 'could not read streams'));
+  }
+}

@@ -1,0 +1,92 @@
+import type { Refusal } from '@waxwing/shared/errors';
+import { READ_WINDOW_ROWS } from '@waxwing/shared/relay/limits';
+import type { Row } from './bus';
+import type { ReadPage } from './pages';
+
+/** The writing end of a socket. */
+export interface Outlet {
+  readonly congested: boolean;
+  /** Frames that are sent in one turn of the event loop share a write. */
+  send(frame: string): void;
+  /** Writes a whole message at once. */
+  write(message: Buffer | string, onWritten?: () => void): void;
+  close(reason: Refusal): void;
+}
+
+/** A stream that this process has readers for. */
+export interface Feed {
+  readonly id: string;
+  head: number;
+  readonly readers: Set<Reader>;
+}
+
+/** One device's place in one stream. */
+export interface Reader {
+  readonly pump: Pump;
+  readonly feed: Feed;
+  sent: number;
+  acked: number;
+  until: number;
+}
+
+export const asMessage = (frames: readonly string[]) =>
+  frames.length === 1 ? frames.join() : `[${frames.join()}]`;
+
+export const lastReadable = ({ feed, until }: Reader) => Math.min(feed.head, until);
+
+export const isBehind = (reader: Reader) => reader.sent < lastReadable(reader);
+
+const hasRoom = ({ sent, acked }: Reader) => sent - acked < READ_WINDOW_ROWS;
+
+/** Sends one device each of its streams in order, and never more than it has room for. */
+export class Pump {
+  readonly readers = new Map<string, Reader>();
+  /** The revision of the device's stream that `readers` reflects. */
+  revision = -1;
+  private filling = false;
+
+  constructor(
+    readonly deviceId: string,
+    readonly outlet: Outlet,
+  ) {}
+
+  /** Passes on fresh rows if they are just what the reader needs next, and says whether they were. */
+  offer(reader: Reader, first: number, last: number, message: Buffer) {
+    const fits = reader.sent === first - 1 && last <= reader.until && hasRoom(reader);
+    if (!fits || this.outlet.congested) return false;
+    reader.sent = last;
+    this.outlet.write(message);
+    return true;
+  }
+
+  /** Catches up from PostgreSQL, one page at a time and each only once the last has left. */
+  async fill(readPage: ReadPage) {
+    if (this.filling) return;
+    this.filling = true;
+    try {
+      for (let reader = this.nextToFill(); reader; reader = this.nextToFill()) {
+        const from = reader.sent;
+        const page = await readPage(reader.feed, from);
+        if (page.length === 0) return;
+        if (reader.sent === from) await this.sendPage(reader, page);
+      }
+    } finally {
+      this.filling = false;
+    }
+  }
+
+  private nextToFill() {
+    return [...this.readers.values()].find((reader) => isBehind(reader) && hasRoom(reader));
+  }
+
+  private async sendPage(reader: Reader, page: readonly Row[]) {
+    const frames: string[] = [];
+    for (const { seq, frame, lastFor } of page) {
+      if (reader.sent >= reader.until) break;
+      frames.push(frame);
+      reader.sent = seq;
+      if (lastFor?.includes(this.deviceId)) reader.until = seq;
+    }
+    await new Promise<void>((resolve) => this.outlet.write(asMessage(frames), resolve));
+  }
+}

@@ -1,0 +1,109 @@
+import type { EventFrame, IncomingEnvelope } from '@waxwing/shared/relay/frames';
+import { desc, sql } from 'drizzle-orm';
+import { given, isAnyOf } from '../db/many';
+import { streams, type envelopes } from '../db/schema/relay';
+import type { Transaction } from '../db/transaction';
+import type { Bus } from './bus';
+
+type Unplaced<Frame> = Omit<Frame, 'stream' | 'seq' | 'sentAt'>;
+
+/** A row for a stream, before it has a number and a time. */
+export interface Delivery {
+  stream: string;
+  frame: Unplaced<IncomingEnvelope> | Unplaced<EventFrame>;
+  lasting?: boolean;
+  lastFor?: readonly string[];
+  between?: { senderId: string; recipientId: string };
+}
+
+interface Head {
+  id: string;
+  head: number;
+  lastSentAt: number;
+  added: (typeof envelopes.$inferInsert)[];
+}
+
+const ROW_TYPES = {
+  streamId: 'uuid',
+  seq: 'bigint',
+  kind: 'text',
+  sentAt: 'bigint',
+  lasting: 'boolean',
+  id: 'uuid',
+  senderId: 'uuid',
+  recipientId: 'uuid',
+  lastFor: 'uuid[]',
+  frame: 'text',
+};
+
+/** Numbers and writes rows for the streams that a transaction has locked. */
+export class StreamWriter {
+  private constructor(
+    private readonly tx: Transaction,
+    private readonly heads: Map<string, Head>,
+  ) {}
+
+  /** Everyone locks in one order, groups before devices, so that writers do not deadlock. */
+  static async lock(tx: Transaction, ids: readonly string[]) {
+    const rows = await tx
+      .select({ id: streams.id, head: streams.head, lastSentAt: streams.lastSentAt })
+      .from(streams)
+      .where(isAnyOf(streams.id, ids))
+      .orderBy(desc(streams.kind), streams.id)
+      .for('no key update');
+    return new StreamWriter(tx, new Map(rows.map((row) => [row.id, { ...row, added: [] }])));
+  }
+
+  /** Later than all that these streams hold, so that `sentAt` orders them whatever clocks do. */
+  timeAfter(ids: readonly string[], earliest: number) {
+    return ids.reduce(
+      (at, id) => Math.max(at, (this.heads.get(id)?.lastSentAt ?? 0) + 1),
+      earliest,
+    );
+  }
+
+  /** Does nothing for a stream that is gone, such as a revoked device's. */
+  add({ stream, frame, lasting = false, lastFor, between }: Delivery, sentAt: number) {
+    const head = this.heads.get(stream);
+    if (!head) return;
+    const seq = ++head.head;
+    head.lastSentAt = sentAt;
+    head.added.push({
+      streamId: stream,
+      seq,
+      kind: frame.type === 'event' ? 'event' : frame.kind,
+      id: frame.type === 'event' ? undefined : frame.id,
+      senderId: between?.senderId,
+      recipientId: between?.recipientId,
+      sentAt,
+      lasting,
+      lastFor: lastFor?.slice(),
+      frame: JSON.stringify({ stream, seq, sentAt, ...frame }),
+    });
+  }
+
+  async flush(bus: Bus) {
+    const moved = [...this.heads.values()].filter(({ added }) => added.length > 0);
+    if (moved.length === 0) return;
+    const rows = moved.flatMap(({ added }) => added);
+    await this.tx.execute(sql`
+      WITH added AS (
+        INSERT INTO envelopes
+          (stream_id, seq, kind, sent_at, lasting, id, sender_id, recipient_id, last_for, frame)
+        SELECT * FROM ${given(rows, ROW_TYPES)}
+        RETURNING stream_id, seq, sent_at
+      )
+      UPDATE streams SET head = newest.seq, last_sent_at = newest.sent_at
+      FROM (SELECT stream_id, max(seq) AS seq, max(sent_at) AS sent_at FROM added GROUP BY 1) newest
+      WHERE streams.id = newest.stream_id`);
+    // A turn later, because a sender's ack must not wait for 10,000 readers.
+    this.tx.afterCommit(() => setImmediate(() => announce(bus, moved)));
+  }
+}
+
+function announce(bus: Bus, moved: readonly Head[]) {
+  for (const { id, added } of moved) {
+    const rows = added.map(({ seq, frame, lastFor }) => ({ seq, frame, lastFor }));
+    bus.publish(id, { type: 'rows', rows });
+  }
+}

@@ -1,0 +1,56 @@
+import { MAX_SOCKET_MESSAGE_BYTES, SOCKET_PATH } from '@waxwing/shared/relay/limits';
+import { MINUTE_MS, SECOND_MS } from '@waxwing/shared/time';
+import { noop } from 'es-toolkit';
+import type { Server } from 'node:http';
+import { WebSocketServer } from 'ws';
+import { Connection, type SocketServices } from './connection';
+
+/** A peer that is silent for two of these, through a ping, is gone. */
+const HEARTBEAT_MS = MINUTE_MS;
+
+const GOING_AWAY = 1001;
+const GOODBYE_TIMEOUT_MS = SECOND_MS;
+
+export function serveSockets(server: Server, services: SocketServices) {
+  const connections = new Set<Connection>();
+  const sockets = new WebSocketServer({
+    server,
+    path: SOCKET_PATH,
+    maxPayload: MAX_SOCKET_MESSAGE_BYTES,
+  });
+
+  // ws repeats the HTTP server's errors, and has answered a socket's own with a close code.
+  sockets.on('error', noop).on('connection', (socket) => {
+    const connection = new Connection(socket, services);
+    connections.add(connection);
+    socket
+      .on('message', (message: Buffer) => connection.onMessage(message))
+      .on('pong', () => (connection.heard = true))
+      .on('error', noop)
+      .on('close', () => {
+        connections.delete(connection);
+        connection.onClose();
+      });
+  });
+
+  const heartbeat = setInterval(() => {
+    for (const connection of connections) {
+      if (connection.heard) connection.socket.ping();
+      else connection.socket.terminate();
+      connection.heard = false;
+    }
+  }, HEARTBEAT_MS);
+
+  return {
+    async close() {
+      clearInterval(heartbeat);
+      for (const { socket } of connections) socket.close(GOING_AWAY);
+      const impatience = setTimeout(
+        () => connections.forEach(({ socket }) => socket.terminate()),
+        GOODBYE_TIMEOUT_MS,
+      );
+      await new Promise((resolve) => sockets.close(resolve));
+      clearTimeout(impatience);
+    },
+  };
+}
