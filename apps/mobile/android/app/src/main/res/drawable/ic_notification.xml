@@ -1,0 +1,10 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp" android:height="24dp"
+    android:viewportWidth="110" android:viewportHeight="110">
+    <group android:translateX="5" android:translateY="5">
+        <path android:fillColor="#FFFFFF" android:fillType="evenOdd" android:pathData="M23 81 3 97l12 3 12-18z" />
+        <path android:fillColor="#FFFFFF" android:fillType="evenOdd" android:pathData="M38 0l37 16 8 15-6 27-25 23-29 3 26-47 3-17zM49 40l14 14-19 19-21 11zM58 24l21-1 3 8-7 4z" />
+        <path android:fillColor="#FFFFFF" android:fillType="evenOdd" android:pathData="M42 60l8 5-5 7-8-4z" />
+        <path android:fillColor="#FFFFFF" android:fillType="evenOdd" android:pathData="M79 23l18 6-15 4z" />
+    </group>
+</vector>
