@@ -2,6 +2,8 @@ import { createLog } from '@waxwing/api/log';
 import type { ServerParts } from '@waxwing/api/parts';
 import { startServer } from '@waxwing/api/server';
 import { readSettings } from '@waxwing/api/settings';
+import { Inbox } from '@waxwing/dev/inbox/inbox';
+import { randomBytes } from 'node:crypto';
 import { createThrowawayDatabase, dumpDatabase } from './database';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -12,6 +14,16 @@ interface Options {
   parts?: Partial<ServerParts>;
 }
 
+const AUTH_SECRET = randomBytes(32).toString('hex');
+
+/** Takes the place of both the mail server and the SMS gateway. */
+const courierTo = (inbox: Inbox) => ({
+  send: ({ to, text }: { to: string; text: string }) => {
+    inbox.receive(to, text);
+    return Promise.resolve();
+  },
+});
+
 /** The real server on a throwaway database, with a clock that tests can move. */
 export async function startTestServer({ settings = {}, parts }: Options = {}) {
   const database = settings.DATABASE_URL ? undefined : await createThrowawayDatabase();
@@ -20,6 +32,8 @@ export async function startTestServer({ settings = {}, parts }: Options = {}) {
     logLines.push(line);
     if (process.env.SERVER_LOG) process.stderr.write(line);
   };
+  const inbox = new Inbox();
+  const courier = courierTo(inbox);
   let skippedMs = 0;
   const clock = () => Date.now() + skippedMs;
 
@@ -28,15 +42,19 @@ export async function startTestServer({ settings = {}, parts }: Options = {}) {
       DATABASE_URL: database?.url,
       PORT: '0',
       PEOPLE_PER_ADDRESS: '100000',
+      AUTH_SECRET,
+      SMTP_URL: 'smtp://unused.invalid',
+      MAIL_FROM: 'codes@waxwing.test',
       ...settings,
     }),
-    { clock, log: createLog('debug', { write }), ...parts },
+    { clock, log: createLog('debug', { write }), mail: courier, sms: courier, ...parts },
   );
 
   return {
     ...server,
     db: server.context.db,
     clock,
+    inbox,
     log: () => logLines.join(''),
     dump: () => dumpDatabase(server.context.db),
     /** Moves the clock on, then does the timed work once. */

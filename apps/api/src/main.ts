@@ -1,4 +1,6 @@
 import { fileURLToPath } from 'node:url';
+import { smtpMail } from './auth/mail';
+import { gatewaySms } from './auth/sms';
 import { migrate } from './db/migrate';
 import { createLog } from './log';
 import { startServer } from './server';
@@ -10,7 +12,12 @@ try {
   const settings = readSettings(process.env);
   const log = createLog(settings.LOG_LEVEL);
   await migrate(settings.DATABASE_URL, MIGRATIONS);
-  const server = await startServer(settings, { clock: Date.now, log });
+  const server = await startServer(settings, {
+    clock: Date.now,
+    log,
+    mail: smtpMail(settings),
+    sms: gatewaySms(settings),
+  });
   log.info({ url: server.url }, 'listening');
   for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void server.close());
 } catch (error) {

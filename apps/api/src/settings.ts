@@ -1,5 +1,6 @@
 import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
+import { authSettings } from './auth/settings';
 
 const positive = z.coerce.number().int().positive();
 
@@ -22,6 +23,7 @@ const schema = z.object({
     .optional(),
   /** Carriers put many people behind one address, so limits by address are this many times wider. */
   PEOPLE_PER_ADDRESS: positive.default(5),
+  ...authSettings,
 });
 
 export type Settings = z.infer<typeof schema>;

@@ -9,14 +9,12 @@ import { typedText } from './typed';
 export const tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokens>;
 
-// The first three rates count by network address, which a carrier shares among many phones.
-
 export const requestCode = defineEndpoint({
   method: 'POST',
   path: '/auth/request-code',
   input: z.object({ address: typedText }),
   output: nothing,
-  rate: { count: 120, perMs: HOUR_MS },
+  rate: { count: 20, perMs: HOUR_MS },
 });
 
 /** Starts a session that can do nothing but `registerDevice`. */
@@ -30,7 +28,7 @@ export const verifyCode = defineEndpoint({
     attemptId: uuid.optional(),
   }),
   output: tokens.extend({ userId: uuid, sessionId: uuid }),
-  rate: { count: 600, perMs: HOUR_MS },
+  rate: { count: 100, perMs: HOUR_MS },
 });
 export type Verified = z.infer<typeof verifyCode.output>;
 
@@ -43,7 +41,7 @@ export const refreshTokens = defineEndpoint({
     rotationId: uuid,
   }),
   output: tokens,
-  rate: { count: 1200, perMs: MINUTE_MS },
+  rate: { count: 240, perMs: MINUTE_MS },
 });
 
 /** Ties the session to a device: one that the account lists, its first, or one that starts over. */

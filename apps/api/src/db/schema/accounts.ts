@@ -1,9 +1,8 @@
 import type { SignedDeviceList } from '@waxwing/shared/accounts/device-list';
 import type { WhoCanAddMe } from '@waxwing/shared/accounts/profile';
 import type { ContactState } from '@waxwing/shared/contacts/contact';
-import { bigint, boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-
-const time = (name: string) => bigint(name, { mode: 'number' });
+import { boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { wholeNumber } from './columns';
 
 export const users = pgTable('users', {
   id: uuid('id').primaryKey().defaultRandom(),
@@ -12,14 +11,14 @@ export const users = pgTable('users', {
   canChangeId: boolean('can_change_id').notNull().default(true),
   nickname: text('nickname').notNull().default(''),
   whoCanAddMe: text('who_can_add_me').$type<WhoCanAddMe>().notNull().default('anyone'),
-  createdAt: time('created_at').notNull(),
+  createdAt: wholeNumber('created_at').notNull(),
 });
 
 export const devices = pgTable('devices', {
   id: uuid('id').primaryKey(),
   userId: uuid('user_id').notNull(),
   identityKey: text('identity_key').notNull(),
-  lastSeenAt: time('last_seen_at').notNull(),
+  lastSeenAt: wholeNumber('last_seen_at').notNull(),
 });
 
 export const deviceLists = pgTable('device_lists', {
@@ -33,7 +32,7 @@ export const signInCodes = pgTable('sign_in_codes', {
   codeHash: text('code_hash').notNull(),
   wrongGuesses: integer('wrong_guesses').notNull(),
   usedByAttempt: uuid('used_by_attempt'),
-  expiresAt: time('expires_at').notNull(),
+  expiresAt: wholeNumber('expires_at').notNull(),
 });
 
 export const sessions = pgTable('sessions', {
@@ -41,12 +40,12 @@ export const sessions = pgTable('sessions', {
   userId: uuid('user_id').notNull(),
   deviceId: uuid('device_id'),
   rotationId: uuid('rotation_id').notNull(),
-  expiresAt: time('expires_at').notNull(),
+  expiresAt: wholeNumber('expires_at').notNull(),
 });
 
 export const contacts = pgTable('contacts', {
   ownerId: uuid('owner_id').notNull(),
   contactId: uuid('contact_id').notNull(),
   state: text('state').$type<ContactState>().notNull(),
-  createdAt: time('created_at').notNull(),
+  createdAt: wholeNumber('created_at').notNull(),
 });

@@ -1,0 +1,52 @@
+import type { AccountChanges } from '@waxwing/shared/accounts/endpoints';
+import { profileChanged } from '@waxwing/shared/accounts/events';
+import { account, type Account } from '@waxwing/shared/accounts/profile';
+import { parseNickname, parsePublicId } from '@waxwing/shared/accounts/typed';
+import { Refusal } from '@waxwing/shared/errors';
+import { eq } from 'drizzle-orm';
+import { isEqual } from 'es-toolkit';
+import type { Caller, Context } from '../context';
+import { users } from '../db/schema/accounts';
+import { databaseErrorOf } from '../db/transaction';
+import { lockUser, profileOf, watcherDeviceIds, type User } from './queries';
+
+export async function readAccount({ db }: Context, userId: string): Promise<Account> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  if (!user) throw new Refusal('UNAUTHORIZED');
+  return account.parse(user);
+}
+
+function revise(user: User, changes: AccountChanges) {
+  const publicId = parsePublicId(changes.publicId ?? user.publicId);
+  const keepsId = publicId === user.publicId;
+  if (!keepsId && !user.canChangeId) throw new Refusal('ID_ALREADY_CHANGED');
+  return {
+    publicId,
+    canChangeId: user.canChangeId && keepsId,
+    nickname: changes.nickname === undefined ? user.nickname : parseNickname(changes.nickname),
+    whoCanAddMe: changes.whoCanAddMe ?? user.whoCanAddMe,
+  };
+}
+
+function refuseTakenId(error: unknown): never {
+  const isTaken = databaseErrorOf(error)?.constraint === 'users_public_id_key';
+  throw isTaken ? new Refusal('ID_TAKEN') : error;
+}
+
+export function changeAccount(
+  { transact, relay }: Context,
+  { userId }: Caller,
+  changes: AccountChanges,
+): Promise<Account> {
+  return transact(async (tx) => {
+    const before = await lockUser(tx, userId);
+    const revision = revise(before, changes);
+    await tx.update(users).set(revision).where(eq(users.id, userId)).catch(refuseTakenId);
+
+    const after = { ...before, ...revision };
+    if (!isEqual(profileOf(before), profileOf(after))) {
+      await relay.append(tx, await watcherDeviceIds(tx, userId), profileChanged, profileOf(after));
+    }
+    return account.parse(after);
+  });
+}
