@@ -14,7 +14,7 @@ export default defineConfig({
     projects: [
       project('unit', ['{apps,packages}/*/src/**/*.test.ts']),
       project('system', ['test/system/**/*.test.ts']),
-      project('browser', ['test/browser/**/*.test.ts']),
+      project('browser', ['test/browser/**/*.test.ts'], ['test/support/browser/global-setup.ts']),
       project('deployment', ['test/deployment/**/*.test.ts']),
     ],
   },

@@ -1,5 +1,6 @@
 import type { Client } from '@waxwing/client/client';
 import type { Platform } from '@waxwing/mobile/platform';
+import type { Login, SignedIn } from '../../accounts/sign-up';
 import type { SwitchableNetwork } from '../../stand-ins/switchable-network';
 
 export interface BrowserPlatform extends Platform {
@@ -12,6 +13,8 @@ export interface BrowserPlatform extends Platform {
 export interface PhoneHandle {
   client: Client;
   platform: BrowserPlatform;
+  signUp: (login: Omit<Login, 'readCode'>) => Promise<SignedIn>;
+  signedIn: () => SignedIn;
 }
 
 declare global {

@@ -2,6 +2,8 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
+import { signedIn, signUp } from '../../accounts/sign-up';
+import { fetchCode } from '../dev-api';
 import { browserPlatform } from './platform';
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
@@ -28,7 +30,12 @@ async function start() {
   // Skia reads CanvasKit as it is imported, so the app loads second.
   const { createApp } = await import('@waxwing/mobile/app');
   const { App, client } = createApp(platform);
-  window.phone = { client, platform };
+  window.phone = {
+    client,
+    platform,
+    signUp: (login) => signUp(client, { ...login, readCode: fetchCode }),
+    signedIn: () => signedIn(client),
+  };
   root.render(createElement(App));
 }
 

@@ -22,6 +22,11 @@ body,
   scrollbar-width: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .notice {
   margin: auto;
   padding: 32px;

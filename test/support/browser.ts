@@ -1,0 +1,62 @@
+import { serveBuild } from '@waxwing/dev/site/site';
+import { afterAll, beforeEach, expect, inject } from 'vitest';
+import { launchChromium } from './browser/chromium';
+import { signUpThroughClient, signUpThroughScreens } from './browser/people';
+import { openPhone, openTab, type PhoneOptions, type Tab } from './browser/phone';
+import { startTestServer } from './server';
+
+/** Closes the tabs that a test opened when it ends, and fails it if any page logged an error. */
+function superviseTabs(tabs: Tab[]) {
+  beforeEach(({ task }) => {
+    const openBefore = tabs.length;
+    return async () => {
+      const errors = tabs.flatMap((tab) => tab.errors.splice(0));
+      if (task.result?.state === 'fail') {
+        await Promise.all(tabs.map((tab, index) => tab.screenshot(`failed-${task.id}-${index}`)));
+      }
+      await Promise.all(tabs.splice(openBefore).map((tab) => tab.close()));
+      expect(errors, 'errors in the browser console').toEqual([]);
+    };
+  });
+}
+
+/** Await at the top of a test file: a server and a Chromium that last as long as its tests. */
+export async function startPhones(...serverOptions: Parameters<typeof startTestServer>) {
+  const [server, chromium] = await Promise.all([
+    startTestServer(...serverOptions),
+    launchChromium(),
+  ]);
+  const site = await serveBuild(inject('siteDirectory'), {
+    apiUrl: server.url,
+    inbox: server.inbox,
+    databaseId: 'test',
+    port: 0,
+  });
+  const tabs: Tab[] = [];
+  superviseTabs(tabs);
+  afterAll(async () => {
+    for (const part of [chromium, site, server]) await part.close();
+  });
+
+  async function newTab(options?: PhoneOptions) {
+    const tab = await openTab(chromium, options);
+    tabs.push(tab);
+    return tab;
+  }
+
+  const install = async (options?: PhoneOptions) => openPhone(await newTab(options), site.url);
+
+  return {
+    server,
+    siteUrl: site.url,
+    newTab,
+    /** A fresh install, at the Welcome screen. */
+    install,
+    signUp: async (nickname: string, options?: PhoneOptions) =>
+      signUpThroughClient(await install(options), nickname),
+    signUpThroughScreens: async (
+      nickname: string,
+      { address, ...options }: PhoneOptions & { address?: string } = {},
+    ) => signUpThroughScreens(await install(options), server.inbox, nickname, address),
+  };
+}
