@@ -1,20 +1,14 @@
 import type { PrekeyBundle } from '@waxwing/shared/direct/endpoints';
 import { Refusal } from '@waxwing/shared/errors';
 import { and, eq } from 'drizzle-orm';
+import { contactStateOf } from '../contacts/queries';
 import type { Caller, Context } from '../context';
-import { contacts, devices } from '../db/schema/accounts';
+import { devices } from '../db/schema/accounts';
 import { oneTimePrekeys, signedPrekeys } from '../db/schema/prekeys';
 
 /** Goes by the caller's own list, so that someone who is blocked cannot tell from the answer. */
-async function mayWriteTo({ db }: Context, caller: Caller, userId: string) {
-  if (userId === caller.userId) return true;
-  const isListed = and(
-    eq(contacts.ownerId, caller.userId),
-    eq(contacts.contactId, userId),
-    eq(contacts.state, 'accepted'),
-  );
-  return (await db.$count(contacts, isListed)) > 0;
-}
+const mayWriteTo = async ({ db }: Context, caller: Caller, userId: string) =>
+  userId === caller.userId || (await contactStateOf(db, caller.userId, userId)) === 'accepted';
 
 async function takeOneTimePrekey({ db }: Context, deviceId: string) {
   const ofDevice = eq(oneTimePrekeys.deviceId, deviceId);
