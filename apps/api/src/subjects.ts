@@ -7,6 +7,7 @@ import { relayJobs } from './relay/discard';
 import type { Gate } from './relay/gate';
 import { serveAuth } from './routes/auth';
 import { serveContacts } from './routes/contacts';
+import { servePrekeys } from './routes/prekeys';
 import type { Router } from './routes/router';
 import { serveUsers } from './routes/users';
 import type { SocketRequests } from './ws/requests';
@@ -25,6 +26,7 @@ export function serveSubjects({ context, parts, router }: Wiring) {
   serveAuth(router, context, parts);
   serveUsers(router, context);
   serveContacts(router, context);
+  servePrekeys(router, context);
 }
 
 /** Everything that it does unasked. */
