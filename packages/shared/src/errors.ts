@@ -1,5 +1,6 @@
 import { accountErrors } from './accounts/errors';
 import { groupErrors } from './groups/errors';
+import { messageErrors } from './messages/errors';
 import { relayErrors } from './relay/errors';
 
 /** Each code with its HTTP status and a line for developers. The app words its own, by code. */
@@ -14,6 +15,7 @@ const ERRORS = {
   UNREACHABLE: [503, 'The server cannot be reached.'],
   ...accountErrors,
   ...relayErrors,
+  ...messageErrors,
   ...groupErrors,
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 

@@ -1,0 +1,46 @@
+import { createConversations } from './conversations/conversations';
+import { showExpiry } from './conversations/expiry';
+import { createMessages } from './conversations/messages';
+import { createReceipts } from './conversations/receipts';
+import { createCore, type Session } from './core';
+import type { Channel } from './messaging/channel';
+
+export type Messenger = Awaited<ReturnType<typeof createMessenger>>;
+
+const idle: Channel = {
+  prepare: () => Promise.resolve(),
+  seal: () => Promise.resolve('later'),
+  reseal: () => Promise.resolve('never'),
+  read: () => Promise.resolve(() => undefined),
+};
+
+/** Everything that a signed-in device can do. It works from the store, with or without a network. */
+export async function createMessenger(session: Session) {
+  const closing = new AbortController();
+  const core = await createCore(session, closing.signal);
+  const { store, socket, inbox, outbox } = core;
+
+  const receipts = createReceipts(core);
+  const conversations = createConversations(core, receipts);
+  const messages = createMessages(core, receipts);
+  showExpiry(core);
+
+  const channels = { direct: idle, group: idle };
+  inbox.start(channels);
+  await outbox.start(channels);
+  core.inBackground(socket.run(closing.signal));
+
+  return {
+    conversations,
+    messages,
+    receipts,
+    connection: socket.connection,
+    now: core.now,
+    /** Calls back with the names of the shelves that each write changed. */
+    watch: store.watch.bind(store),
+    async close() {
+      closing.abort();
+      await store.close();
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export const MAX_TEXT_GRAPHEMES = 10_000;
