@@ -16,6 +16,10 @@ const COMPILERS: Record<string, string> = {
   'win32-x64': 'win64-bin/hermesc.exe',
 };
 
+interface SourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const packageFolder = (name: string) =>
   path.dirname(createRequire(import.meta.url).resolve(`${name}/package.json`));
 
@@ -39,8 +43,9 @@ function bundle(platform: string, output: string) {
 }
 
 function refuseTooling(output: string) {
-  const { sources } = JSON.parse(readFileSync(`${output}.js.map`, 'utf8')) as { sources: string[] };
-  const tooling = sources
+  const { sections } = JSON.parse(readFileSync(`${output}.js.map`, 'utf8')) as SourceMap;
+  const tooling = sections
+    .flatMap(({ map }) => map.sources)
     .map((source) => path.relative(REPOSITORY, source))
     .filter((source) => TOOLING.test(source));
   if (tooling.length > 0) {
