@@ -5,6 +5,7 @@ export type SignedIn = Extract<ClientState, { status: 'signedIn' }>;
 export interface Login {
   address: string;
   nickname: string;
+  publicId?: string;
   readCode: (address: string) => string | undefined | Promise<string>;
 }
 
@@ -20,10 +21,10 @@ const stateAfter = ({ state }: Client, before: ClientState['status']) =>
   });
 
 async function takeStep(client: Client, { status }: ClientState, login: Login) {
-  const { address, nickname, readCode } = login;
+  const { address, nickname, publicId, readCode } = login;
   if (status === 'otherAccount') return client.switchAccount();
   if (status === 'otherDevice') return client.startOver();
-  if (status === 'settingUp') return client.updateAccount({ nickname });
+  if (status === 'settingUp') return client.updateAccount({ nickname, publicId });
   await client.requestCode(address);
   return client.verifyCode(address, (await readCode(address)) ?? '');
 }

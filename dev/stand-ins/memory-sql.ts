@@ -3,7 +3,7 @@ import type { Sql } from '@waxwing/client/parts';
 import { once } from 'es-toolkit';
 import { strictSql } from './strict-sql';
 
-const sqlite = once(() => loadSqlite());
+export const sqlite = once(() => loadSqlite());
 
 export async function memorySql(): Promise<Sql> {
   const { oo1 } = await sqlite();
