@@ -1,4 +1,11 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
+import type { Messenger } from '@waxwing/client/messenger';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { shelfNames?: string[] };
+  }
+}
 
 /** The client retries with backoff and reports an unreachable server, so react-query need not. */
 const leaveItToTheClient = { retry: false, networkMode: 'always' } as const;
@@ -10,3 +17,31 @@ export const createQueryClient = () =>
       mutations: { ...leaveItToTheClient, gcTime: 0 },
     },
   });
+
+/** Keeps local queries fresh. Writes made during a round of reads share the next round. */
+export function rereadOnWrite(queryClient: QueryClient, { watch }: Pick<Messenger, 'watch'>) {
+  let written = new Set<string>();
+  let isReading = false;
+
+  async function reread() {
+    isReading = true;
+    while (written.size > 0) {
+      const round = written;
+      written = new Set();
+      const predicate = ({ meta }: Query) =>
+        meta?.shelfNames?.some((name) => round.has(name)) ?? false;
+      // A read under way may have missed the write, and react-query would settle for its answer.
+      await queryClient.refetchQueries(
+        { predicate, fetchStatus: 'fetching' },
+        { cancelRefetch: false },
+      );
+      await queryClient.invalidateQueries({ predicate });
+    }
+    isReading = false;
+  }
+
+  return watch((shelfNames) => {
+    for (const name of shelfNames) written.add(name);
+    if (!isReading) void reread();
+  });
+}
