@@ -42,9 +42,11 @@ export function addToStock(context: Context, caller: Caller, { signed, oneTime }
       .values({ deviceId, ...row })
       .onConflictDoUpdate({ target: signedPrekeys.deviceId, set: row });
 
+    const isRotation = signed.id > stock.signedId;
+    if (isRotation) await tx.delete(oneTimePrekeys).where(eq(oneTimePrekeys.deviceId, deviceId));
     const fresh = oneTime
       .filter(({ id }) => id > stock.highestId)
-      .slice(0, ONE_TIME_PREKEY_STOCK - stock.oneTimeCount)
+      .slice(0, ONE_TIME_PREKEY_STOCK - (isRotation ? 0 : stock.oneTimeCount))
       .map((prekey) => ({ deviceId, id: prekey.id, prekey }));
     if (fresh.length > 0) await tx.insert(oneTimePrekeys).values(fresh).onConflictDoNothing();
   });

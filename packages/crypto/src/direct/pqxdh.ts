@@ -1,17 +1,18 @@
 import { ml_kem768 } from '@noble/post-quantum/ml-kem.js';
 import type { PrekeyBundle } from '@waxwing/shared/direct/endpoints';
+import type { DeviceKeys, PublicKeys } from '../devices/keys';
 import { concatBytes, KEY_BYTES, NO_BYTES } from '../encoding';
 import { CryptoError, failWith } from '../errors';
 import { derive, hash } from '../labelled';
-import type { KeyPair, Primitives } from '../primitives';
+import type { Primitives } from '../primitives';
 import { loadKeys } from '../stored-keys';
 import type { Handshake } from './message';
 import { checkPrekey, kemKeysOf, type PrekeySecret } from './prekeys';
 
 /** The long-term keys of this device and of the one that it talks to. */
 export interface Parties {
-  own: { signing: KeyPair; agreement: KeyPair };
-  peer: { signingKey: Uint8Array; agreementKey: Uint8Array };
+  own: DeviceKeys;
+  peer: PublicKeys;
 }
 
 /** PQXDH's F, which comes before the agreed values. */

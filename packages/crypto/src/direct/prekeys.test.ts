@@ -35,6 +35,12 @@ describe('restocking prekeys', () => {
     expect(vault.signed).toHaveLength(1);
   });
 
+  it('starts afresh when the server holds prekeys whose secrets the vault lacks', async () => {
+    const { upload } = await plan(first.vault, { ...full, highestId: 90 });
+    expect(upload.signed.id).toBe(91);
+    expect(upload.oneTime).toHaveLength(ONE_TIME_PREKEY_STOCK);
+  });
+
   it('replaces the signed prekey weekly, and forgets one after four more weeks', async () => {
     const spend = (vault) => () => spendPrekeys(vault, 'session', { signedId: full.signedId });
     let { vault } = first;

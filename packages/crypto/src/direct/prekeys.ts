@@ -2,7 +2,7 @@ import { ml_kem768 } from '@noble/post-quantum/ml-kem.js';
 import { fromBase64, toBase64 } from '@waxwing/shared/bytes';
 import type { Prekey, PrekeyStock, PrekeyUpload } from '@waxwing/shared/direct/endpoints';
 import { ONE_TIME_PREKEY_STOCK, SIGNED_PREKEY_LIFETIME_MS } from '@waxwing/shared/direct/limits';
-import { range } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 import { CryptoError } from '../errors';
 import { sign, verify } from '../labelled';
 import type { KeyPair, Primitives } from '../primitives';
@@ -30,13 +30,19 @@ export interface PrekeySecret {
 
 /** The private halves of a device's prekeys, oldest first. */
 export interface PrekeyVault {
+  highestId: number;
   signed: PrekeySecret[];
   oneTime: PrekeySecret[];
   /** Sessions that began with no one-time prekey, which nothing else stops from beginning twice. */
   acceptedSessions: string[];
 }
 
-export const EMPTY_VAULT: PrekeyVault = { signed: [], oneTime: [], acceptedSessions: [] };
+export const EMPTY_VAULT: PrekeyVault = {
+  highestId: 0,
+  signed: [],
+  oneTime: [],
+  acceptedSessions: [],
+};
 
 export const kemKeysOf = ({ kemSeed }: PrekeySecret) => ml_kem768.keygen(fromBase64(kemSeed));
 
@@ -86,24 +92,22 @@ export async function restock(
   { signingKeys, stock, now }: Restocking,
 ): Promise<{ vault: PrekeyVault; upload: PrekeyUpload } | undefined> {
   const newest = vault.signed.at(-1);
-  const current = newest && now - newest.createdAt < SIGNED_PREKEY_LIFETIME_MS ? newest : undefined;
-  const runningLow = stock.oneTimeCount <= ONE_TIME_PREKEY_STOCK / 2;
-  if (current?.id === stock.signedId && !runningLow) return undefined;
+  const isFresh = newest && now - newest.createdAt < SIGNED_PREKEY_LIFETIME_MS;
+  // A vault restored from an old copy lacks secrets of what the server holds.
+  const current = isFresh && stock.highestId <= vault.highestId ? newest : undefined;
+  const held = current?.id === stock.signedId ? stock.oneTimeCount : 0;
+  if (held > ONE_TIME_PREKEY_STOCK / 2) return undefined;
 
-  const nextId = Math.max(stock.highestId, newest?.id ?? 0, vault.oneTime.at(-1)?.id ?? 0) + 1;
-  const signed =
-    current && current.id >= stock.signedId ? current : await createSecret(primitives, nextId, now);
-  const oneTime = await Promise.all(
-    range(runningLow ? ONE_TIME_PREKEY_STOCK - stock.oneTimeCount : 0).map((offset) =>
-      createSecret(primitives, nextId + 1 + offset, now),
-    ),
-  );
+  let highestId = Math.max(vault.highestId, stock.highestId);
+  const create = () => createSecret(primitives, ++highestId, now);
+  const signed = current ?? (await create());
+  const oneTime = await Promise.all(range(ONE_TIME_PREKEY_STOCK - held).map(create));
+  const keptSigned = uniq([...vault.signed, signed]).slice(-SIGNED_PREKEYS_KEPT);
+  const keptOneTime = [...vault.oneTime, ...oneTime]
+    .filter((secret) => keptSigned.some(({ id }) => id < secret.id))
+    .slice(-ONE_TIME_PREKEYS_KEPT);
   return {
-    vault: {
-      ...vault,
-      signed: [...new Set([...vault.signed, signed])].slice(-SIGNED_PREKEYS_KEPT),
-      oneTime: [...vault.oneTime, ...oneTime].slice(-ONE_TIME_PREKEYS_KEPT),
-    },
+    vault: { ...vault, highestId, signed: keptSigned, oneTime: keptOneTime },
     upload: {
       signed: await signPrekey(primitives, signingKeys, 'signed prekey', signed),
       oneTime: await Promise.all(

@@ -7,7 +7,14 @@ import { createNodePrimitives } from '../node-primitives';
 import { decodeMessage, encodeMessage } from './message';
 import { EMPTY_VAULT, restock } from './prekeys';
 import { MAX_CHAIN_LENGTH, MAX_SKIPPED_KEYS, SKIPPED_KEY_TURNS } from './ratchet';
-import { beginSession, canSend, MAX_SESSIONS, openMessage, sealMessage } from './sessions';
+import {
+  beginSession,
+  canSend,
+  MAX_SESSIONS,
+  openMessage,
+  retireSessions,
+  sealMessage,
+} from './sessions';
 
 const primitives = createNodePrimitives(nodeCrypto);
 
@@ -156,6 +163,14 @@ describe('a session', () => {
     const [header, body] = decodeMessage(sealed.ciphertext);
     const ciphertext = encodeMessage({ ...header, [field]: 2 ** 40 }, body);
     await failsWith(ben.open({ ...sealed, ciphertext }), 'too-far-ahead');
+  });
+
+  it('still opens but never sends again once it is retired', async () => {
+    const [ana, ben] = pair();
+    await converse(ana, ben);
+    ana.state = { ...ana.state, sessions: retireSessions(ana.state.sessions) };
+    expect(await ana.open(await ben.seal('on its way'))).toBe('on its way');
+    expect(canSend(ana.state.sessions)).toBe(false);
   });
 
   it('forgets a skipped key as the conversation moves on', async () => {

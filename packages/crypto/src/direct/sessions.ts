@@ -29,6 +29,8 @@ interface Session {
   ratchet: Ratchet;
   /** Held by the initiator until the first answer. */
   handshake?: string;
+  /** The other side could not open what it sent, so it only opens from now on. */
+  retired?: true;
 }
 
 /** What one device keeps about another. The first session, the last begun or heard from, sends. */
@@ -51,7 +53,10 @@ const putFirst = (sessions: Sessions, first: Session): Sessions =>
   [first, ...sessions.filter(({ id }) => id !== first.id)].slice(0, MAX_SESSIONS);
 
 export const canSend = ([current]: Sessions): boolean =>
-  current !== undefined && !isExhausted(current.ratchet);
+  current !== undefined && !current.retired && !isExhausted(current.ratchet);
+
+export const retireSessions = (sessions: Sessions): Sessions =>
+  sessions.map((session) => ({ ...session, retired: true }));
 
 export async function beginSession(
   primitives: Primitives,
@@ -128,5 +133,6 @@ export async function openMessage(
     : await acceptSession(primitives, state.vault, parties, header);
   const { ratchet, messageKey } = await receivingKeyAt(primitives, before, header);
   const padded = await decrypt(primitives, keyFor(messageKey, nonce, header, context), body);
-  return { sessions: putFirst(state.sessions, { id, ratchet }), vault, plaintext: unpad(padded) };
+  const sessions = putFirst(state.sessions, { id, ratchet, retired: known?.retired });
+  return { sessions, vault, plaintext: unpad(padded) };
 }
