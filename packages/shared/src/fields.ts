@@ -11,8 +11,26 @@ export const timestamp = z.int().nonnegative();
 
 export const nothing = z.object({});
 
-const base64Length = (bytes: number) => Math.ceil(bytes / 3) * 4;
+/** The one spelling of some bytes: with padding, and with no stray bits before it. */
+const CANONICAL_BASE64 = /^[A-Za-z0-9+/]*(?:[AQgw]==|[AEIMQUYcgkosw048]=)?$/;
 
-export const base64UpTo = (maxBytes: number) => z.base64().max(base64Length(maxBytes));
+const decodedLength = (text: string) =>
+  (text.length / 4) * 3 - Number(text.endsWith('=')) - Number(text.endsWith('=='));
 
-export const base64Of = (bytes: number) => z.base64().length(base64Length(bytes));
+const base64Between = (minBytes: number, maxBytes: number) =>
+  z.string().refine(
+    (text) => {
+      const bytes = decodedLength(text);
+      return (
+        Number.isInteger(bytes) &&
+        bytes >= minBytes &&
+        bytes <= maxBytes &&
+        CANONICAL_BASE64.test(text)
+      );
+    },
+    `Expected base64 of ${minBytes === maxBytes ? '' : 'at most '}${maxBytes} bytes`,
+  );
+
+export const base64UpTo = (maxBytes: number) => base64Between(0, maxBytes);
+
+export const base64Of = (bytes: number) => base64Between(bytes, bytes);

@@ -31,6 +31,12 @@ export class Relay {
     await tx.insert(streams).values({ id: groupId, kind: 'group' });
   }
 
+  async closeGroup(tx: Transaction, groupId: string) {
+    await tx.delete(streams).where(eq(streams.id, groupId));
+    await tx.delete(cursors).where(eq(cursors.streamId, groupId));
+    await tx.delete(envelopes).where(eq(envelopes.streamId, groupId));
+  }
+
   /** Holds back every writer of these streams, so that a change to who may write holds at once. */
   async lock(tx: Transaction, streamIds: readonly string[]) {
     await StreamWriter.lock(tx, streamIds);
