@@ -1,6 +1,7 @@
-import type { Client, ClientState } from '@waxwing/client/client';
+import type { ClientState, StateOf } from '@waxwing/client/account/state';
+import type { Client } from '@waxwing/client/client';
 
-export type SignedIn = Extract<ClientState, { status: 'signedIn' }>;
+export type SignedIn = StateOf<'signedIn'>;
 
 export interface Login {
   address: string;

@@ -15,10 +15,14 @@ export interface PhoneHandle {
   platform: BrowserPlatform;
   signUp: (login: Omit<Login, 'readCode'>) => Promise<SignedIn>;
   signedIn: () => SignedIn;
+  befriend: (publicId: string) => Promise<void>;
 }
+
+/** Fired on the phone's window once `window.phone` is there. */
+export const PHONE_STARTED = 'phone-started';
 
 declare global {
   interface Window {
-    phone: PhoneHandle;
+    phone?: PhoneHandle;
   }
 }

@@ -2,8 +2,10 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
+import { befriend } from '../../accounts/befriend';
 import { signedIn, signUp } from '../../accounts/sign-up';
 import { fetchCode } from '../dev-api';
+import { PHONE_STARTED } from './handle';
 import { browserPlatform } from './platform';
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
@@ -35,8 +37,10 @@ async function start() {
     platform,
     signUp: (login) => signUp(client, { ...login, readCode: fetchCode }),
     signedIn: () => signedIn(client),
+    befriend: (publicId) => befriend(signedIn(client), { publicId }),
   };
   root.render(createElement(App));
+  dispatchEvent(new Event(PHONE_STARTED));
 }
 
 start().catch((error: unknown) => {

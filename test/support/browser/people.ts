@@ -41,3 +41,10 @@ export async function signUpThroughScreens(
   await phone.page.getByRole('heading', { name: 'Chats', exact: true }).waitFor();
   return asPerson(phone, address);
 }
+
+/** Makes two people contacts, without the screens. */
+export async function befriend(one: BrowserPerson, other: BrowserPerson) {
+  const ask = (asker: BrowserPerson, { publicId }: BrowserPerson) =>
+    asker.run((phone, id) => phone.befriend(id), publicId);
+  await Promise.all([ask(one, other), ask(other, one)]);
+}

@@ -1,0 +1,10 @@
+import { retry } from 'es-toolkit';
+
+/** Waits, for some 20 seconds at most. Unlike `expect.poll`, it works outside a test. */
+export const until = (what: string, check: () => unknown) =>
+  retry(
+    async () => {
+      if (!(await check())) throw new Error(`Gave up waiting until ${what}.`);
+    },
+    { retries: 2000, delay: 10 },
+  );
