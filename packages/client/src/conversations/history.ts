@@ -1,5 +1,6 @@
 import type { Clock } from '@waxwing/shared/time';
 import type { ConversationRef } from '../messaging/channel';
+import { queueOf } from '../messaging/queue';
 import type { Transaction } from '../store/transaction';
 import { isIncoming, type Message, type SystemLine } from './message';
 import {
@@ -12,6 +13,9 @@ import {
 } from './shelves';
 
 export const ALL_READ = { unread: 0, unreadSince: undefined };
+
+const isWiped = async (tx: Transaction, chat: ConversationRef, { sentAt }: Message) =>
+  sentAt <= ((await readConversation(tx, chat)).wipedUpTo ?? 0);
 
 /** The one writer of messages and conversations, which keeps the two in step. */
 export class History {
@@ -26,7 +30,7 @@ export class History {
     const known =
       (await tx.get(messagesOf(chat.id), message.id)) ??
       (await tx.get(deletedOf(chat.id), message.id));
-    if (known) return false;
+    if (known || (await isWiped(tx, chat, message))) return false;
     tx.put(messagesOf(chat.id), message);
     await this.changeConversation(
       tx,
@@ -71,6 +75,7 @@ export class History {
     if (!after || after === before) return;
     tx.put(messagesOf(chat.id), after);
     if (after.sentAt === before.sentAt) return;
+    if (await isWiped(tx, chat, after)) tx.delete(messagesOf(chat.id), id);
     await this.changeConversation(tx, chat, ({ lastMessageAt }) => ({
       lastMessageAt:
         lastMessageAt === before.sentAt ? after.sentAt : Math.max(lastMessageAt, after.sentAt),
@@ -88,6 +93,27 @@ export class History {
     });
   }
 
+  /** Deletes everything up to a time, for good. What is still in the outbox goes out after it. */
+  async clear(tx: Transaction, chat: ConversationRef, upTo: number) {
+    const shelf = messagesOf(chat.id);
+    const queuedIds = (await tx.list(queueOf(chat.id))).map(({ id }) => id);
+    const unsent = [...(await tx.getMany(shelf, queuedIds)).values()];
+    tx.clear(shelf, upTo);
+    tx.clear(deletedOf(chat.id), upTo);
+    unsent.forEach((message, index) =>
+      tx.put(shelf, { ...message, sentAt: Math.max(message.sentAt, upTo + index + 1) }),
+    );
+
+    const { unreadSince, wipedUpTo = 0 } = await readConversation(tx, chat);
+    const unseen = unreadSince ? await tx.list(shelf, { after: { rank: unreadSince - 1 } }) : [];
+    const unread = unseen.filter(isIncoming);
+    await this.changeConversation(tx, chat, () => ({
+      wipedUpTo: Math.max(wipedUpTo, upTo),
+      unread: unread.length,
+      unreadSince: unread[0]?.sentAt,
+    }));
+  }
+
   async changeConversation(
     tx: Transaction,
     chat: ConversationRef,
@@ -103,6 +129,7 @@ export class History {
 
   /** A time that sorts after everything in the chat. */
   async nextTime(tx: Transaction, chat: ConversationRef) {
-    return Math.max(this.now(), (await readConversation(tx, chat)).lastMessageAt + 1);
+    const { lastMessageAt, wipedUpTo = 0 } = await readConversation(tx, chat);
+    return Math.max(this.now(), lastMessageAt + 1, wipedUpTo + 1);
   }
 }

@@ -10,6 +10,7 @@ export interface Conversation extends ConversationRef {
   /** The `sentAt` of the oldest message that I have not seen, while there is one. */
   unreadSince?: number;
   mutedUntil?: number;
+  wipedUpTo?: number;
 }
 
 export const conversations: Shelf<Conversation> = {

@@ -29,6 +29,8 @@ export interface Outgoing<Body extends Content = Content> {
   onlyDevices?: string[];
   /** A person sees it fail and can tap to retry. Anything else is tried until it is answered. */
   mayFail?: boolean;
+  /** Saved with the ratchet step that made it, so that a retry sends the same bytes. */
+  sealed?: Sealed;
 }
 
 export type Sealed = Omit<OutgoingEnvelope, 'type' | 'id' | 'kind' | 'after'>;

@@ -6,7 +6,8 @@ import type { Socket } from '../socket/socket';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import type { Channels, Content, Outgoing } from './channel';
-import { OUTBOX, queueOf, sendRound, type Queued } from './send-round';
+import { OUTBOX, queueOf, type Queued } from './queue';
+import { sendRound } from './send-round';
 
 /** More envelopes share a round trip; fewer are sealed again after a refusal. */
 const ROUND_ITEMS = 50;

@@ -5,28 +5,12 @@ import { backoffMs } from '../alarm';
 import { isPassing, reportFault } from '../faults';
 import type { Socket } from '../socket/socket';
 import { StorageError } from '../store/records';
-import type { Shelf } from '../store/shelf';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import type { Channel, Outgoing, Sealed } from './channel';
+import { queueOf, type Queued } from './queue';
 
 export const MAX_RETRIES = 5;
-
-export interface Queued extends Outgoing {
-  position: number;
-  failures: number;
-  /** Saved with the ratchet step that made it, so that a retry sends the same bytes. */
-  sealed?: Sealed;
-  resealed?: boolean;
-}
-
-export const OUTBOX = 'outbox';
-
-export const queueOf = (conversationId: string): Shelf<Queued> => ({
-  name: `${OUTBOX}/${conversationId}`,
-  keyOf: ({ id }) => id,
-  rankOf: ({ position }) => position,
-});
 
 export interface Round {
   store: Store;
