@@ -1,8 +1,11 @@
+import { createContacts } from './contacts/contacts';
 import { createConversations } from './conversations/conversations';
 import { showExpiry } from './conversations/expiry';
 import { createMessages } from './conversations/messages';
 import { createReceipts } from './conversations/receipts';
 import { createCore, type Session } from './core';
+import { Devices } from './devices/devices';
+import { createDirectChannel } from './direct/channel';
 import type { Channel } from './messaging/channel';
 
 export type Messenger = Awaited<ReturnType<typeof createMessenger>>;
@@ -20,17 +23,21 @@ export async function createMessenger(session: Session) {
   const core = await createCore(session, closing.signal);
   const { store, socket, inbox, outbox } = core;
 
+  const contacts = createContacts(core);
+  const devices = new Devices(core);
   const receipts = createReceipts(core);
   const conversations = createConversations(core, receipts);
   const messages = createMessages(core, receipts);
   showExpiry(core);
 
-  const channels = { direct: idle, group: idle };
+  const channels = { direct: createDirectChannel(core, devices), group: idle };
   inbox.start(channels);
   await outbox.start(channels);
   core.inBackground(socket.run(closing.signal));
 
   return {
+    contacts,
+    devices,
     conversations,
     messages,
     receipts,

@@ -18,8 +18,8 @@ export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 /** A device that stays away longer signs in again, and keeps its keys and history. */
 export const SESSION_IDLE_LIFETIME_MS = 365 * DAY_MS;
 
-/** Time to fetch the other phone, without leaving the right to start over lying around. */
-export const DEVICE_CHOICE_LIFETIME_MS = HOUR_MS;
+/** Time to choose on a second device, without leaving the right to start over lying around. */
+export const DEVICE_CHOICE_LIFETIME_MS = ACCESS_TOKEN_LIFETIME_MS;
 
 /** Every direct message is sealed once for each device of both accounts. */
 export const MAX_DEVICES = 5;

@@ -1,0 +1,72 @@
+import { getAccount, updateAccount, type AccountChanges } from '@waxwing/shared/accounts/endpoints';
+import type { Account } from '@waxwing/shared/accounts/profile';
+import { isRefusal } from '@waxwing/shared/errors';
+import type { SessionContext } from './account/session';
+import {
+  askForCode,
+  checkCode,
+  installAndRegister,
+  register,
+  withNewKeys,
+} from './account/sign-in';
+import { expire, start, withAccount } from './account/signed-in';
+import { SIGNED_OUT, WITH_SESSION } from './account/state';
+import { StateMachine } from './account/state-machine';
+import type { Api } from './api/api';
+import { createHttp } from './api/http';
+import { reportFault } from './faults';
+import type { ClientParts } from './parts';
+
+export type { ClientState } from './account/state';
+
+export type Client = ReturnType<typeof createClient>;
+
+/** Waxwing without a screen. It starts by itself, and `state` tells how far it has come. */
+export function createClient(parts: ClientParts) {
+  const machine = new StateMachine();
+  const context: SessionContext = {
+    parts,
+    http: createHttp(parts),
+    onExpired: (session) => void expire(machine, session).catch(reportFault),
+  };
+  void start(context, machine);
+
+  const cancelSignIn = () => machine.from(['otherAccount', 'otherDevice'], () => SIGNED_OUT);
+
+  async function cancelIfTooLate(error: unknown) {
+    if (isRefusal(error, 'UNAUTHORIZED')) await cancelSignIn();
+    throw error;
+  }
+
+  const takeAccount = (ask: (api: Api) => Promise<Account>) =>
+    machine.from(WITH_SESSION, async (state) =>
+      withAccount(context, state, await ask(state.session.api)),
+    );
+
+  return {
+    state: machine.state,
+    requestCode: (typedAddress: string) => askForCode(context, typedAddress),
+    verifyCode: (typedAddress: string, typedCode: string) =>
+      machine.from(['signedOut'], () => checkCode(context, typedAddress, typedCode)),
+    switchAccount: () =>
+      machine
+        .from(['otherAccount'], ({ verified }) => installAndRegister(context, verified))
+        .catch(cancelIfTooLate),
+    startOver: async () => {
+      // Two steps, so that a second try after a lost answer offers the same keys.
+      await machine.from(['otherDevice'], ({ attempt }) => withNewKeys(context, attempt));
+      await machine
+        .from(['otherDevice'], ({ attempt }) => register(context, attempt, { startOver: true }))
+        .catch(cancelIfTooLate);
+    },
+    cancelSignIn,
+    refreshAccount: () => takeAccount((api) => api.call(getAccount, {})),
+    updateAccount: (changes: AccountChanges) =>
+      takeAccount((api) => api.call(updateAccount, changes)),
+    close: async () => {
+      context.http.close();
+      const last = await machine.stop();
+      if (last.status === 'signedIn') await last.messenger.close();
+    },
+  };
+}
