@@ -1,0 +1,32 @@
+export const onboarding = {
+  tagline: 'Sealed on your phone. Opened on theirs.',
+  address: 'Phone number or e-mail',
+  sendCode: 'Send code',
+  promise: 'No address book. No chat history on our servers.',
+  signedOut: 'You were signed out. Sign in again to get back to your chats.',
+
+  codeTitle: 'Enter your code',
+  codeSent: { email: 'We sent six digits by e-mail to', phone: 'We sent six digits by text to' },
+  code: 'Code',
+  resend: 'Send a new code',
+  resendIn: 'Send a new code in {{seconds}} s',
+  resent: 'A new code is on its way',
+
+  otherDeviceTitle: 'This account is on another device',
+  otherDeviceMessage:
+    'Its keys never leave that device. If you lost it or reinstalled Waxwing, start over here with new keys.',
+  startOverKeeps: 'You keep your ID and your contacts.',
+  startOverHistory: 'Messages on the other device do not come along.',
+  startOverSignsOut: 'The other device is signed out.',
+  startOverTells: 'Your contacts see that your security key changed.',
+  startOver: 'Start over',
+
+  otherAccountTitle: 'Switch to another account?',
+  otherAccountMessage: 'This phone holds the chats of a different account, and has room for one.',
+  switchErases: 'Its chats and keys are erased from this phone. Our servers have no copy.',
+  switchKeeps: 'The account itself stays, with its ID and contacts.',
+  switchAccount: 'Erase and switch',
+
+  profileTitle: 'Set up your profile',
+  profileMessage: 'People see these, and never your number or e-mail.',
+} as const;

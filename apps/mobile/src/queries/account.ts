@@ -1,0 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
+import { pins } from '@waxwing/client/devices/pins';
+import { useClient, useMessenger } from '../hooks/services';
+import { useAction } from '../hooks/use-action';
+import { useLocalQuery } from '../hooks/use-local-query';
+
+/** Brings `useAccount` up to date with the server. Offline, the saved account stands. */
+export function useAccountRefresh() {
+  const { refreshAccount } = useClient();
+  useQuery({ queryKey: ['account'], queryFn: () => refreshAccount().then(() => null) });
+}
+
+export const useFingerprint = () =>
+  useLocalQuery({
+    key: ['fingerprint'],
+    shelves: [pins],
+    read: ({ devices }) => devices.fingerprint(),
+  });
+
+export function useReadReceipts() {
+  const { receipts } = useMessenger();
+  const { data, refetch } = useLocalQuery({
+    key: ['read-receipts'],
+    shelves: [],
+    read: receipts.sharesReading,
+  });
+  const { run } = useAction(receipts.shareReading, { onSuccess: () => refetch() });
+  return { areOn: data, turn: run };
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Contact } from '@waxwing/shared/contacts/contact';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../brand/Avatar';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { PersonName } from '../../components/PersonName';
+import { useContactChange } from '../../queries/contacts';
+
+function RequestActions({ userId }: { userId: string }) {
+  const { t } = useTranslation();
+  const accept = useContactChange('accept', userId);
+  const decline = useContactChange('remove', userId);
+  return (
+    <>
+      <Button
+        compact
+        label={t('contacts.accept')}
+        busy={accept.busy}
+        disabled={decline.busy}
+        onPress={accept.run}
+      />
+      <IconButton
+        icon="close"
+        tone="quiet"
+        label={t('contacts.decline')}
+        disabled={accept.busy || decline.busy}
+        onPress={decline.run}
+      />
+    </>
+  );
+}
+
+function BlockedActions({ userId }: { userId: string }) {
+  const { t } = useTranslation();
+  const { busy, run } = useContactChange('unblock', userId);
+  return (
+    <Button compact variant="secondary" label={t('contacts.unblock')} busy={busy} onPress={run} />
+  );
+}
+
+function actionsFor({ id, state }: Contact) {
+  if (state === 'pending_in') return <RequestActions userId={id} />;
+  return state === 'blocked' ? <BlockedActions userId={id} /> : undefined;
+}
+
+export const ContactRow = memo(function ContactRow({ contact }: { contact: Contact }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<Avatar id={contact.id} />}
+      title={<PersonName person={contact} />}
+      subtitle={t('me.id', { publicId: contact.publicId })}
+      actions={actionsFor(contact)}
+      onPress={() => navigation.navigate('Contact', { userId: contact.id })}
+    />
+  );
+});

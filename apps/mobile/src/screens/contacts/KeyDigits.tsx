@@ -1,0 +1,41 @@
+import { chunk } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { usePlatform } from '../../hooks/services';
+import { showToast } from '../../store/toast';
+import { themedStyles } from '../../theme/theme';
+import { space } from '../../theme/tokens';
+
+const GROUPS_PER_LINE = 3;
+
+/** A fingerprint or safety code, laid out for two people to compare. */
+export function KeyDigits({ groups }: { groups: string[] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { clipboard } = usePlatform();
+
+  function copy() {
+    clipboard.copy(groups.join(' '));
+    showToast(t('common.copied'));
+  }
+
+  return (
+    <>
+      <View style={styles.panel}>
+        {chunk(groups, GROUPS_PER_LINE).map((line, index) => (
+          <Text key={index} variant="title" centered style={styles.line}>
+            {line.join('\u2003')}
+          </Text>
+        ))}
+      </View>
+      <Button variant="secondary" label={t('common.copy')} onPress={copy} />
+    </>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  panel: { gap: space.m, paddingVertical: space.xxl, backgroundColor: theme.surface },
+  line: { fontVariant: ['tabular-nums'], letterSpacing: 1, writingDirection: 'ltr' },
+}));

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../brand/Avatar';
+import { AppBar } from '../../components/AppBar';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { PersonName } from '../../components/PersonName';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAccount, usePlatform } from '../../hooks/services';
+import { useAccountRefresh } from '../../queries/account';
+import { showToast } from '../../store/toast';
+import { space } from '../../theme/tokens';
+
+export function MeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccount();
+  const { clipboard } = usePlatform();
+  useAccountRefresh();
+
+  function copyId() {
+    clipboard.copy(account.publicId);
+    showToast(t('common.copied'));
+  }
+
+  return (
+    <Screen header={<AppBar title={t('tabs.Me')} />}>
+      <ListRow
+        leading={<Avatar id={account.id} size="large" />}
+        title={
+          <View style={styles.names}>
+            <PersonName person={account} variant="title" />
+            <Text tone="quiet">{t('me.id', { publicId: account.publicId })}</Text>
+          </View>
+        }
+        drillDown
+        onPress={() => navigation.navigate('Profile')}
+      />
+      <ListRow
+        title={t('me.copyId')}
+        trailing={<Icon name="copy" size={16} tone="quiet" />}
+        onPress={copyId}
+      />
+      <ListRow title={t('me.settings')} drillDown onPress={() => navigation.navigate('Settings')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  names: { gap: space.xs, paddingStart: space.xs, paddingVertical: space.xl },
+});

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { useClient } from '../../hooks/services';
+import { Decision } from './Decision';
+
+export function OtherDeviceScreen() {
+  const { t } = useTranslation();
+  const { startOver } = useClient();
+  return (
+    <Decision
+      title={t('onboarding.otherDeviceTitle')}
+      message={t('onboarding.otherDeviceMessage')}
+      consequences={[
+        { icon: 'people', text: t('onboarding.startOverKeeps') },
+        { icon: 'chat', text: t('onboarding.startOverHistory') },
+        { icon: 'device', text: t('onboarding.startOverSignsOut') },
+        { icon: 'key', text: t('onboarding.startOverTells') },
+      ]}
+      action={{ label: t('onboarding.startOver') }}
+      onProceed={startOver}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Mark } from '../../brand/Mark';
+import { Wordmark } from '../../brand/Wordmark';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { useClient, useClientState } from '../../hooks/services';
+import { useAction } from '../../hooks/use-action';
+import { space } from '../../theme/tokens';
+
+export function WelcomeScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen stage padded footer={<AddressForm />}>
+      <View style={styles.brand}>
+        <Mark />
+        <Wordmark />
+        <Text tone="quiet" centered>
+          {t('onboarding.tagline')}
+        </Text>
+      </View>
+    </Screen>
+  );
+}
+
+function AddressForm() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const client = useClient();
+  const wasSignedOut = useClientState((state) => state.status === 'signedOut' && state.expired);
+  const [typed, setTyped] = useState('');
+  const send = useAction(() => client.requestCode(typed), {
+    inline: true,
+    onSuccess: (address) => navigation.navigate('Code', { address }),
+  });
+
+  return (
+    <>
+      <TextField
+        label={t('onboarding.address')}
+        hint={wasSignedOut ? t('onboarding.signedOut') : undefined}
+        error={send.error}
+        value={typed}
+        onChangeText={(text) => {
+          setTyped(text);
+          if (send.error) send.reset();
+        }}
+        onSubmitEditing={() => send.run()}
+        inputMode="email"
+        autoComplete="username"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+      />
+      <Button label={t('onboarding.sendCode')} busy={send.busy} onPress={send.run} />
+      <Text variant="caption" tone="quiet" centered style={styles.promise}>
+        {t('onboarding.promise')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.s },
+  promise: { paddingVertical: space.s },
+});
