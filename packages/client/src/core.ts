@@ -1,6 +1,6 @@
 import type { Clock } from '@waxwing/shared/time';
-import { v4 as uuid } from 'uuid';
 import type { Identity } from './account/identity';
+import { randomId } from './account/random-id';
 import type { Api } from './api/api';
 import { History } from './conversations/history';
 import { reportFault } from './faults';
@@ -37,7 +37,7 @@ export interface Core extends Session {
 
 export async function createCore(session: Session, signal: AbortSignal): Promise<Core> {
   const { parts, identity, api, store } = session;
-  const newId = () => uuid({ random: parts.primitives.randomBytes(16) });
+  const newId = () => randomId(parts.primitives);
   const socket = new Socket(parts, api, newId);
   const now = await openServerClock(store, socket, parts.clock);
   const handlers = new Handlers();
