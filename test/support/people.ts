@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { Sql } from '@waxwing/client/parts';
 import { signedIn, signUp } from '@waxwing/dev/accounts/sign-up';
 import { memorySql } from '@waxwing/dev/stand-ins/memory-sql';
+import { until } from '@waxwing/dev/until';
 import type { ContactState } from '@waxwing/shared/contacts/contact';
-import { Phone, until, type PhoneOptions } from './phone';
+import { Phone, type PhoneOptions } from './phone';
 import type { TestServer } from './server';
 
 type Server = Pick<TestServer, 'url' | 'inbox'>;

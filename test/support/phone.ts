@@ -1,34 +1,20 @@
-import * as nodeCrypto from 'node:crypto';
 import { createClient, type Client } from '@waxwing/client/client';
 import type { ClientParts, RawSocket, Sql } from '@waxwing/client/parts';
-import { createNodePrimitives } from '@waxwing/crypto/node-primitives';
 import { dumpSql } from '@waxwing/dev/stand-ins/dump-sql';
 import { memorySql } from '@waxwing/dev/stand-ins/memory-sql';
 import { memoryStore } from '@waxwing/dev/stand-ins/memory-store';
+import { nodePrimitives } from '@waxwing/dev/stand-ins/node-parts';
 import {
   switchableNetwork,
   type SwitchableNetwork,
 } from '@waxwing/dev/stand-ins/switchable-network';
-import { retry } from 'es-toolkit';
+import { until } from '@waxwing/dev/until';
 import { WebSocket } from 'ws';
 
-const primitives = createNodePrimitives(nodeCrypto);
-
-export interface PhoneOptions extends Partial<
-  Pick<ClientParts, 'serverUrl' | 'primitives' | 'sql'>
-> {
-  /** Lets a test watch or tamper with each socket that the phone opens. */
-  wrapSocket?: (socket: RawSocket) => RawSocket;
-}
-
-/** Waits, for 20 seconds at most. Unlike `expect.poll`, it works outside a test. */
-export const until = (what: string, check: () => unknown) =>
-  retry(
-    async () => {
-      if (!(await check())) throw new Error(`Gave up waiting until ${what}`);
-    },
-    { retries: 4000, delay: 5 },
-  );
+/** Parts to use in place of the usual, such as a socket that a test can tamper with. */
+export type PhoneOptions = Partial<
+  Pick<ClientParts, 'serverUrl' | 'openSocket' | 'primitives' | 'sql'>
+>;
 
 /** The real client on Node, with storage in memory that outlasts a restart. */
 export class Phone {
@@ -42,8 +28,7 @@ export class Phone {
     private readonly options: PhoneOptions & { serverUrl: string },
     public sql: Sql,
   ) {
-    const { wrapSocket = (socket) => socket } = options;
-    this.network = switchableNetwork((url) => wrapSocket(new WebSocket(url)));
+    this.network = switchableNetwork(options.openSocket ?? ((url) => new WebSocket(url)));
     this.client = createClient(this.parts);
   }
 
@@ -52,7 +37,7 @@ export class Phone {
     const clock = () => Date.now() + this.skewMs;
     const { openSocket } = network;
     return {
-      primitives,
+      primitives: nodePrimitives,
       ...this.options,
       sql,
       keyStore,
