@@ -4,7 +4,6 @@ import { CODE_DIGITS } from '@waxwing/shared/accounts/limits';
 export interface DeliveredCode {
   to: Address;
   code: string;
-  receivedAt: number;
 }
 
 const CODE = new RegExp(`\\b\\d{${CODE_DIGITS}}\\b`);
@@ -16,7 +15,7 @@ export class Inbox {
 
   receive(to: string, text: string) {
     const code = CODE.exec(text)?.[0];
-    if (code) this.codes.unshift({ to: parseAddress(to), code, receivedAt: Date.now() });
+    if (code) this.codes.unshift({ to: parseAddress(to), code });
   }
 
   /** The newest code for an address, in any of its spellings. */
