@@ -45,11 +45,12 @@ export interface Notice<Data extends z.ZodType = z.ZodType> {
   data: Data;
 }
 
+type Eventually<Value> = Value | Promise<Value>;
+
 /** What a handler returns: the output, or anything at all where the output is `nothing`. */
-export type Answer<Output extends z.ZodType> =
-  z.input<Output> extends Record<string, never>
-    ? unknown
-    : z.input<Output> | Promise<z.input<Output>>;
+export type Answer<Output extends z.ZodType> = Eventually<
+  z.input<Output> extends Record<string, never> ? unknown : z.input<Output>
+>;
 
 export const DEFAULT_MAX_BODY_BYTES = 16 * 1024;
 

@@ -7,7 +7,7 @@ import type { Socket } from '../socket/socket';
 import { StorageError } from '../store/records';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
-import type { Channel, Outgoing, Sealed } from './channel';
+import type { Channel, Sealed } from './channel';
 import { queueOf, type Queued } from './queue';
 
 export const MAX_RETRIES = 5;
