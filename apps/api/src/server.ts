@@ -2,6 +2,7 @@ import { authenticate } from './auth/authenticate';
 import type { Context } from './context';
 import { connect } from './db/connection';
 import { transact } from './db/transaction';
+import { groupGate } from './groups/gate';
 import { schedule } from './jobs';
 import type { ServerParts } from './parts';
 import { RateLimiter } from './rate-limiter';
@@ -14,7 +15,7 @@ import { Relay } from './relay/relay';
 import { createHttpServer } from './routes/http-server';
 import { createRouter } from './routes/router';
 import type { Settings } from './settings';
-import { groupGate, jobsOf, serveSubjects } from './subjects';
+import { jobsOf, serveSubjects } from './subjects';
 import { SocketRequests } from './ws/requests';
 import { serveSockets } from './ws/socket-server';
 
@@ -23,7 +24,7 @@ export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 /** Direct chats and groups commit apart, so that a long change to a roster delays no direct chat. */
 function commitByAddressee(context: Context, bus: Bus): Commit {
   const toDevices = createCommitter(context, bus, directGate);
-  const toGroup = createCommitter(context, bus, groupGate());
+  const toGroup = createCommitter(context, bus, groupGate(context));
   return (submission) => (submission.envelope.post ? toGroup(submission) : toDevices(submission));
 }
 

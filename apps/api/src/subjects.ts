@@ -1,12 +1,12 @@
-import { Refusal } from '@waxwing/shared/errors';
 import { authJobs } from './auth/jobs';
 import type { Context } from './context';
+import { groupJobs } from './groups/jobs';
 import type { Job } from './jobs';
 import type { ServerParts } from './parts';
 import { relayJobs } from './relay/discard';
-import type { Gate } from './relay/gate';
 import { serveAuth } from './routes/auth';
 import { serveContacts } from './routes/contacts';
+import { serveGroups } from './routes/groups';
 import { servePrekeys } from './routes/prekeys';
 import type { Router } from './routes/router';
 import { serveUsers } from './routes/users';
@@ -19,15 +19,18 @@ export interface Wiring {
   requests: SocketRequests;
 }
 
-export const groupGate = (): Gate => () => Promise.reject(new Refusal('NOT_FOUND'));
-
 /** Everything that the server answers. */
-export function serveSubjects({ context, parts, router }: Wiring) {
+export function serveSubjects({ context, parts, router, requests }: Wiring) {
   serveAuth(router, context, parts);
   serveUsers(router, context);
   serveContacts(router, context);
   servePrekeys(router, context);
+  serveGroups(router, requests, context);
 }
 
 /** Everything that it does unasked. */
-export const jobsOf = (context: Context): Job[] => [...relayJobs(context), ...authJobs(context)];
+export const jobsOf = (context: Context): Job[] => [
+  ...relayJobs(context),
+  ...authJobs(context),
+  ...groupJobs(context),
+];

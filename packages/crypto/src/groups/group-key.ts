@@ -48,20 +48,15 @@ export async function ifCommitted(primitives: Primitives, roster: Roster, groupK
 }
 
 /** Nothing on the path needs to be trusted, since the commitment settles the result. */
-export async function followKeyPath(
+export const followKeyPath = (
   primitives: Primitives,
   roster: Roster,
-  holder: { seatId: string; sealingKeys: KeyPair[] },
+  { seatId, sealing }: { seatId: string; sealing: KeyPair },
   { seal, salts }: KeyPath,
-): Promise<Uint8Array | undefined> {
-  const context = [roster.groupId, holder.seatId];
-  for (const keys of holder.sealingKeys) {
-    let groupKey = await unlessForged(() =>
-      hpkeOpen(primitives, keys, SEAL_LABEL, context, readBase64(seal)),
-    );
-    if (!groupKey) continue;
+) =>
+  unlessForged(async () => {
+    const context = [roster.groupId, seatId];
+    let groupKey = await hpkeOpen(primitives, sealing, SEAL_LABEL, context, readBase64(seal));
     for (const salt of salts) groupKey = await stepKey(primitives, groupKey, salt);
     return ifCommitted(primitives, roster, groupKey);
-  }
-  return undefined;
-}
+  });

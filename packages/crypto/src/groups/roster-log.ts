@@ -126,7 +126,7 @@ export async function extendLog(
   const { index, at, entry } = logged;
   const { change } = entry;
   demand(!roster.dissolved, 'DISSOLVED');
-  demand(change.type !== 'found' && index === roster.index + 1 && at >= roster.at, 'BAD_ENTRY');
+  demand(change.type !== 'found' && index === roster.index + 1 && at > roster.at, 'BAD_ENTRY');
   demand(!isAnchored(change) || entry.previous === roster.hash, 'STALE_ROSTER');
 
   const author = await authenticate(primitives, group, entry);

@@ -14,7 +14,8 @@ const BY_HAND: Rate = { count: 300, perMs: MINUTE_MS };
 const IN_EVERY_GROUP: Rate = { count: 6 * MAX_GROUPS_PER_ACCOUNT, perMs: MINUTE_MS };
 
 const inGroup = z.object({ groupId: uuid });
-const queryCount = z.coerce.number<number>().pipe(count);
+const place = z.int32().nonnegative();
+const inQuery = z.coerce.number<number>();
 const seatIds = z.array(uuid).min(1).max(MAX_SEATS_PER_ENTRY);
 const SEAT_LIST_BYTES = 32 * 1024;
 
@@ -49,8 +50,8 @@ export const writeEntry = defineEndpoint({
   maxBodyBytes: 2 * 1024 * 1024,
 });
 
-/** Reads stop at this place in the group's stream, so that the stream can take over from there. */
-const upTo = inGroup.extend({ seq: queryCount.optional() });
+/** Reads stop before this time in the group's stream, so that the stream can take over there. */
+const upTo = inGroup.extend({ before: inQuery.pipe(timestamp).optional() });
 
 export const readCheckpoint = defineEndpoint({
   method: 'GET',
@@ -63,7 +64,7 @@ export const readCheckpoint = defineEndpoint({
 export const readLog = defineEndpoint({
   method: 'GET',
   path: '/groups/:groupId/log',
-  input: upTo.extend({ from: queryCount }),
+  input: upTo.extend({ from: inQuery.pipe(place) }),
   output: z.object({ entries: z.array(loggedEntry), more: z.boolean() }),
   rate: IN_EVERY_GROUP,
 });
@@ -71,8 +72,8 @@ export const readLog = defineEndpoint({
 const membership = inGroup.extend({
   seatId: uuid,
   state: z.enum(['requested', 'active']),
-  /** The seat is older than this device, or too old for its first frames to be on their way. */
-  settled: z.boolean(),
+  /** False on a device that the account did not have when it joined. */
+  following: z.boolean(),
   sealingKey: publicKey,
   sealingKeyAgeMs: z.int(),
   rekeyWanted: z.boolean(),
@@ -92,7 +93,7 @@ export const followGroup = defineEndpoint({
   method: 'POST',
   path: '/groups/:groupId/follow',
   input: inGroup,
-  output: z.object({ seq: count }),
+  output: z.object({ from: timestamp }),
   rate: IN_EVERY_GROUP,
 });
 
@@ -120,7 +121,7 @@ export type KeyPath = z.infer<typeof keyPath>;
 /** On the socket, because after a rekey every member who is online asks at once. */
 export const findKeyPath = defineSocketRequest({
   name: 'group.key',
-  input: inGroup.extend({ index: count }),
+  input: inGroup.extend({ index: place }),
   output: z.object({ path: keyPath.optional() }),
   rate: IN_EVERY_GROUP,
 });
@@ -129,7 +130,7 @@ export const findKeyPath = defineSocketRequest({
 export const takeRekeyTurn = defineEndpoint({
   method: 'POST',
   path: '/groups/:groupId/rekey-turn',
-  input: inGroup,
+  input: inGroup.extend({ keyId: digest }),
   output: z.object({ granted: z.boolean() }),
   rate: IN_EVERY_GROUP,
 });
@@ -230,7 +231,10 @@ export const declineRequests = defineEndpoint({
 export const listMembers = defineEndpoint({
   method: 'GET',
   path: '/groups/:groupId/members',
-  input: inGroup.extend({ search: z.string().max(400).default(''), offset: queryCount.default(0) }),
+  input: inGroup.extend({
+    search: z.string().max(400).default(''),
+    offset: inQuery.pipe(place).default(0),
+  }),
   output: z.object({ members: z.array(memberProfile), nextOffset: count.optional() }),
   rate: BY_HAND,
 });

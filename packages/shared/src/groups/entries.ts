@@ -100,6 +100,6 @@ export const rosterEntry = z.strictObject({
 });
 export type RosterEntry = z.infer<typeof rosterEntry>;
 
-/** An entry with the place and time that the server gave it. */
+/** An entry as the server placed it. `at` falls between the `sentAt` of the posts around it. */
 export const loggedEntry = z.object({ index: count, at: timestamp, entry: rosterEntry });
 export type LoggedEntry = z.infer<typeof loggedEntry>;

@@ -33,3 +33,7 @@ export function refusePostKey(
   if (header.keyId !== key.id) return new Refusal('STALE_KEY');
   return rekeyDue ? new Refusal('REKEY_DUE') : undefined;
 }
+
+/** Admins are exempt only under their own name, or a quick alias would show itself to be one. */
+export const slowModeFor = (settings: Roster['settings'], author: Seat, anonymous: boolean) =>
+  isAdmin(author) && !anonymous ? 0 : settings.slowModeMs;

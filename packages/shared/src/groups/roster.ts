@@ -76,3 +76,9 @@ export const getsGroupKey = (holder: Seat): boolean => !holder.claim?.keyless;
 const RANKS: Record<Role, number> = { member: 0, admin: 1, owner: 2 };
 
 export const outranks = (actor: Role, subject: Role): boolean => RANKS[actor] > RANKS[subject];
+
+export const seesAccounts = ({ settings }: Roster, viewer: Seat): boolean =>
+  !settings.protection || isAdmin(viewer);
+
+/** Seats are stored by the first byte of their id: 40 to a row in the largest group. */
+export const shelfOf = (seatId: string): string => seatId.slice(0, 2);

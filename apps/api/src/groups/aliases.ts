@@ -1,0 +1,86 @@
+import { Refusal } from '@waxwing/shared/errors';
+import type { OwnAlias } from '@waxwing/shared/groups/endpoints';
+import { ALIAS_LIFETIME_DAYS } from '@waxwing/shared/groups/limits';
+import { DAY_MS } from '@waxwing/shared/time';
+import { and, eq, lte, sql } from 'drizzle-orm';
+import { randomInt } from 'node:crypto';
+import type { Caller, Context } from '../context';
+import type { Database } from '../db/connection';
+import { groupAliases, groupMembers } from '../db/schema/groups';
+import { isMember, requireAdmin, requireMember } from './membership';
+
+// Nothing here answers with the account or seat behind an alias, except to that account itself.
+
+/** Short enough to remember. Each clash widens the range tenfold. */
+const FIRST_ALIAS_RANGE = 1000;
+const LAST_ALIAS_RANGE = 1_000_000;
+
+export const dayOf = (time: number) => Math.floor(time / DAY_MS);
+
+export async function aliasFor(
+  db: Database,
+  { groupId, userId, day }: { groupId: string; userId: string; day: number },
+) {
+  const isOwn = and(
+    eq(groupAliases.groupId, groupId),
+    eq(groupAliases.userId, userId),
+    eq(groupAliases.day, day),
+  );
+  for (let range = FIRST_ALIAS_RANGE; ; range = Math.min(range * 10, LAST_ALIAS_RANGE)) {
+    const [held] = await db.select().from(groupAliases).where(isOwn);
+    if (held) return held.alias;
+    const drawn = { groupId, userId, day, alias: randomInt(1, range) };
+    await db.insert(groupAliases).values(drawn).onConflictDoNothing();
+  }
+}
+
+export async function drawAlias(
+  { db, clock }: Context,
+  { userId }: Caller,
+  groupId: string,
+): Promise<OwnAlias> {
+  const { member, roster } = await requireMember(db, groupId, { userId });
+  if (!roster.settings.anonymousAllowed) throw new Refusal('ANONYMOUS_OFF');
+  const day = dayOf(clock());
+  const mutedUntil = member.aliasMutedUntil ?? 0;
+  return {
+    alias: await aliasFor(db, { groupId, userId, day }),
+    expiresAt: (day + 1) * DAY_MS,
+    mutedUntil: mutedUntil > clock() ? mutedUntil : undefined,
+  };
+}
+
+/** The answer is the same whether or not the author is already muted, or still a member. */
+export async function muteAlias(
+  { db, clock }: Context,
+  caller: Caller,
+  mute: { groupId: string; alias: number; sentAt: number; durationMs: number },
+) {
+  const { groupId, alias, sentAt, durationMs } = mute;
+  await requireAdmin(db, groupId, caller);
+  const [author] = await db
+    .select({ userId: groupAliases.userId })
+    .from(groupAliases)
+    .where(
+      and(
+        eq(groupAliases.groupId, groupId),
+        eq(groupAliases.alias, alias),
+        lte(groupAliases.day, dayOf(Math.min(sentAt, clock()))),
+      ),
+    );
+  if (!author) throw new Refusal('ALIAS_EXPIRED');
+  await db
+    .update(groupMembers)
+    .set({
+      aliasMutedUntil: sql`greatest(${groupMembers.aliasMutedUntil}, ${clock() + durationMs})`,
+    })
+    .where(isMember(groupId, author));
+}
+
+export async function forgetAliases({ db, clock }: Context) {
+  await db.delete(groupAliases).where(lte(groupAliases.day, dayOf(clock()) - ALIAS_LIFETIME_DAYS));
+  await db
+    .update(groupMembers)
+    .set({ aliasMutedUntil: null })
+    .where(lte(groupMembers.aliasMutedUntil, clock()));
+}

@@ -1,0 +1,89 @@
+import { extendLog } from '@waxwing/crypto/groups/roster-log';
+import { Refusal } from '@waxwing/shared/errors';
+import type { Submission } from '@waxwing/shared/groups/endpoints';
+import type { RosterEntry } from '@waxwing/shared/groups/entries';
+import { MEMBER_ENTRY_RATE, MUTE_RATE } from '@waxwing/shared/groups/limits';
+import { isAdmin } from '@waxwing/shared/groups/roster';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import type { Caller, Context } from '../context';
+import { groupEntries, groups } from '../db/schema/groups';
+import { primitives } from '../primitives';
+import { carryOut } from './consequences';
+import { publishEntry } from './log-writer';
+import { findStanding, lockGroup, type GroupRow, type MemberRow } from './membership';
+import { rekeyScheduleAfter } from './rekey-schedule';
+import { saveSeats, seatsOf } from './seat-table';
+
+/** How far back a repeated request finds its entry. Repeats come within seconds. */
+const REPEAT_WINDOW_ENTRIES = 100;
+
+type Amendment = Submission & { groupId: string };
+
+async function spendAllowance(
+  { limiter, clock }: Context,
+  group: GroupRow,
+  member: MemberRow,
+  { change }: RosterEntry,
+) {
+  const who = `${group.id}:${member.userId}`;
+  if (change.type === 'mute' && change.durationMs > 0) await limiter.spend('mute', who, MUTE_RATE);
+  const rekeyWanted = group.roster.rekeyDue || (group.rekeyAt ?? Infinity) <= clock();
+  const servesOthers =
+    ('newcomers' in change && change.newcomers.length > 0) ||
+    (change.type === 'rekey' && rekeyWanted);
+  if (isAdmin(member.seat) || servesOthers || change.type === 'leave') return;
+  await limiter.spend('group entry', who, MEMBER_ENTRY_RATE);
+}
+
+function append(context: Context, caller: Caller, { groupId, entry, ...attached }: Amendment) {
+  return context.transact(async (tx) => {
+    const group = await lockGroup(context, tx, groupId);
+    const member = (await findStanding(tx, groupId, caller))?.member;
+    if (!member || member.state === 'removed') throw new Refusal('NOT_A_MEMBER');
+    if (member.seatId !== entry.author) {
+      throw new Refusal('BAD_ENTRY', { message: 'The author is not the seat of this account.' });
+    }
+
+    const logged = { index: group.roster.index + 1, at: group.now, entry };
+    const before = { roster: group.roster, seats: seatsOf(tx, groupId) };
+    const outcome = await extendLog(primitives, before, logged);
+    await spendAllowance(context, group, member, entry);
+
+    const accepted = { logged, outcome, ...attached };
+    const { roster } = outcome;
+    const schedule = rekeyScheduleAfter(group, logged, roster);
+    await tx
+      .update(groups)
+      .set({ roster, ...schedule })
+      .where(eq(groups.id, groupId));
+    await publishEntry(context, tx, accepted, await saveSeats(tx, logged, outcome));
+    await carryOut(context, tx, group.roster, accepted);
+    return { index: logged.index };
+  });
+}
+
+async function findRepeated({ db }: Context, { groupId, entry }: Amendment) {
+  const recent = db
+    .select({ index: groupEntries.index, entry: groupEntries.entry })
+    .from(groupEntries)
+    .where(eq(groupEntries.groupId, groupId))
+    .orderBy(desc(groupEntries.index))
+    .limit(REPEAT_WINDOW_ENTRIES)
+    .as('recent');
+  const [repeated] = await db
+    .select({ index: recent.index })
+    .from(recent)
+    .where(eq(sql`${recent.entry} ->> 'signature'`, entry.signature));
+  return repeated;
+}
+
+/** An entry that is already in the log gets its first answer again. */
+export async function amendRoster(context: Context, caller: Caller, amendment: Amendment) {
+  try {
+    return await append(context, caller, amendment);
+  } catch (error) {
+    const repeated = error instanceof Refusal && (await findRepeated(context, amendment));
+    if (repeated) return repeated;
+    throw error;
+  }
+}
