@@ -1,8 +1,12 @@
 import type { ErrorCode } from '@waxwing/shared/errors';
 import { accountErrors } from './en/account-errors';
+import { chats, picker } from './en/chats';
 import { common, commonErrors, tabs } from './en/common';
-import { conversationErrors } from './en/conversation';
+import { contacts } from './en/contacts';
+import { conversation, conversationErrors } from './en/conversation';
 import { groupErrors } from './en/groups';
+import { me } from './en/me';
+import { onboarding } from './en/onboarding';
 
 const errors = {
   ...accountErrors,
@@ -11,4 +15,14 @@ const errors = {
   ...groupErrors,
 } satisfies Record<ErrorCode, string>;
 
-export const english = { common, errors, tabs };
+export const english = {
+  chats,
+  common,
+  contacts,
+  conversation,
+  errors,
+  me,
+  onboarding,
+  picker,
+  tabs,
+};

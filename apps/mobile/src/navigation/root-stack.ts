@@ -1,7 +1,54 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ClientState } from '@waxwing/client/account/state';
+import { useClientState } from '../hooks/services';
+import { chatRoutes } from '../screens/chats/routes';
+import { contactRoutes } from '../screens/contacts/routes';
+import { conversationRoutes } from '../screens/conversation/routes';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
+import { meRoutes } from '../screens/me/routes';
+import {
+  otherAccountRoutes,
+  otherDeviceRoutes,
+  profileSetupRoutes,
+  signInRoutes,
+} from '../screens/onboarding/routes';
+import { guardScreen } from './guard-screen';
+import { tabs } from './tabs';
+
+const whileClientIs = (status: ClientState['status']) =>
+  function useHasStatus() {
+    return useClientState((state) => state.status === status);
+  };
 
 export const rootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
-  screens: { Launch: LaunchScreen },
+  screenOptions: ({ theme }) => ({
+    headerShown: false,
+    statusBarStyle: theme.dark ? 'light' : 'dark',
+  }),
+  screenLayout: guardScreen,
+  groups: {
+    starting: { if: whileClientIs('starting'), screens: { Launch: LaunchScreen } },
+    signedOut: { if: whileClientIs('signedOut'), screens: signInRoutes },
+    otherAccount: { if: whileClientIs('otherAccount'), screens: otherAccountRoutes },
+    otherDevice: { if: whileClientIs('otherDevice'), screens: otherDeviceRoutes },
+    settingUp: { if: whileClientIs('settingUp'), screens: profileSetupRoutes },
+    signedIn: {
+      if: whileClientIs('signedIn'),
+      screens: {
+        Tabs: tabs,
+        ...chatRoutes,
+        ...contactRoutes,
+        ...conversationRoutes,
+        ...meRoutes,
+      },
+    },
+  },
 });
+
+type RootStack = typeof rootStack;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStack {
+    config: RootStack['config'];
+  }
+}

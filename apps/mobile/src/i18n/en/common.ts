@@ -13,11 +13,20 @@ export const common = {
   tryAgain: 'Try again',
   unexpectedError: 'Something went wrong. Try again.',
   waitingForConnection: 'Waiting for a connection',
+  waitingForStorage:
+    'Your chats are safe, but cannot be opened just now. Unlock your phone, and Waxwing will try again.',
   yesterday: 'Yesterday',
   you: 'You',
 } as const;
 
-export const tabs = { Chats: 'Chats', Contacts: 'Contacts', Me: 'Me' } as const;
+export const tabs = {
+  Chats: 'Chats',
+  Contacts: 'Contacts',
+  Me: 'Me',
+  requests_one: '{{count, number}} request',
+  requests_other: '{{count, number}} requests',
+  unread: '{{count, number}} unread',
+} as const;
 
 export const commonErrors = {
   BAD_REQUEST: 'Waxwing could not accept that. Check it and try again.',

@@ -1,0 +1,3 @@
+import { NewChatScreen } from './NewChatScreen';
+
+export const chatRoutes = { NewChat: NewChatScreen };

@@ -1,0 +1,14 @@
+import type { ConversationRef } from '@waxwing/client/messaging/channel';
+import { PersonName } from '../../components/PersonName';
+import type { TextProps } from '../../components/Text';
+import { useChatName } from '../../queries/names';
+
+type ChatNameProps = { chat: ConversationRef } & Pick<
+  TextProps,
+  'variant' | 'maxFontSizeMultiplier'
+>;
+
+/** The other person's name, or the group's in the same style. */
+export function ChatName({ chat, ...text }: ChatNameProps) {
+  return <PersonName person={{ nickname: useChatName(chat) }} {...text} />;
+}

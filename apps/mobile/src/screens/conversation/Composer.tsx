@@ -1,0 +1,34 @@
+import type { ConversationRef } from '@waxwing/client/messaging/channel';
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { themedStyles } from '../../theme/theme';
+import { size, space } from '../../theme/tokens';
+import { TextComposer } from './TextComposer';
+import { useSendingObstacle } from './use-sending-obstacle';
+
+export function Composer({ chat }: { chat: ConversationRef }) {
+  const styles = useStyles();
+  const obstacle = useSendingObstacle(chat);
+  return (
+    <View style={styles.bar}>
+      {obstacle ? (
+        <Text role="status" variant="caption" tone="quiet" centered>
+          {obstacle}
+        </Text>
+      ) : (
+        <TextComposer chat={chat} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  bar: {
+    minHeight: size.target + 2 * space.m,
+    justifyContent: 'center',
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    borderTopWidth: size.hairline,
+    borderColor: theme.hairline,
+  },
+}));

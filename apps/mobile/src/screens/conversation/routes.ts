@@ -1,0 +1,3 @@
+import { ConversationScreen } from './ConversationScreen';
+
+export const conversationRoutes = { Conversation: ConversationScreen };

@@ -1,0 +1,11 @@
+import type { ConversationRef } from '@waxwing/client/messaging/channel';
+import { useTranslation } from 'react-i18next';
+import { useContact } from '../../queries/contacts';
+
+/** Why I cannot write in this chat, if so. The server enforces it; this only explains. */
+export function useSendingObstacle(chat: ConversationRef): string | undefined {
+  const { t } = useTranslation();
+  const contact = useContact(chat.id).data;
+  if (!contact || contact.state === 'accepted') return undefined;
+  return t(contact.state === 'blocked' ? 'conversation.blocked' : 'conversation.notAContact');
+}
