@@ -50,6 +50,8 @@ export async function spendCode(
     if (!issued || issued.expiresAt <= context.clock()) return 'CODE_EXPIRED';
     if (issued.wrongGuesses >= MAX_CODE_GUESSES) return 'TOO_MANY_GUESSES';
     if (issued.codeHash !== digest(context, 'code', address.value, code)) {
+      // As if there were no code, or a guess would show who has just signed in.
+      if (issued.usedByAttempt) return 'CODE_EXPIRED';
       const wrongGuesses = issued.wrongGuesses + 1;
       await tx.update(signInCodes).set({ wrongGuesses }).where(ofAddress);
       return 'WRONG_CODE';
