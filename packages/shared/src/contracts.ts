@@ -23,6 +23,8 @@ export interface Endpoint<
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   maxBodyBytes?: number;
+  /** Which body is raw bytes in place of JSON: the input's `bytes`, or the whole output. */
+  binary?: 'input' | 'output';
 }
 
 /** A question asked over the socket and answered by one `reply` or `error` frame. */
@@ -53,6 +55,8 @@ export type Answer<Output extends z.ZodType> = Eventually<
 >;
 
 export const DEFAULT_MAX_BODY_BYTES = 16 * 1024;
+
+export const BINARY_CONTENT_TYPE = 'application/octet-stream';
 
 export const defineEndpoint = <Input extends z.ZodType, Output extends z.ZodType>(
   endpoint: Endpoint<Input, Output>,

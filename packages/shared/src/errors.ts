@@ -1,5 +1,6 @@
 import { accountErrors } from './accounts/errors';
 import { groupErrors } from './groups/errors';
+import { mediaErrors } from './media/errors';
 import { messageErrors } from './messages/errors';
 import { relayErrors } from './relay/errors';
 
@@ -17,6 +18,7 @@ const ERRORS = {
   ...relayErrors,
   ...messageErrors,
   ...groupErrors,
+  ...mediaErrors,
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -34,3 +34,9 @@ const base64Between = (minBytes: number, maxBytes: number) =>
 export const base64UpTo = (maxBytes: number) => base64Between(0, maxBytes);
 
 export const base64Of = (bytes: number) => base64Between(bytes, bytes);
+
+export const bytesUpTo = (maxBytes: number) =>
+  z.custom<Uint8Array>(
+    (value) => value instanceof Uint8Array && value.length > 0 && value.length <= maxBytes,
+    `Expected 1 to ${maxBytes} bytes`,
+  );

@@ -3,6 +3,7 @@ import { and, eq, inArray, ne, not, sql } from 'drizzle-orm';
 import { given } from '../db/many';
 import { envelopes } from '../db/schema/relay';
 import type { Transaction } from '../db/transaction';
+import { dropAttachmentsBetween } from '../media/discard';
 import { addresseesOf, type Gate, type Submission } from './gate';
 import type { Delivery } from './stream-writer';
 
@@ -101,7 +102,10 @@ export const directGate: Gate = async (tx, submissions) => {
       return { deliveries: deliveriesOf(submission, standing), sentAfter };
     },
     async finish() {
-      for (const wipe of wipes) await dropQueuedMessages(tx, ...wipe);
+      for (const [senderId, standing] of wipes) {
+        await dropQueuedMessages(tx, senderId, standing);
+        await dropAttachmentsBetween(tx, senderId, standing.recipientId);
+      }
     },
   };
 };

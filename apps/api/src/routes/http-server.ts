@@ -1,4 +1,5 @@
 import helmet from '@fastify/helmet';
+import { BINARY_CONTENT_TYPE } from '@waxwing/shared/contracts';
 import { Refusal } from '@waxwing/shared/errors';
 import { fastify, type FastifyError, type FastifyReply } from 'fastify';
 import type { Context } from '../context';
@@ -22,6 +23,14 @@ export async function createHttpServer({ settings, log }: Context) {
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((_, reply) => refuse(reply, new Refusal('NOT_FOUND')));
   app.removeContentTypeParser('text/plain');
+  app.addContentTypeParser(BINARY_CONTENT_TYPE, { parseAs: 'buffer' }, (_, bytes, done) =>
+    done(null, { bytes }),
+  );
+  // Or a phone's HTTP library would keep answers on disk, unencrypted.
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   await app.register(helmet);
   return { app };
 }

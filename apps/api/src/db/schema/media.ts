@@ -1,0 +1,24 @@
+import { customType, integer, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { wholeNumber } from './columns';
+
+const bytea = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+
+export const attachments = pgTable('attachments', {
+  id: uuid('id').primaryKey(),
+  ownerId: uuid('owner_id').notNull(),
+  conversationId: uuid('conversation_id').notNull(),
+  partCount: integer('part_count').notNull(),
+  createdAt: wholeNumber('created_at').notNull(),
+});
+
+export const attachmentParts = pgTable('attachment_parts', {
+  attachmentId: uuid('attachment_id').notNull(),
+  position: integer('position').notNull(),
+  bytes: bytea('bytes').notNull(),
+});
+
+export const avatars = pgTable('avatars', {
+  id: uuid('id').primaryKey(),
+  userId: uuid('user_id').notNull(),
+  bytes: bytea('bytes').notNull(),
+});
