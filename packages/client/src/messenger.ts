@@ -6,16 +6,9 @@ import { createReceipts } from './conversations/receipts';
 import { createCore, type Session } from './core';
 import { Devices } from './devices/devices';
 import { createDirectChannel } from './direct/channel';
-import type { Channel } from './messaging/channel';
+import { createGroups } from './groups/groups';
 
 export type Messenger = Awaited<ReturnType<typeof createMessenger>>;
-
-const idle: Channel = {
-  prepare: () => Promise.resolve(),
-  seal: () => Promise.resolve('later'),
-  reseal: () => Promise.resolve('never'),
-  read: () => Promise.resolve(() => undefined),
-};
 
 /** Everything that a signed-in device can do. It works from the store, with or without a network. */
 export async function createMessenger(session: Session) {
@@ -28,9 +21,10 @@ export async function createMessenger(session: Session) {
   const receipts = createReceipts(core);
   const conversations = createConversations(core, receipts);
   const messages = createMessages(core, receipts);
+  const { groups, channel: groupChannel } = createGroups(core, devices);
   showExpiry(core);
 
-  const channels = { direct: createDirectChannel(core, devices), group: idle };
+  const channels = { direct: createDirectChannel(core, devices), group: groupChannel };
   inbox.start(channels);
   await outbox.start(channels);
   core.inBackground(socket.run(closing.signal));
@@ -41,6 +35,7 @@ export async function createMessenger(session: Session) {
     conversations,
     messages,
     receipts,
+    groups,
     connection: socket.connection,
     now: core.now,
     /** Calls back with the names of the shelves that each write changed. */

@@ -1,39 +1,32 @@
-import type { Membership } from '@waxwing/shared/groups/endpoints';
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import type { OwnGroups } from '@waxwing/shared/groups/endpoints';
+import { and, eq } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
 import type { Caller, Context } from '../context';
 import { groupMembers, groups } from '../db/schema/groups';
 import { cursors } from '../db/schema/relay';
 import { lockGroup, requireMember } from './membership';
 
 /** What a device checks after connecting, to find the upkeep that each of its groups needs. */
-export async function listMemberships({ db, clock }: Context, { userId, deviceId }: Caller) {
-  const { groupId, seatId, state, sealingKey, sealingKeyAt } = groupMembers;
-  const isFollowed = and(
-    eq(cursors.deviceId, deviceId),
-    eq(cursors.streamId, groupId),
-    isNull(cursors.until),
-  );
+export async function listMemberships({ db, clock }: Context, caller: Caller): Promise<OwnGroups> {
   const rows = await db
-    .select({
-      ...{ groupId, seatId, state, sealingKey, sealingKeyAt },
-      rekeyAt: groups.rekeyAt,
-      cursor: cursors.seq,
-    })
+    .select({ member: groupMembers, rekeyAt: groups.rekeyAt, cursor: cursors })
     .from(groupMembers)
-    .innerJoin(groups, eq(groups.id, groupId))
-    .leftJoin(cursors, isFollowed)
-    .where(and(eq(groupMembers.userId, userId), ne(state, 'removed')));
+    .innerJoin(groups, eq(groups.id, groupMembers.groupId))
+    .leftJoin(cursors, and(eq(cursors.deviceId, caller.deviceId), eq(cursors.streamId, groups.id)))
+    .where(eq(groupMembers.userId, caller.userId));
+  const [former, current] = partition(rows, ({ member }) => member.state === 'removed');
   const now = clock();
-  const memberships = rows.map((row): Membership => ({
-    groupId: row.groupId,
-    seatId: row.seatId,
-    state: row.state === 'active' ? 'active' : 'requested',
-    following: row.cursor !== null,
-    sealingKey: row.sealingKey.publicKey,
-    sealingKeyAgeMs: now - row.sealingKeyAt,
-    rekeyWanted: (row.rekeyAt ?? Infinity) <= now,
-  }));
-  return { memberships };
+  return {
+    memberships: current.map(({ member, rekeyAt, cursor }) => ({
+      groupId: member.groupId,
+      state: member.state === 'active' ? 'active' : 'requested',
+      following: cursor?.until === null,
+      sealingKey: member.sealingKey.publicKey,
+      sealingKeyAgeMs: now - member.sealingKeyAt,
+      rekeyWanted: (rekeyAt ?? Infinity) <= now,
+    })),
+    draining: former.flatMap(({ cursor }) => cursor?.streamId ?? []),
+  };
 }
 
 export function followGroup(context: Context, caller: Caller, groupId: string) {

@@ -1,6 +1,11 @@
 import type { LoggedEntry } from '@waxwing/shared/groups/entries';
 import { choreOffered } from '@waxwing/shared/groups/events';
-import { KEY_PERIOD_MS, REKEY_AFTER_LEAVE_MS, REKEY_TURN_MS } from '@waxwing/shared/groups/limits';
+import {
+  KEY_PERIOD_MS,
+  MEMBER_ENTRY_RATE,
+  REKEY_AFTER_LEAVE_MS,
+  REKEY_TURN_MS,
+} from '@waxwing/shared/groups/limits';
 import type { Roster } from '@waxwing/shared/groups/roster';
 import { HOUR_MS } from '@waxwing/shared/time';
 import { and, between, eq, isNull, lte, sql } from 'drizzle-orm';

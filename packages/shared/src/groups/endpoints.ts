@@ -70,7 +70,6 @@ export const readLog = defineEndpoint({
 });
 
 const membership = inGroup.extend({
-  seatId: uuid,
   state: z.enum(['requested', 'active']),
   /** False on a device that the account did not have when it joined. */
   following: z.boolean(),
@@ -80,11 +79,18 @@ const membership = inGroup.extend({
 });
 export type Membership = z.infer<typeof membership>;
 
+const ownGroups = z.object({
+  memberships: z.array(membership),
+  /** Groups that I am no longer in, but whose streams this device has yet to finish. */
+  draining: z.array(uuid),
+});
+export type OwnGroups = z.infer<typeof ownGroups>;
+
 export const listMemberships = defineEndpoint({
   method: 'GET',
   path: '/groups',
   input: nothing,
-  output: z.object({ memberships: z.array(membership) }),
+  output: ownGroups,
   rate: BY_HAND,
 });
 

@@ -1,0 +1,64 @@
+import { sealPost, type Voice } from '@waxwing/crypto/groups/post';
+import { loadKeys, storeKeys } from '@waxwing/crypto/stored-keys';
+import { fromBase64 } from '@waxwing/shared/bytes';
+import { isRefusal } from '@waxwing/shared/errors';
+import type { Channel, Outgoing } from '../messaging/channel';
+import type { Transaction } from '../store/transaction';
+import type { GroupContext } from './context';
+import { readHolding } from './holding';
+import { readPage } from './receiving';
+import { groupRecords, lastPosts, oneUseKeysOf } from './shelves';
+import type { Upkeep } from './upkeep';
+
+async function anonymousVoice(
+  { parts, history }: GroupContext,
+  tx: Transaction,
+  { id, conversation }: Outgoing,
+): Promise<Voice> {
+  const shelf = oneUseKeysOf(conversation.id);
+  const keys = (await tx.get(shelf, id)) ?? storeKeys(await parts.primitives.generateSigningKeys());
+  tx.put(shelf, { ...keys, postId: id });
+  await history.update(tx, conversation, id, (post) => ({ ...post, authorKey: keys.publicKey }));
+  return { keys: loadKeys(keys) };
+}
+
+/**
+ * Sending only ever waits for a key, and never makes one: an anonymous post must not be followed
+ * by a signed entry from its author.
+ */
+export function createChannel(context: GroupContext, upkeep: Upkeep): Channel {
+  const { store, outbox, parts, readingLock } = context;
+  return {
+    prepare: () => Promise.resolve(),
+
+    async seal(tx, item, plaintext) {
+      const groupId = item.conversation.id;
+      const { roster, seat, signing, groupKey } = await readHolding(tx, groupId);
+      if (!groupKey || !signing || seat.invitedBy || roster.rekeyDue) return 'later';
+      const anonymous = item.anonymous ? true : undefined;
+      const voice = anonymous
+        ? await anonymousVoice(context, tx, item)
+        : { seatId: seat.id, keys: signing };
+      const keyId = roster.key.id;
+      const place = { groupId, keyId, postId: item.id, groupKey: fromBase64(groupKey.secret) };
+      const sealed = await sealPost(parts.primitives, place, voice, plaintext);
+      return { to: groupId, post: { keyId, anonymous }, ...sealed };
+    },
+
+    async reseal({ conversation, sealed }, refusal) {
+      if (!isRefusal(refusal, 'STALE_KEY', 'REKEY_DUE')) return 'never';
+      const record = await store.get(groupRecords, conversation.id);
+      if (record?.roster.key.id !== sealed?.post?.keyId) outbox.wake(conversation.id);
+      return 'later';
+    },
+
+    async onSent(tx, { conversation: { id: groupId }, anonymous }, { sentAt }) {
+      if (!(await tx.get(groupRecords, groupId))?.roster.settings.slowModeMs) return;
+      const before = await tx.get(lastPosts, groupId);
+      tx.put(lastPosts, { ...before, groupId, [anonymous ? 'anonymousAt' : 'namedAt']: sentAt });
+    },
+
+    read: (groupId, page) =>
+      readingLock(groupId).runExclusive(() => readPage(context, groupId, page, upkeep.react)),
+  };
+}

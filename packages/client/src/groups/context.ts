@@ -1,0 +1,13 @@
+import type { Mutex } from 'async-mutex';
+import type { Core } from '../core';
+import type { Devices } from '../devices/devices';
+
+export interface GroupContext extends Core {
+  devices: Devices;
+  /** Held while a group's log is read, by the stream or outside it. */
+  readingLock: (groupId: string) => Mutex;
+  /** Held while this device looks after its seat, so that it does no chore twice. */
+  choreLock: (groupId: string) => Mutex;
+  /** Held while this device seals a new group key. It may be taken inside the other, not around. */
+  keyLock: (groupId: string) => Mutex;
+}

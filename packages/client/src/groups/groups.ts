@@ -1,0 +1,96 @@
+import { draftFounding } from '@waxwing/crypto/groups/founding';
+import {
+  declineRequests,
+  drawAlias,
+  foundGroup,
+  listRequests,
+  muteAlias,
+} from '@waxwing/shared/groups/endpoints';
+import { requestsChanged } from '@waxwing/shared/groups/events';
+import { MEMBER_CAP } from '@waxwing/shared/groups/limits';
+import { checkGroupName } from '@waxwing/shared/groups/typed';
+import { Mutex } from 'async-mutex';
+import { memoize } from 'es-toolkit';
+import mitt from 'mitt';
+import type { Core } from '../core';
+import type { Devices } from '../devices/devices';
+import { addContacts, approve } from './admitting';
+import { enact } from './amend';
+import { createChannel } from './channel';
+import type { GroupContext } from './context';
+import { createJoining } from './joining';
+import { keepKeys, receiveKeyLetters } from './key-letters';
+import { holdSeatKeys } from './keyring';
+import { createLinks } from './links';
+import { createMembers } from './members';
+import { createModeration } from './moderation';
+import { readNicknames } from './nicknames';
+import { Upkeep } from './upkeep';
+import { readGroups, type Group } from './view';
+import { logReaches } from './waiting';
+
+export type Groups = ReturnType<typeof createGroups>['groups'];
+
+const lockPerGroup = () => memoize<(groupId: string) => Mutex>(() => new Mutex());
+
+async function found(context: GroupContext, typedName: string, memberCap: number) {
+  const terms = { name: checkGroupName(typedName), memberCap };
+  const { groupId, seatKeys, submission } = await draftFounding(context.parts.primitives, terms);
+  await keepKeys(context, groupId, holdSeatKeys(seatKeys, context.now()));
+  await context.api.call(foundGroup, submission);
+  await logReaches(context, groupId, 0);
+  return groupId;
+}
+
+function createRequests(context: GroupContext) {
+  const { api, socket } = context;
+  const events = mitt<{ changed: string }>();
+  socket.onNotice(requestsChanged, ({ groupId }) => events.emit('changed', groupId));
+  return {
+    list: (groupId: string) => api.call(listRequests, { groupId }),
+    approve: (groupId: string, seatIds: string[]) => approve(context, groupId, seatIds),
+    approveAll: (groupId: string) => approve(context, groupId),
+    decline: (groupId: string, seatIds: string[]) =>
+      api.call(declineRequests, { groupId, seatIds }),
+    /** Calls back when a group's list has changed on the server. Returns the way to stop. */
+    watch(listener: (groupId: string) => void) {
+      events.on('changed', listener);
+      return () => events.off('changed', listener);
+    },
+  };
+}
+
+export function createGroups(core: Core, devices: Devices) {
+  const context: GroupContext = {
+    ...core,
+    devices,
+    readingLock: lockPerGroup(),
+    choreLock: lockPerGroup(),
+    keyLock: lockPerGroup(),
+  };
+  const upkeep = new Upkeep(context);
+  receiveKeyLetters(context, upkeep.soon);
+
+  const groups = {
+    get: async (groupId: string): Promise<Group | undefined> =>
+      (await readGroups(core, [groupId]))[0],
+    getMany: (groupIds: readonly string[]) => readGroups(core, groupIds),
+    nicknames: (groupId: string, seatIds: string[]) => readNicknames(core, groupId, seatIds),
+
+    create: (name: string, memberCap = MEMBER_CAP) => found(context, name, memberCap),
+    add: (groupId: string, userIds: string[]) => addContacts(context, groupId, userIds),
+    leave: (groupId: string) => enact(core, groupId, { type: 'leave' }),
+    ...createModeration(context),
+
+    /** The number that my anonymous posts carry today. */
+    myAlias: (groupId: string) => core.api.call(drawAlias, { groupId }),
+    muteAlias: (groupId: string, post: { alias: number; sentAt: number }, durationMs: number) =>
+      core.api.call(muteAlias, { groupId, ...post, durationMs }),
+
+    members: createMembers(core),
+    links: createLinks(context),
+    joining: createJoining(context),
+    requests: createRequests(context),
+  };
+  return { groups, channel: createChannel(context, upkeep) };
+}

@@ -1,0 +1,97 @@
+import { Refusal } from '@waxwing/shared/errors';
+import { followGroup, listMemberships, type Membership } from '@waxwing/shared/groups/endpoints';
+import { KEY_PERIOD_MS } from '@waxwing/shared/groups/limits';
+import { HOUR_MS } from '@waxwing/shared/time';
+import { difference } from 'es-toolkit';
+import { isPassing, reportFault } from '../faults';
+import type { Shelf } from '../store/shelf';
+import { tend } from './chores';
+import type { GroupContext } from './context';
+import { readHolding } from './holding';
+import { pursueJoin } from './joining';
+import { replaceSealingKey, secureSeat, shareWithNewDevices, startOverIfKeyless } from './own-seat';
+import { closeVanished, pruneKeys } from './pruning';
+import { Reading } from './reading';
+import { groupRecords } from './shelves';
+import { breather } from './slices';
+
+/** By now a new seat's keys and first frames have either arrived or never will. */
+const IN_FLIGHT_MS = HOUR_MS;
+
+/** Groups that my account joined without this device, until it has taken them up in full. */
+const adoptions: Shelf<string> = { name: 'group-adoptions', keyOf: (groupId) => groupId };
+
+/** Moves a group on outside its stream: along the log to a time, and then to the key in force. */
+const refresh = (context: GroupContext, groupId: string, from?: () => Promise<number>) =>
+  context.readingLock(groupId).runExclusive(async () => {
+    const before = await from?.();
+    const reading = await Reading.begin(context, groupId, before);
+    if (before) await reading.catchUp(before);
+    const save = await reading.conclude();
+    await context.store.write(async (tx) => {
+      if (await reading.isOvertaken(tx)) return;
+      await save(tx);
+      await reading.story()(tx);
+    });
+  });
+
+async function adopt(context: GroupContext, groupId: string) {
+  const { api, store } = context;
+  await store.write((tx) => tx.put(adoptions, groupId));
+  await refresh(context, groupId, async () => (await api.call(followGroup, { groupId })).from);
+  await secureSeat(context, groupId);
+  await startOverIfKeyless(context, groupId);
+  await store.write((tx) => tx.delete(adoptions, groupId));
+}
+
+async function visit(context: GroupContext, membership: Membership) {
+  const { store } = context;
+  const { groupId, following, sealingKeyAgeMs, rekeyWanted } = membership;
+  const record = await store.get(groupRecords, groupId);
+  const isSettled = sealingKeyAgeMs > IN_FLIGHT_MS;
+  if (!following || (isSettled && !record?.seat) || (await store.get(adoptions, groupId))) {
+    await adopt(context, groupId);
+  } else if (!record?.seat) {
+    return;
+  } else if (!record.groupKey) {
+    await refresh(context, groupId);
+  }
+
+  await tend(context, groupId, rekeyWanted);
+  const holding = await readHolding(store, groupId);
+  if (isSettled && !holding.signing) await startOverIfKeyless(context, groupId);
+  await shareWithNewDevices(context, holding);
+  if (sealingKeyAgeMs >= KEY_PERIOD_MS) await replaceSealingKey(context, groupId);
+}
+
+/** Compares each of my groups with the server's list, and mends what the stream cannot. */
+export async function makeRounds(context: GroupContext) {
+  const { api, store, parts, signal, choreLock } = context;
+  const seated = (await store.list(groupRecords)).filter(({ seat }) => seat);
+  const { memberships, draining } = await api.call(listMemberships, {});
+  const vanished = difference(
+    seated.map(({ roster }) => roster.groupId),
+    [...memberships.map(({ groupId }) => groupId), ...draining],
+  );
+  await store.write(async (tx) => {
+    await closeVanished(tx, vanished);
+    await pruneKeys(tx, { memberships, draining }, context.now());
+  });
+  for (const groupId of vanished) context.outbox.wake(groupId);
+
+  const breathe = breather(parts.clock);
+  let unfinished = false;
+  for (const membership of memberships) {
+    const { groupId, state } = membership;
+    await breathe();
+    try {
+      if (state === 'requested') context.inBackground(pursueJoin(context, groupId));
+      else await choreLock(groupId).runExclusive(() => visit(context, membership));
+    } catch (error) {
+      if (signal.aborted) return;
+      reportFault(error);
+      unfinished ||= isPassing(error);
+    }
+  }
+  if (unfinished) throw new Refusal('UNREACHABLE');
+}

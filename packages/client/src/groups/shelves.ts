@@ -1,0 +1,74 @@
+import type { ErrorCode } from '@waxwing/shared/errors';
+import type { Candidate, JoinState } from '@waxwing/shared/groups/endpoints';
+import type { Roster, Seat } from '@waxwing/shared/groups/roster';
+import type { StoredKeyPair } from '@waxwing/crypto/stored-keys';
+import type { ConversationRef } from '../messaging/channel';
+import type { Shelf } from '../store/shelf';
+
+export const groupChat = (id: string): ConversationRef => ({ kind: 'group', id });
+
+export type Ending = 'left' | 'removed' | 'dissolved';
+
+export interface HeldGroupKey {
+  secret: string;
+  /** The sealing key that led to it, which a newly linked device needs in order to follow. */
+  sealedTo: string;
+}
+
+export interface Description {
+  key: string;
+  text: string;
+  /** False while newcomers cannot read it. */
+  wrapped: boolean;
+}
+
+/** A group as it stood at this device's cursor. The key of that moment is the only one kept. */
+export interface GroupRecord {
+  roster: Roster;
+  seatId: string;
+  seat?: Seat;
+  ending?: Ending;
+  groupKey?: HeldGroupKey;
+  description?: Description;
+}
+
+export const groupRecords: Shelf<GroupRecord> = {
+  name: 'groups',
+  keyOf: ({ roster }) => roster.groupId,
+};
+
+export const seatShelvesOf = (groupId: string): Shelf<{ shelf: string; seats: Seat[] }> => ({
+  name: `group-seats/${groupId}`,
+  keyOf: ({ shelf }) => shelf,
+});
+
+export const nicknamesOf = (groupId: string): Shelf<{ seatId: string; nickname: string }> => ({
+  name: `group-names/${groupId}`,
+  keyOf: ({ seatId }) => seatId,
+});
+
+/** For each of my anonymous posts, the keys by which I can prove that I wrote it. */
+export const oneUseKeysOf = (groupId: string): Shelf<StoredKeyPair & { postId: string }> => ({
+  name: `one-use-keys/${groupId}`,
+  keyOf: ({ postId }) => postId,
+});
+
+/** When I last posted in slow mode. */
+export const lastPosts: Shelf<{ groupId: string; namedAt?: number; anonymousAt?: number }> = {
+  name: 'group-pace',
+  keyOf: ({ groupId }) => groupId,
+};
+
+export interface PendingJoin {
+  groupId: string;
+  name: string;
+  state: Exclude<JoinState, 'member'> | 'declined';
+  /** Why, if it was not an admin who declined. */
+  failure?: ErrorCode;
+  candidate: Candidate;
+}
+
+export const pendingJoins: Shelf<PendingJoin> = {
+  name: 'group-joins',
+  keyOf: ({ groupId }) => groupId,
+};
