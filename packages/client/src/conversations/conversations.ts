@@ -1,6 +1,5 @@
 import type { Core } from '../core';
 import type { ConversationRef } from '../messaging/channel';
-import { ALL_READ } from './history';
 import type { Message } from './message';
 import type { Receipts } from './receipts';
 import {
@@ -41,10 +40,10 @@ export function createConversations({ store, history }: Core, receipts: Receipts
 
     markRead: (chat: ConversationRef) =>
       store.write(async (tx) => {
-        const { unreadSince } = await readConversation(tx, chat);
-        if (unreadSince === undefined) return;
+        const { unreadSince, unreadUntil } = await readConversation(tx, chat);
+        if (unreadSince === undefined || unreadUntil === undefined) return;
         await receipts.noteReading(tx, chat, unreadSince);
-        await history.changeConversation(tx, chat, () => ALL_READ);
+        await history.markSeen(tx, chat, unreadUntil);
       }),
 
     /** With no time, unmutes. */

@@ -3,20 +3,33 @@ import { groupBy } from 'es-toolkit';
 import type { ConversationRef } from '../messaging/channel';
 import type { Reader, Shelf } from '../store/shelf';
 import type { Message } from './message';
+import type { Unread } from './unread';
 
-export interface Conversation extends ConversationRef {
+export interface Conversation extends ConversationRef, Unread {
   lastMessageAt: number;
-  unread: number;
-  /** The `sentAt` of the oldest message that I have not seen, while there is one. */
-  unreadSince?: number;
   mutedUntil?: number;
+  pinned?: boolean;
+  /** Deleted from my list, until its next message. */
+  hidden?: boolean;
+  /** How long new messages last, unless it is zero. */
+  lifetimeMs?: number;
   wipedUpTo?: number;
+  /** News of my reading on another device may get here before the messages do. */
+  seenElsewhereUpTo?: number;
 }
+
+export const isMuted = ({ mutedUntil = 0 }: Conversation, now: number) => mutedUntil > now;
+
+export const HIDDEN_RANK = -1;
+
+/** Above any time, so that pinned chats come first and keep their order. */
+const PINNED_RANK = 2 ** 50;
 
 export const conversations: Shelf<Conversation> = {
   name: 'conversations',
   keyOf: ({ id }) => id,
-  rankOf: ({ lastMessageAt }) => lastMessageAt,
+  rankOf: ({ lastMessageAt, pinned, hidden }) =>
+    hidden ? HIDDEN_RANK : lastMessageAt + (pinned ? PINNED_RANK : 0),
 };
 
 /** Ids, so that the tab's badge is a count and opens no record. */

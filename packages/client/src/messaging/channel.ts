@@ -26,6 +26,8 @@ export interface Outgoing<Body extends Content = Content> {
   /** It must open however late it arrives. */
   lasting?: boolean;
   anonymous?: boolean;
+  /** The id of the message that this edits, unsends or reacts to. */
+  amends?: string;
   onlyDevices?: string[];
   /** A person sees it fail and can tap to retry. Anything else is tried until it is answered. */
   mayFail?: boolean;
@@ -50,6 +52,10 @@ export interface Origin {
   conversation: ConversationRef;
   author: Author;
   sentAt: number;
+  /** In a group: the reader's seat. */
+  ownSeatId?: string;
+  /** In a group: the server let it pass as a change to another post, so it may not be a new one. */
+  amendment?: boolean;
 }
 
 export interface Opened extends Origin {

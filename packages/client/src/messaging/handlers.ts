@@ -50,6 +50,10 @@ export class Handlers {
     this.events.set(event, [...(this.events.get(event) ?? []), handler]);
   }
 
+  knows(contentType: string) {
+    return this.contents.has(contentType);
+  }
+
   async applyContent(tx: Transaction, { plaintext, ...origin }: Opened) {
     const [, json] = attempt((): unknown => JSON.parse(fromUtf8(plaintext)));
     const content = parse(anyContent, json);
