@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Contact } from '@waxwing/shared/contacts/contact';
 import { foldTyped } from '@waxwing/shared/text';
 import { deburr } from 'es-toolkit';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Avatar } from '../brand/Avatar';
@@ -19,6 +19,8 @@ import { PersonName } from './PersonName';
 const MAX_UNSEARCHED = 7;
 
 interface ContactPickerProps {
+  /** Stands above the contacts and scrolls with them. */
+  children?: ReactNode;
   onPick: (userId: string) => void;
   /** Given, the rows are checkboxes and several can be picked. */
   picked?: readonly string[];
@@ -28,7 +30,7 @@ interface ContactPickerProps {
 
 const fold = (text: string) => deburr(foldTyped(text));
 
-export function ContactPicker(props: ContactPickerProps) {
+export function ContactPicker({ children, ...props }: ContactPickerProps) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const matches = ({ nickname, publicId }: Contact) =>
@@ -44,16 +46,19 @@ export function ContactPicker(props: ContactPickerProps) {
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.list}
           ListHeaderComponent={
-            contacts.length > MAX_UNSEARCHED ? (
-              <Input
-                label={label}
-                placeholder={label}
-                autoCorrect={false}
-                value={search}
-                onChangeText={setSearch}
-                style={styles.search}
-              />
-            ) : undefined
+            <>
+              {children}
+              {contacts.length > MAX_UNSEARCHED && (
+                <Input
+                  label={label}
+                  placeholder={label}
+                  autoCorrect={false}
+                  value={search}
+                  onChangeText={setSearch}
+                  style={styles.search}
+                />
+              )}
+            </>
           }
           ListEmptyComponent={
             search ? <EmptyState icon="search" title={t('picker.noMatch')} /> : <NoContacts />

@@ -4,6 +4,7 @@ import { themedStyles } from '../theme/theme';
 import { size, space } from '../theme/tokens';
 import { Icon } from './Icon';
 import type { IconName } from './icon-paths';
+import { Spinner } from './Spinner';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
@@ -26,6 +27,7 @@ interface ListRowProps extends RowContent, Pick<TappableProps, 'role' | 'aria-ch
   /** The row opens another screen. */
   drillDown?: boolean;
   destructive?: boolean;
+  busy?: boolean;
   onPress?: () => void;
 }
 
@@ -37,7 +39,8 @@ export function ListRow({ actions, onPress, role, disabled, ...content }: ListRo
         <Tappable
           role={role ?? 'button'}
           aria-checked={content['aria-checked']}
-          disabled={disabled}
+          aria-busy={content.busy}
+          disabled={content.busy || disabled}
           onPress={() => onPress()}
           style={styles.body}
         >
@@ -78,7 +81,7 @@ function RowBody({ title, subtitle, icon, leading, value, trailing, ...row }: Li
           {value}
         </Text>
       ) : null}
-      {trailing}
+      {row.busy ? <Spinner /> : trailing}
       {row.drillDown && <Icon name="forward" size={16} tone="quiet" />}
     </>
   );

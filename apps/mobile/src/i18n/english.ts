@@ -4,8 +4,9 @@ import { chats, picker } from './en/chats';
 import { common, commonErrors, tabs } from './en/common';
 import { contacts } from './en/contacts';
 import { conversation, conversationErrors } from './en/conversation';
-import { groupErrors } from './en/groups';
+import { groupErrors, groups } from './en/groups';
 import { me } from './en/me';
+import { media, mediaErrors, permissions } from './en/media';
 import { onboarding } from './en/onboarding';
 
 const errors = {
@@ -13,6 +14,7 @@ const errors = {
   ...commonErrors,
   ...conversationErrors,
   ...groupErrors,
+  ...mediaErrors,
 } satisfies Record<ErrorCode, string>;
 
 export const english = {
@@ -21,8 +23,11 @@ export const english = {
   contacts,
   conversation,
   errors,
+  groups,
   me,
+  media,
   onboarding,
+  permissions,
   picker,
   tabs,
 };

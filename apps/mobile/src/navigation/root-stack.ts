@@ -4,6 +4,7 @@ import { useClientState } from '../hooks/services';
 import { chatRoutes } from '../screens/chats/routes';
 import { contactRoutes } from '../screens/contacts/routes';
 import { conversationRoutes } from '../screens/conversation/routes';
+import { groupRoutes } from '../screens/groups/routes';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { meRoutes } from '../screens/me/routes';
 import {
@@ -39,6 +40,7 @@ export const rootStack = createNativeStackNavigator({
         ...chatRoutes,
         ...contactRoutes,
         ...conversationRoutes,
+        ...groupRoutes,
         ...meRoutes,
       },
     },

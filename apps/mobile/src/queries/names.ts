@@ -1,16 +1,34 @@
 import type { Author, ConversationRef } from '@waxwing/client/messaging/channel';
 import { useTranslation } from 'react-i18next';
 import { useContact } from './contacts';
+import { useGroupOf, useNicknames } from './groups';
 
-/** Empty for the moment that it takes to read. */
+// Each name is empty for the moment that it takes to read.
+
 export function useChatName(chat: ConversationRef): string {
   const { t } = useTranslation();
   const contact = useContact(chat.id).data;
+  const group = useGroupOf(chat).data;
+  if (chat.kind === 'group') return group?.name ?? '';
   return contact === null ? t('conversation.unknownPerson') : (contact?.nickname ?? '');
 }
 
-/** Empty for the other person in a direct chat, who needs no naming. */
-export function useAuthorName(_chat: ConversationRef, { mine }: Author): string {
+export function useSeatNames(groupId: string, seatIds: string[]) {
   const { t } = useTranslation();
-  return mine ? t('common.you') : '';
+  const nicknames = useNicknames(groupId, seatIds);
+  return (seatId: string): string =>
+    nicknames ? (nicknames[seatId] ?? t('conversation.unknownPerson')) : '';
+}
+
+/** Also empty for the other person in a direct chat, who needs no naming. */
+export function useAuthorName(
+  chat: ConversationRef,
+  { mine, senderId, anonymousAlias }: Author,
+): string {
+  const { t } = useTranslation();
+  const seatId = chat.kind === 'group' && !mine ? senderId : undefined;
+  const nameOf = useSeatNames(chat.id, seatId ? [seatId] : []);
+  if (mine) return t('common.you');
+  if (anonymousAlias !== undefined) return t('conversation.anonymous', { alias: anonymousAlias });
+  return seatId ? nameOf(seatId) : '';
 }

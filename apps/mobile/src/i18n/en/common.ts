@@ -17,6 +17,7 @@ export const common = {
     'Your chats are safe, but cannot be opened just now. Unlock your phone, and Waxwing will try again.',
   yesterday: 'Yesterday',
   you: 'You',
+  youAsObject: 'you',
 } as const;
 
 export const tabs = {

@@ -1,4 +1,4 @@
-import { MAX_TEXT_GRAPHEMES } from '@waxwing/shared/messages/limits';
+import { MAX_MENTIONS, MAX_TEXT_GRAPHEMES } from '@waxwing/shared/messages/limits';
 
 export const conversation = {
   anonymous: 'Anonymous #{{alias}}',
@@ -10,6 +10,9 @@ export const conversation = {
   lines: {
     expired: 'Some messages expired before this phone could get them',
     keyChanged: 'Security key changed',
+    lifetimeOff: '{{by}} turned off disappearing messages',
+    lifetimeOn: '{{by}} set new messages to disappear',
+    wiped: 'History deleted by {{by}}',
   },
   message: 'Message',
   notAContact: 'You can write once you are contacts.',
@@ -34,6 +37,9 @@ export const conversationErrors = {
   OUT_OF_ORDER: 'An earlier message has to be sent first.',
   REPLACED: 'The connection was interrupted. Try again.',
   EXPIRED: 'Their phone stayed offline for too long.',
+  MESSAGE_GONE: 'That message has been deleted.',
+  TOO_LATE_TO_EDIT: 'This message is too old to edit.',
+  TOO_MANY_MENTIONS: `A message can mention up to ${MAX_MENTIONS} people.`,
   TEXT_EMPTY: 'Write something first.',
   TEXT_TOO_LONG: `A message holds up to ${MAX_TEXT_GRAPHEMES.toLocaleString('en')} characters. Shorten it, or send it in parts.`,
 } as const;

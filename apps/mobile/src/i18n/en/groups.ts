@@ -4,6 +4,92 @@ import {
   MAX_GROUPS_PER_ACCOUNT,
 } from '@waxwing/shared/groups/limits';
 
+export const groups = {
+  new: 'New group',
+  name: 'Group name',
+  picked: '{{count, number}} chosen',
+  create: 'Create group',
+
+  info: 'Group info',
+  members: 'Members',
+  memberCount_one: '{{count, number}} member',
+  memberCount_other: '{{count, number}} members',
+  size: '{{size, number}} of {{cap, number}} members',
+  roles: { owner: 'Owner', admin: 'Admin' },
+  switches: {
+    protection: 'Protection',
+    anonymousAllowed: 'Anonymous chat',
+    approveJoins: 'Approve joins',
+    onlyAdminsPost: 'Only admins post',
+    slowModeMs: 'Slow mode',
+  },
+  endings: {
+    left: 'You left this group',
+    removed: 'You were removed from this group',
+    dissolved: 'This group was dissolved',
+  },
+
+  addMembers: 'Add members',
+  add: 'Add to group',
+  alreadyIn: 'Already a member',
+  awaitingApproval: 'They will join once an admin approves.',
+  notAdded_one: '{{name}} was not added. {{cause}}',
+  notAdded_other: '{{count, number}} people were not added. {{name}}: {{cause}}',
+
+  remove: {
+    action: 'Remove member',
+    title: 'Remove {{name}}?',
+    message: 'They keep the messages that they have, and can read nothing new.',
+    confirm: 'Remove',
+  },
+  makeOwner: {
+    action: 'Make owner',
+    title: 'Hand the group to {{name}}?',
+    message: 'You stay on as an admin. Only the new owner can hand it back.',
+    confirm: 'Hand over',
+  },
+  leave: {
+    action: 'Leave group',
+    title: 'Leave {{name}}?',
+    message: 'You get no new messages. The ones that you have stay on this phone.',
+  },
+  dissolve: {
+    action: 'Dissolve',
+    title: 'Dissolve {{name}}?',
+    message:
+      'The group ends for everyone, for good. To leave it running without you, make another member the owner instead.',
+  },
+
+  and: '{{first}} and {{last}}',
+  comma: ', ',
+  others_one: '{{count, number}} other',
+  others_other: '{{count, number}} others',
+  lines: {
+    founded: '{{by}} created the group',
+    added: '{{by}} added {{who}}',
+    joined: '{{who}} joined',
+    removed: '{{by}} removed {{who}}',
+    left: '{{who}} left',
+    turnover: '{{joined, number}} joined, {{left, number}} left',
+    roleChanged: {
+      owner: '{{by}} made {{who}} the owner',
+      admin: '{{by}} made {{who}} an admin',
+      member: '{{by}} made {{who}} an ordinary member',
+    },
+    muted: '{{by}} muted {{who}}',
+    unmuted: '{{by}} unmuted {{who}}',
+    renamed: '{{by}} renamed the group to {{name}}',
+    turnedOn: '{{by}} turned on {{setting}}',
+    turnedOff: '{{by}} turned off {{setting}}',
+    described: '{{by}} changed the description',
+    postDeleted: '{{by}} deleted a message',
+    dissolved: '{{by}} dissolved the group',
+    startedOver: '{{who}}: Security key changed',
+    keyConfirmed: '{{by}} confirmed a new key for {{who}}',
+    keyVetoed: '{{by}} rejected a new key for {{who}}',
+  },
+} as const;
+
 export const groupErrors = {
   ADMINS_ONLY: 'Only an admin can do this.',
   ALIAS_EXPIRED: 'That alias is too old to mute.',

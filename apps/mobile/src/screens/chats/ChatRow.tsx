@@ -1,18 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ConversationSummary } from '@waxwing/client/conversations/conversations';
+import { isMuted } from '@waxwing/client/conversations/shelves';
 import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../brand/Avatar';
 import { CountBadge } from '../../components/CountBadge';
+import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
+import { useLongPressMenu } from '../../hooks/use-long-press-menu';
 import { useFormats } from '../../i18n/formats';
+import { useChatName } from '../../queries/names';
 import { themedStyles } from '../../theme/theme';
 import { size, space } from '../../theme/tokens';
 import { ChatName } from '../conversation/ChatName';
 import { MessagePreview } from '../conversation/MessagePreview';
+import { useMuteChoice } from '../conversation/use-mute-choice';
 
 interface ChatRowProps {
   conversation: ConversationSummary;
@@ -26,13 +31,24 @@ export const ChatRow = memo(function ChatRow({ conversation, now }: ChatRowProps
   const styles = useStyles();
   const formats = useFormats();
   const navigation = useNavigation();
+  const muted = isMuted(conversation, now);
+  const menu = useLongPressMenu({
+    title: useChatName(chat),
+    choices: [useMuteChoice(chat, muted)],
+  });
   return (
-    <Tappable onPress={() => navigation.navigate('Conversation', chat)} style={styles.row}>
+    <Tappable
+      onPress={() => navigation.navigate('Conversation', chat)}
+      onLongPress={menu.show}
+      style={styles.row}
+      {...menu.accessibility}
+    >
       <Avatar id={id} />
       <View style={styles.lines}>
         <View style={styles.line}>
           <View style={styles.start}>
             <ChatName chat={chat} />
+            {muted && <Icon name="bellOff" size={14} tone="quiet" label={t('chats.muted')} />}
           </View>
           {lastMessageAt > 0 && (
             <Text variant="caption" tone="quiet">
@@ -44,7 +60,7 @@ export const ChatRow = memo(function ChatRow({ conversation, now }: ChatRowProps
           <View style={styles.start}>
             {lastMessage && <MessagePreview chat={chat} message={lastMessage} />}
           </View>
-          <CountBadge count={unread} label={t('tabs.unread', { count: unread })} />
+          <CountBadge count={unread} quiet={muted} label={t('tabs.unread', { count: unread })} />
         </View>
       </View>
     </Tappable>

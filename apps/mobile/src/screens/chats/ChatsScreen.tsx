@@ -55,6 +55,7 @@ function StartButton() {
       title: t('chats.start'),
       choices: [
         { label: t('chats.newChat'), icon: 'chat', onPress: () => navigation.navigate('NewChat') },
+        { label: t('groups.new'), icon: 'people', onPress: () => navigation.navigate('NewGroup') },
       ],
     });
   return (

@@ -7,18 +7,14 @@ import { useMessenger } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
 import { useCopy } from '../../hooks/use-copy';
 import { useLongPressMenu } from '../../hooks/use-long-press-menu';
-import type { MenuChoice } from '../../store/prompt';
+import type { Menu, MenuChoice } from '../../store/prompt';
 import type { MessageProps } from './bodies/message-type';
 import { messageType } from './bodies/message-types';
 
 const LONG_PRESS_MS = 350;
 
 export function MessageActions({ children, ...props }: PropsWithChildren<MessageProps>) {
-  const { t } = useTranslation();
-  const menu = useLongPressMenu({
-    title: t('conversation.thisMessage'),
-    choices: useMessageChoices(props),
-  });
+  const menu = useLongPressMenu(useMessageMenu(props));
   const longPress = useLongPressGesture({
     minDuration: LONG_PRESS_MS,
     disableReanimated: true,
@@ -33,13 +29,13 @@ export function MessageActions({ children, ...props }: PropsWithChildren<Message
   );
 }
 
-function useMessageChoices({ chat, message: { id, content } }: MessageProps) {
+function useMessageMenu({ chat, message: { id, content } }: MessageProps): Menu {
   const { t } = useTranslation();
   const { messages } = useMessenger();
   const copy = useCopy();
   const deleteForMe = useAction(() => messages.deleteForMe(chat, id));
   const text = messageType(content.type).textToCopy?.(content);
-  return compact<MenuChoice | false>([
+  const choices = compact<MenuChoice | false>([
     text !== undefined && { label: t('common.copy'), icon: 'copy', onPress: () => copy(text) },
     {
       label: t('conversation.deleteForMe'),
@@ -48,6 +44,8 @@ function useMessageChoices({ chat, message: { id, content } }: MessageProps) {
       onPress: deleteForMe.run,
     },
   ]);
+  // The sheet may cover the message, so its title repeats it.
+  return { title: text ?? t('conversation.thisMessage'), choices };
 }
 
 const styles = StyleSheet.create({ target: { maxWidth: '100%' } });

@@ -1,0 +1,6 @@
+import type { Ending } from '@waxwing/client/groups/shelves';
+import type { Group } from '@waxwing/client/groups/view';
+
+/** How my time in the group ended, if it has. */
+export const endingOf = ({ state }: Group): Ending | undefined =>
+  state === 'left' || state === 'removed' || state === 'dissolved' ? state : undefined;
