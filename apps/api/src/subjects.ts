@@ -9,6 +9,7 @@ import { serveContacts } from './routes/contacts';
 import { serveGroups } from './routes/groups';
 import { servePrekeys } from './routes/prekeys';
 import type { Router } from './routes/router';
+import { serveSignals } from './routes/signals';
 import { serveUsers } from './routes/users';
 import type { SocketRequests } from './ws/requests';
 
@@ -25,6 +26,7 @@ export function serveSubjects({ context, parts, router, requests }: Wiring) {
   serveUsers(router, context);
   serveContacts(router, context);
   servePrekeys(router, context);
+  serveSignals(requests, context);
   serveGroups(router, requests, context);
 }
 

@@ -3,6 +3,7 @@ import { createConversations } from './conversations/conversations';
 import { showExpiry } from './conversations/expiry';
 import { createMessages } from './conversations/messages';
 import { createReceipts } from './conversations/receipts';
+import { createTyping } from './conversations/typing';
 import { createCore, type Session } from './core';
 import { Devices } from './devices/devices';
 import { createDirectChannel } from './direct/channel';
@@ -19,12 +20,14 @@ export async function createMessenger(session: Session) {
   const contacts = createContacts(core);
   const devices = new Devices(core);
   const receipts = createReceipts(core);
-  const conversations = createConversations(core, receipts);
   const messages = createMessages(core, receipts);
   const { groups, channel: groupChannel } = createGroups(core, devices);
+  const conversations = createConversations(core, receipts, groups);
+  const typing = createTyping(core, devices, receipts);
   showExpiry(core);
 
   const channels = { direct: createDirectChannel(core, devices), group: groupChannel };
+  await messages.reopenKept();
   inbox.start(channels);
   await outbox.start(channels);
   core.inBackground(socket.run(closing.signal));
@@ -35,6 +38,7 @@ export async function createMessenger(session: Session) {
     conversations,
     messages,
     receipts,
+    typing,
     groups,
     connection: socket.connection,
     now: core.now,

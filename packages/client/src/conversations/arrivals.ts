@@ -27,12 +27,11 @@ async function mentionsMe(tx: Transaction, content: MessageContent, origin: Orig
   return (await tx.get(messagesOf(conversation.id), content.replyTo))?.mine ?? false;
 }
 
-/** A second copy from the same author brings an anonymous post's key, or content now understood. */
-function completed(known: Message, copy: Message): Message {
-  if (!isAuthor(copy, known)) return known;
-  if (known.content.type === 'unknown') return { ...known, content: copy.content };
-  return copy.authorKey && !known.authorKey ? { ...known, authorKey: copy.authorKey } : known;
-}
+/** A second copy changes nothing, unless the first is one that the app could not yet understand. */
+const completed = (known: Message, copy: Message): Message =>
+  known.content.type === 'unknown' && isAuthor(copy, known)
+    ? { ...known, content: copy.content }
+    : known;
 
 /** Receiving what shows as a bubble, alike in direct chats and groups. */
 export function createArrivals({ store, handlers, history, identity }: Core, receipts: Receipts) {

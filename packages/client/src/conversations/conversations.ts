@@ -1,53 +1,89 @@
+import { Refusal } from '@waxwing/shared/errors';
+import { acquaintances } from '../contacts/shelf';
 import type { Core } from '../core';
 import type { ConversationRef } from '../messaging/channel';
+import { createChoices } from './choices';
+import { createClearing } from './clearing';
+import { createDrafts, drafts } from './drafts';
 import type { Message } from './message';
+import { createReading } from './reading';
 import type { Receipts } from './receipts';
 import {
   conversations,
+  HIDDEN_RANK,
   messagesOf,
   readConversation,
   unreadConversations,
   type Conversation,
 } from './shelves';
+import { withWaitingChanges } from './timeline';
 
 export interface ConversationSummary extends Conversation {
   lastMessage: Message | undefined;
+  draftText: string;
+}
+
+/** What is done to a whole group goes in its log, where every member checks the right to do it. */
+export interface GroupLog {
+  wipe: (groupId: string) => Promise<unknown>;
+  changeSettings: (groupId: string, settings: { lifetimeMs: number }) => Promise<unknown>;
 }
 
 /** The list of chats, and what I do to a chat as a whole. */
-export function createConversations({ store, history }: Core, receipts: Receipts) {
+export function createConversations(core: Core, receipts: Receipts, groups: GroupLog) {
+  const { store } = core;
+  const { setDirectLifetime, ...choices } = createChoices(core);
+  const { wipeDirect, deleteForMe } = createClearing(core);
+
   // Read afresh and never copied, so that a preview cannot outlive its message.
-  async function summarise(conversation: Conversation): Promise<ConversationSummary> {
-    const [lastMessage] = await store.list(messagesOf(conversation.id), {
-      descending: true,
-      limit: 1,
-    });
-    return { ...conversation, lastMessage };
+  async function lastMessageOf({ id }: Conversation) {
+    const [last] = await store.list(messagesOf(id), { descending: true, limit: 1 });
+    return last?.mine ? (await withWaitingChanges(store, id))(last) : last;
+  }
+
+  async function requireContact({ id }: ConversationRef) {
+    const contact = await store.get(acquaintances, id);
+    if (contact?.state !== 'accepted') throw new Refusal('NOT_A_CONTACT');
   }
 
   return {
-    /** By last activity. */
-    async list({ limit }: { limit?: number } = {}) {
+    ...choices,
+    ...createDrafts(core),
+    deleteForMe,
+    markRead: createReading(core, receipts),
+
+    /** Pinned chats first, and otherwise by last activity. */
+    async list({ limit }: { limit?: number } = {}): Promise<ConversationSummary[]> {
+      const range = { after: { rank: HIDDEN_RANK }, descending: true, limit };
+      const listed = await store.list(conversations, range);
+      const typed = await store.getMany(
+        drafts,
+        listed.map(({ id }) => id),
+      );
       return Promise.all(
-        (await store.list(conversations, { descending: true, limit })).map(summarise),
+        listed.map(async (conversation) => ({
+          ...conversation,
+          lastMessage: await lastMessageOf(conversation),
+          draftText: typed.get(conversation.id)?.draft.text.trim() ?? '',
+        })),
       );
     },
 
     get: (chat: ConversationRef) => readConversation(store, chat),
 
-    /** How many chats that are not muted have something unread. */
+    /** How many chats have something unread. A muted one counts only if that mentions me. */
     countUnread: () => store.count(unreadConversations),
 
-    markRead: (chat: ConversationRef) =>
-      store.write(async (tx) => {
-        const { unreadSince, unreadUntil } = await readConversation(tx, chat);
-        if (unreadSince === undefined || unreadUntil === undefined) return;
-        await receipts.noteReading(tx, chat, unreadSince);
-        await history.markSeen(tx, chat, unreadUntil);
-      }),
+    /** Deletes the history for everyone in the chat. */
+    async wipe(chat: ConversationRef) {
+      if (chat.kind === 'group') await groups.wipe(chat.id);
+      else await requireContact(chat).then(() => wipeDirect(chat));
+    },
 
-    /** With no time, unmutes. */
-    mute: (chat: ConversationRef, mutedUntil: number | undefined) =>
-      store.write((tx) => history.changeConversation(tx, chat, () => ({ mutedUntil }))),
+    /** Makes everyone's new messages disappear after a while or, with zero, stay. */
+    async setLifetime(chat: ConversationRef, lifetimeMs: number) {
+      if (chat.kind === 'group') await groups.changeSettings(chat.id, { lifetimeMs });
+      else await requireContact(chat).then(() => setDirectLifetime(chat, lifetimeMs));
+    },
   };
 }

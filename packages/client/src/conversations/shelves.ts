@@ -5,6 +5,8 @@ import type { Reader, Shelf } from '../store/shelf';
 import type { Message } from './message';
 import type { Unread } from './unread';
 
+export type Choice = 'mutedUntil' | 'pinned' | 'lifetimeMs';
+
 export interface Conversation extends ConversationRef, Unread {
   lastMessageAt: number;
   mutedUntil?: number;
@@ -13,6 +15,8 @@ export interface Conversation extends ConversationRef, Unread {
   hidden?: boolean;
   /** How long new messages last, unless it is zero. */
   lifetimeMs?: number;
+  /** The server's time for each choice that stands. */
+  chosenAt?: Partial<Record<Choice, number>>;
   wipedUpTo?: number;
   /** News of my reading on another device may get here before the messages do. */
   seenElsewhereUpTo?: number;

@@ -1,0 +1,63 @@
+import { searchTerms } from '@waxwing/shared/messages/search-text';
+import { sortBy } from 'es-toolkit';
+import type { Core } from '../core';
+import type { ConversationRef } from '../messaging/channel';
+import type { Place, Reader } from '../store/shelf';
+import { wordsOf, type Message } from './message';
+import { keepSearchPages, searchPagesOf } from './search-pages';
+import { conversations, messagesOf, readConversation } from './shelves';
+import { withWaitingChanges } from './timeline';
+
+/** More pages share a query; fewer are read in vain once there are results enough. */
+const PAGES_PER_READ = 16;
+
+export interface SearchResult {
+  chat: ConversationRef;
+  message: Message;
+}
+
+async function findIds(reader: Reader, conversationId: string, terms: string[], limit: number) {
+  const ids: string[] = [];
+  let before: Place | undefined;
+  while (ids.length < limit) {
+    const range = { before, descending: true, limit: PAGES_PER_READ };
+    const pages = await reader.list(searchPagesOf(conversationId), range);
+    for (const { from, entries } of pages) {
+      const found = entries.filter(([, , text]) => terms.every((term) => text.includes(term)));
+      ids.push(...found.map(([id]) => id).reverse());
+      before = { rank: from };
+    }
+    if (pages.length < PAGES_PER_READ) break;
+  }
+  return ids.slice(0, limit);
+}
+
+async function searchChat(reader: Reader, chat: ConversationRef, terms: string[], limit: number) {
+  const ids = await findIds(reader, chat.id, terms, limit);
+  if (ids.length === 0) return [];
+  const asShown = await withWaitingChanges(reader, chat.id);
+  return [...(await reader.getMany(messagesOf(chat.id), ids)).values()]
+    .map(asShown)
+    .filter(({ content }) => wordsOf(content))
+    .map((message) => ({ chat, message }));
+}
+
+/** Finds the newest messages that hold every typed word, whole or in part. */
+export function createSearch({ store, history }: Pick<Core, 'store' | 'history'>) {
+  keepSearchPages(history);
+
+  return async (typed: string, { within, limit }: { within?: ConversationRef; limit: number }) => {
+    const terms = searchTerms(typed);
+    let results: SearchResult[] = [];
+    if (terms.length === 0) return results;
+    const chats = within
+      ? [await readConversation(store, within)]
+      : await store.list(conversations);
+    for (const { kind, id, lastMessageAt } of sortBy(chats, [(chat) => -chat.lastMessageAt])) {
+      if (lastMessageAt < (results[limit - 1]?.message.sentAt ?? 0)) break;
+      const found = await searchChat(store, { kind, id }, terms, limit);
+      results = sortBy([...results, ...found], [({ message }) => -message.sentAt]).slice(0, limit);
+    }
+    return results;
+  };
+}
