@@ -22,7 +22,7 @@ const failWith =
   (...args) =>
     setImmediate(args.at(-1), { message, code: 0 });
 
-test('early calls share one open and run in order, after secure delete is on', async () => {
+test('early calls share one open and run in order', async () => {
   const { sql, ran, openDatabase } = setUp([{ id: 1 }]);
   const inserts = [
     ['INSERT INTO notes VALUES (?)', [1]],
@@ -33,7 +33,7 @@ test('early calls share one open and run in order, after secure delete is on', a
   const [, rows] = await Promise.all([sql.batch(inserts), sql.query(...select)]);
 
   expect(rows).toEqual([{ id: 1 }]);
-  expect(ran).toEqual([['PRAGMA secure_delete = ON', []], inserts, select]);
+  expect(ran).toEqual([inserts, select]);
   expect(openDatabase).toHaveBeenCalledOnce();
 });
 

@@ -8,18 +8,11 @@ function settle<Result>(start: (done: Done<Result>, fail: Fail) => void) {
   });
 }
 
-const execute = (database: Database, ...statement: SqlStatement) =>
-  settle<ResultSet>((done, fail) => database.executeSql(...statement, done, fail));
-
-async function open(sqlite: SqliteStorage) {
-  // The default location is the one that iOS leaves out of backups.
-  const database = await settle<Database>((done, fail) =>
+// The default location is the one that iOS leaves out of backups.
+const open = (sqlite: SqliteStorage) =>
+  settle<Database>((done, fail) =>
     sqlite.openDatabase({ name: 'waxwing.db', location: 'default' }, done, fail),
   );
-  // Otherwise deleted messages and spent keys would linger in the file's free pages.
-  await execute(database, 'PRAGMA secure_delete = ON', []);
-  return database;
-}
 
 export function createSql(sqlite: SqliteStorage): Sql {
   let opening: Promise<Database> | undefined;
@@ -33,7 +26,10 @@ export function createSql(sqlite: SqliteStorage): Sql {
 
   return {
     async query<Row>(...statement: SqlStatement) {
-      const { rows } = await execute(await connect(), ...statement);
+      const database = await connect();
+      const { rows } = await settle<ResultSet>((done, fail) =>
+        database.executeSql(...statement, done, fail),
+      );
       return rows.raw() as Row[];
     },
     async batch(statements) {
