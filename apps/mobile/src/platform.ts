@@ -1,4 +1,5 @@
 import type { ClientParts } from '@waxwing/client/parts';
+import type { MediaParts } from './media/parts';
 
 export interface Clipboard {
   copy: (text: string) => void;
@@ -16,7 +17,7 @@ export interface DeviceInfo {
 }
 
 /** Everything that differs between a phone and a browser. An entry point hands it to the app. */
-export interface Platform extends ClientParts {
+export interface Platform extends ClientParts, MediaParts {
   clipboard: Clipboard;
   haptics: Haptics;
   deviceInfo: DeviceInfo;

@@ -1,5 +1,6 @@
 import type { Primitives } from '@waxwing/crypto/primitives';
 import type { Clock } from '@waxwing/shared/time';
+import type { Files } from './media/files';
 
 /** No null and no bytes: Android's driver would turn either into text. */
 export type SqlValue = string | number;
@@ -35,6 +36,7 @@ export interface RawSocket {
 export interface ClientParts {
   serverUrl: string;
   sql: Sql;
+  files: Files;
   /** The keychain: secrets bound to this device. */
   keyStore: TextStore;
   /** Plain storage, for settings and for what is sealed first. */
