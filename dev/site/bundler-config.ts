@@ -34,7 +34,7 @@ export function bundlerConfig(mode: 'development' | 'production'): InlineConfig 
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
         moduleTypes,
-        input: ['phone.html'].map((page) => resolve(BROWSER_ROOT, page)),
+        input: ['index.html', 'phone.html'].map((page) => resolve(BROWSER_ROOT, page)),
       },
     },
   };

@@ -1,6 +1,7 @@
 import { build, createServer, mergeConfig, preview } from 'vite';
 import type { InlineConfig, PreviewServer, ViteDevServer } from 'vite';
 import { LOOPBACK, type Listener } from '../loopback';
+import { SetupError } from '../setup-error';
 import { bundlerConfig } from './bundler-config';
 import { devRoutes, type DevFacts } from './routes';
 
@@ -26,7 +27,12 @@ export async function serveSource(options: SiteOptions): Promise<Listener> {
   const server = await createServer(
     mergeConfig(bundlerConfig('development'), servingConfig(options)),
   );
-  return asListener(await server.listen());
+  try {
+    return asListener(await server.listen());
+  } catch (error) {
+    await server.close();
+    throw new SetupError(`${(error as Error).message}. To use another port, set DEV_PORT.`);
+  }
 }
 
 export async function buildSite(outDir: string) {

@@ -2,7 +2,7 @@ import { serveBuild } from '@waxwing/dev/site/site';
 import { afterAll, beforeEach, expect, inject } from 'vitest';
 import { launchChromium } from './browser/chromium';
 import { signUpThroughClient, signUpThroughScreens } from './browser/people';
-import { openPhone, openTab, type PhoneOptions, type Tab } from './browser/phone';
+import { openPhone, openTab, PHONE_DEFAULTS, type PhoneOptions, type Tab } from './browser/phone';
 import { startTestServer } from './server';
 
 /** Closes the tabs that a test opened when it ends, and fails it if any page logged an error. */
@@ -39,7 +39,7 @@ export async function startPhones(...serverOptions: Parameters<typeof startTestS
   });
 
   async function newTab(options?: PhoneOptions) {
-    const tab = await openTab(chromium, options);
+    const tab = await openTab(await chromium.newContext({ ...PHONE_DEFAULTS, ...options }));
     tabs.push(tab);
     return tab;
   }

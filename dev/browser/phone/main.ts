@@ -31,6 +31,7 @@ async function start() {
   ]);
   // Skia reads CanvasKit as it is imported, so the app loads second.
   const { createApp } = await import('@waxwing/mobile/app');
+  performance.mark('code loaded');
   const { App, client } = createApp(platform);
   window.phone = {
     client,

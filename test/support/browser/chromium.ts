@@ -1,4 +1,4 @@
-import { chromium, type Browser } from 'playwright-core';
+import { chromium, type Browser, type BrowserContextOptions } from 'playwright-core';
 import which from 'which';
 
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -13,3 +13,7 @@ function findChromium() {
 
 export const launchChromium = (): Promise<Browser> =>
   chromium.launch({ executablePath: findChromium() });
+
+/** A Chromium whose storage is on disk, where a new context's is in memory. */
+export const launchProfile = (directory: string, options: BrowserContextOptions) =>
+  chromium.launchPersistentContext(directory, { ...options, executablePath: findChromium() });

@@ -1,5 +1,5 @@
 import type { PhoneHandle } from '@waxwing/dev/browser/phone/handle';
-import type { Browser, BrowserContextOptions } from 'playwright-core';
+import type { BrowserContext, BrowserContextOptions } from 'playwright-core';
 import { collectErrors } from './page-errors';
 import { screenshot } from './screenshot';
 
@@ -8,7 +8,7 @@ export type PhoneOptions = BrowserContextOptions;
 
 export type BrowserPhone = Awaited<ReturnType<typeof openPhone>>;
 
-const DEFAULTS: PhoneOptions = {
+export const PHONE_DEFAULTS: PhoneOptions = {
   viewport: { width: 390, height: 780 },
   colorScheme: 'light',
   locale: 'en-GB',
@@ -16,9 +16,8 @@ const DEFAULTS: PhoneOptions = {
   permissions: ['clipboard-read', 'clipboard-write'],
 };
 
-/** A blank page with storage of its own. */
-export async function openTab(browser: Browser, options: PhoneOptions = {}) {
-  const context = await browser.newContext({ ...DEFAULTS, ...options });
+/** A blank page, which owns the context and so its storage. */
+export async function openTab(context: BrowserContext) {
   const page = await context.newPage();
   return {
     page,

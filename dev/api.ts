@@ -1,0 +1,32 @@
+import { smtpMail } from '@waxwing/api/auth/mail';
+import { gatewaySms } from '@waxwing/api/auth/sms';
+import { createLog } from '@waxwing/api/log';
+import { startServer } from '@waxwing/api/server';
+import { readSettings } from '@waxwing/api/settings';
+import type { Inbox } from './inbox/inbox';
+import { startMailCatcher } from './inbox/mail-catcher';
+import { startSmsGateway } from './inbox/sms-gateway';
+import { LOOPBACK } from './loopback';
+import type { Resources } from './resources';
+
+/** The real server with its real mail and SMS senders, whose messages end in the inbox. */
+export async function startApi({ use }: Resources, databaseUrl: string, inbox: Inbox) {
+  const settings = readSettings({
+    DATABASE_URL: databaseUrl,
+    HOST: LOOPBACK,
+    PORT: '0',
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+    // Fixed, so that a restart signs no phone out.
+    AUTH_SECRET: 'for development on loopback, and nothing else',
+    MAIL_FROM: 'codes@waxwing.test',
+    SMTP_URL: use(await startMailCatcher(inbox)).url,
+    SMS_GATEWAY_URL: use(await startSmsGateway(inbox)).url,
+  });
+  const parts = {
+    clock: Date.now,
+    log: createLog(settings.LOG_LEVEL),
+    mail: smtpMail(settings),
+    sms: gatewaySms(settings),
+  };
+  return use(await startServer(settings, parts));
+}

@@ -1,0 +1,1 @@
+export const randomTag = () => crypto.randomUUID().slice(0, 6);
