@@ -8,6 +8,7 @@ import { createCore, type Session } from './core';
 import { Devices } from './devices/devices';
 import { createDirectChannel } from './direct/channel';
 import { createGroups } from './groups/groups';
+import { createMedia } from './media/media';
 
 export type Messenger = Awaited<ReturnType<typeof createMessenger>>;
 
@@ -24,6 +25,7 @@ export async function createMessenger(session: Session) {
   const { groups, channel: groupChannel } = createGroups(core, devices);
   const conversations = createConversations(core, receipts, groups);
   const typing = createTyping(core, devices, receipts);
+  const media = createMedia(core, messages);
   showExpiry(core);
 
   const channels = { direct: createDirectChannel(core, devices), group: groupChannel };
@@ -37,6 +39,7 @@ export async function createMessenger(session: Session) {
     devices,
     conversations,
     messages,
+    media,
     receipts,
     typing,
     groups,

@@ -3,6 +3,7 @@ import { uuid } from '@waxwing/shared/fields';
 import { MAX_MESSAGE_LIFETIME_MS } from '@waxwing/shared/messages/limits';
 import { z } from 'zod';
 import type { GroupLine } from '../groups/lines';
+import type { MediaContent } from '../media/content';
 import type { Author, Content } from '../messaging/channel';
 import { words, type Words } from './words';
 
@@ -28,6 +29,7 @@ export type MessageContent = BareContent & z.infer<typeof framing>;
 
 type BareContent =
   | z.infer<typeof textContent>
+  | MediaContent
   | { type: 'system'; line: SystemLine }
   | { type: 'retracted'; by: Retractor }
   /** From a newer app, and kept whole until this one can show it. */

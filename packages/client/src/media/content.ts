@@ -1,9 +1,8 @@
 import { HASH_BYTES, KEY_BYTES } from '@waxwing/crypto/encoding';
 import { base64Of, base64UpTo } from '@waxwing/shared/fields';
 import { MAX_PARTS, MAX_VOICE_NOTE_MS } from '@waxwing/shared/media/limits';
-import { MAX_TEXT_GRAPHEMES } from '@waxwing/shared/messages/limits';
-import { graphemes } from '@waxwing/shared/text';
 import { z } from 'zod';
+import { words } from '../conversations/words';
 import type { Content } from '../messaging/channel';
 
 export const WAVEFORM_BARS = 40;
@@ -17,15 +16,14 @@ const attachment = z.object({
   partCount: z.int().min(1).max(MAX_PARTS),
 });
 
-export const imageContent = z.object({
+/** Its words are the caption. */
+export const imageContent = words.partial().extend({
   type: z.literal('image'),
   attachment,
   width: z.int().positive(),
   height: z.int().positive(),
   /** A ThumbHash: the blur that shows until the image has arrived. */
   placeholder: base64UpTo(MAX_THUMBHASH_BYTES),
-  /** The caption. */
-  body: graphemes(1, MAX_TEXT_GRAPHEMES).optional(),
 });
 
 export const voiceContent = z.object({

@@ -1,5 +1,6 @@
 import { Refusal } from '@waxwing/shared/errors';
 import type { AckFrame } from '@waxwing/shared/relay/frames';
+import { takeWhile } from 'es-toolkit';
 import { Alarm, backoffMs } from '../alarm';
 import { reportFault } from '../faults';
 import type { Socket } from '../socket/socket';
@@ -7,7 +8,7 @@ import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import type { Channels, Content, Outgoing } from './channel';
 import { OUTBOX, queueOf, type Queued } from './queue';
-import { sendRound } from './send-round';
+import { sendRound, type Round } from './send-round';
 
 /** More envelopes share a round trip; fewer are sealed again after a refusal. */
 const ROUND_ITEMS = 50;
@@ -26,6 +27,7 @@ interface OutboxParts {
 
 /** What is waiting to be sent. It survives restarts, and keeps each conversation's order. */
 export class Outbox {
+  prerequisiteOf: (item: Outgoing) => Round['prerequisite'] = () => undefined;
   private readonly running = new Map<string, { alarm: Alarm; backingOff: boolean }>();
   private readonly waiters = new Map<string, (outcome: Outcome) => void>();
   private readonly listeners: ((
@@ -94,7 +96,11 @@ export class Outbox {
       const { status, hasNetwork } = socket.connection.getState();
       if (status === 'connecting' || !hasNetwork) return undefined;
       const channel = channels[first.conversation.kind];
-      return sendRound({ store, socket, channel, items: [first, ...rest], settle: this.settle });
+      // An item with a prerequisite goes alone, so it delays none before it and fails none behind it.
+      const prerequisite = this.prerequisiteOf(first);
+      const others = prerequisite ? [] : takeWhile(rest, (item) => !this.prerequisiteOf(item));
+      const items: Round['items'] = [first, ...others];
+      return sendRound({ store, socket, channel, items, prerequisite, settle: this.settle });
     };
 
     while (!signal.aborted) {

@@ -17,6 +17,8 @@ export interface Round {
   socket: Socket;
   channel: Channel;
   items: [Queued, ...Queued[]];
+  /** What must succeed before each try, such as an upload. */
+  prerequisite: (() => Promise<void>) | undefined;
   /** Takes an item out of the queue for good. With no outcome, nobody needed it. */
   settle: (tx: Transaction, item: Queued, outcome?: AckFrame | Refusal) => Promise<void>;
 }
@@ -102,10 +104,15 @@ async function recover(round: Round, unsent: readonly Queued[], refusal: Refusal
   return first.resealed ? spendTry(round, [first], refusal) : 0;
 }
 
+async function prepare({ channel, items, prerequisite }: Round) {
+  await prerequisite?.();
+  await channel.prepare(items);
+}
+
 /** Sends the front of one conversation's queue together, each envelope naming the one before it. */
 export async function sendRound(round: Round): Promise<RestMs> {
   const { store, socket, channel, items, settle } = round;
-  const unprepared = await channel.prepare(items).catch(asRefusal);
+  const unprepared = await prepare(round).catch(asRefusal);
   if (unprepared) return recover(round, items, unprepared);
 
   const { ready, held } = await store.write(async (tx) => {

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { fromBase64 } from '@waxwing/shared/bytes';
+import { textDirection } from '@waxwing/shared/text';
+import { attempt } from 'es-toolkit';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { thumbHashToDataURL } from 'thumbhash';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { describeError } from '../../i18n/describe-error';
+import { usePhotoUri } from '../../queries/media';
+import { fills, radius, space } from '../../theme/tokens';
+import type { BodyProps, MessageType } from '../conversation/bodies/message-type';
+import { textMessage } from '../conversation/bodies/text';
+import { Bubble, tonesOn } from '../conversation/Bubble';
+import { BubbleButton } from './BubbleButton';
+import { frameOf } from './photo-frame';
+import { TransferBadge } from './TransferBadge';
+
+const BORDER = space.xs;
+
+const Placeholder = memo(function Placeholder({ thumbHash }: { thumbHash: string }) {
+  const [, uri] = attempt(() => thumbHashToDataURL(fromBase64(thumbHash)));
+  return uri ? (
+    <Image aria-hidden source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />
+  ) : null;
+});
+
+function Photo({ chat, message, content }: BodyProps<'image'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: uri, error, refetch } = usePhotoUri(message);
+  return (
+    <BubbleButton
+      aria-label={error ? undefined : t('media.photo')}
+      onPress={() =>
+        error ? void refetch() : navigation.navigate('Photo', { chat, messageId: message.id })
+      }
+      style={[styles.photo, frameOf(content)]}
+    >
+      <Placeholder thumbHash={content.placeholder} />
+      {uri ? (
+        <Image aria-hidden source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+      ) : null}
+      {error && (
+        <View style={styles.failure}>
+          <Icon name="retry" tone="cream" label={t('common.tryAgain')} />
+          <Text variant="caption" tone="cream" centered>
+            {describeError(t, error)}
+          </Text>
+        </View>
+      )}
+      <TransferBadge message={message} />
+    </BubbleButton>
+  );
+}
+
+function ImageBody(props: BodyProps<'image'>) {
+  const { message, content } = props;
+  return (
+    <View style={{ width: frameOf(content).width + 2 * BORDER }}>
+      <Bubble message={message}>
+        <Photo {...props} />
+        {content.body ? (
+          <Text
+            tone={tonesOn(message).text}
+            style={{ writingDirection: textDirection(content.body) }}
+          >
+            {content.body}
+          </Text>
+        ) : null}
+      </Bubble>
+    </View>
+  );
+}
+
+function ImagePreview({ content: { body }, ...props }: BodyProps<'image'>) {
+  const { t } = useTranslation();
+  if (!body) return t('media.photo');
+  return (
+    <textMessage.Preview
+      {...props}
+      content={{ type: 'text', body: `${t('media.photo')} · ${body}` }}
+    />
+  );
+}
+
+export const imageMessage: MessageType<'image'> = {
+  Body: ImageBody,
+  Preview: ImagePreview,
+  textToCopy: ({ body }) => body,
+};
+
+const styles = StyleSheet.create({
+  photo: {
+    overflow: 'hidden',
+    marginHorizontal: BORDER - space.m,
+    marginTop: BORDER - space.s,
+    marginBottom: space.xs,
+    borderRadius: radius.s,
+  },
+  failure: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    padding: space.s,
+    backgroundColor: `${fills.ink}C0`,
+  },
+});
