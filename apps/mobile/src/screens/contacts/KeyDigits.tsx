@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import { usePlatform } from '../../hooks/services';
-import { showToast } from '../../store/toast';
+import { useCopy } from '../../hooks/use-copy';
 import { themedStyles } from '../../theme/theme';
 import { space } from '../../theme/tokens';
 
@@ -14,13 +13,7 @@ const GROUPS_PER_LINE = 3;
 export function KeyDigits({ groups }: { groups: string[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { clipboard } = usePlatform();
-
-  function copy() {
-    clipboard.copy(groups.join(' '));
-    showToast(t('common.copied'));
-  }
-
+  const copy = useCopy();
   return (
     <>
       <View style={styles.panel}>
@@ -30,7 +23,7 @@ export function KeyDigits({ groups }: { groups: string[] }) {
           </Text>
         ))}
       </View>
-      <Button variant="secondary" label={t('common.copy')} onPress={copy} />
+      <Button variant="secondary" label={t('common.copy')} onPress={() => copy(groups.join(' '))} />
     </>
   );
 }

@@ -8,22 +8,17 @@ import { ListRow } from '../../components/ListRow';
 import { PersonName } from '../../components/PersonName';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useAccount, usePlatform } from '../../hooks/services';
+import { useAccount } from '../../hooks/services';
+import { useCopy } from '../../hooks/use-copy';
 import { useAccountRefresh } from '../../queries/account';
-import { showToast } from '../../store/toast';
 import { space } from '../../theme/tokens';
 
 export function MeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const { clipboard } = usePlatform();
+  const copy = useCopy();
   useAccountRefresh();
-
-  function copyId() {
-    clipboard.copy(account.publicId);
-    showToast(t('common.copied'));
-  }
 
   return (
     <Screen header={<AppBar title={t('tabs.Me')} />}>
@@ -41,7 +36,7 @@ export function MeScreen() {
       <ListRow
         title={t('me.copyId')}
         trailing={<Icon name="copy" size={16} tone="quiet" />}
-        onPress={copyId}
+        onPress={() => copy(account.publicId)}
       />
       <ListRow title={t('me.settings')} drillDown onPress={() => navigation.navigate('Settings')} />
     </Screen>
