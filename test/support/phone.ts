@@ -1,6 +1,7 @@
 import { createClient, type Client } from '@waxwing/client/client';
 import type { ClientParts, RawSocket, Sql } from '@waxwing/client/parts';
 import { dumpSql } from '@waxwing/dev/stand-ins/dump-sql';
+import { memoryFiles } from '@waxwing/dev/stand-ins/memory-files';
 import { memorySql } from '@waxwing/dev/stand-ins/memory-sql';
 import { memoryStore } from '@waxwing/dev/stand-ins/memory-store';
 import { nodePrimitives } from '@waxwing/dev/stand-ins/node-parts';
@@ -21,6 +22,7 @@ export class Phone {
   readonly keyStore = memoryStore();
   readonly settingsStore = memoryStore();
   readonly network: SwitchableNetwork;
+  files = memoryFiles();
   client: Client;
   private skewMs = 0;
 
@@ -33,13 +35,14 @@ export class Phone {
   }
 
   get parts(): ClientParts {
-    const { sql, keyStore, settingsStore, network } = this;
+    const { sql, files, keyStore, settingsStore, network } = this;
     const clock = () => Date.now() + this.skewMs;
     const { openSocket } = network;
     return {
       primitives: nodePrimitives,
       ...this.options,
       sql,
+      files,
       keyStore,
       settingsStore,
       network,
@@ -80,6 +83,7 @@ export class Phone {
   async installAfresh() {
     await this.restart(async () => {
       this.sql = await memorySql();
+      this.files = memoryFiles();
       this.settingsStore.entries.clear();
     });
   }

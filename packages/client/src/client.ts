@@ -15,6 +15,7 @@ import { StateMachine } from './account/state-machine';
 import type { Api } from './api/api';
 import { createHttp } from './api/http';
 import { reportFault } from './faults';
+import { changeAvatar } from './media/avatars';
 import type { ClientParts } from './parts';
 
 export type { ClientState } from './account/state';
@@ -63,6 +64,8 @@ export function createClient(parts: ClientParts) {
     refreshAccount: () => takeAccount((api) => api.call(getAccount, {})),
     updateAccount: (changes: AccountChanges) =>
       takeAccount((api) => api.call(updateAccount, changes)),
+    /** Takes a JPEG, or nothing to remove the present one. */
+    setAvatar: (bytes: Uint8Array | undefined) => takeAccount((api) => changeAvatar(api, bytes)),
     close: async () => {
       context.http.close();
       const last = await machine.stop();

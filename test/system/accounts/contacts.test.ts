@@ -10,7 +10,12 @@ import { startAccountTests } from './setup';
 const { server, people } = await startAccountTests();
 
 const strangers = (...names) => Promise.all(names.map((name) => people.signUp(name)));
-const profileOf = ({ userId, publicId, nickname }) => ({ id: userId, publicId, nickname });
+const profileOf = ({ userId, publicId, nickname }) => ({
+  id: userId,
+  publicId,
+  nickname,
+  avatarId: null,
+});
 const refusalOf = (promise) => promise.then(expect.unreachable, (refusal) => refusal.body);
 
 describe('searching', () => {

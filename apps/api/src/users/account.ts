@@ -7,7 +7,7 @@ import { eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 import type { Caller, Context } from '../context';
 import { users } from '../db/schema/accounts';
-import { databaseErrorOf } from '../db/transaction';
+import { databaseErrorOf, type Transaction } from '../db/transaction';
 import { lockUser, profileOf, watcherDeviceIds, type User } from './queries';
 
 export async function readAccount({ db }: Context, userId: string): Promise<Account> {
@@ -33,14 +33,18 @@ function refuseTakenId(error: unknown): never {
   throw isTaken ? new Refusal('ID_TAKEN') : error;
 }
 
-export function changeAccount(
+export const changeAccount = (context: Context, { userId }: Caller, changes: AccountChanges) =>
+  reviseUser(context, userId, (user) => revise(user, changes));
+
+/** Changes an account, and tells those who list it if they can see the change. */
+export function reviseUser(
   { transact, relay }: Context,
-  { userId }: Caller,
-  changes: AccountChanges,
+  userId: string,
+  revisionOf: (user: User, tx: Transaction) => Partial<User> | Promise<Partial<User>>,
 ): Promise<Account> {
   return transact(async (tx) => {
     const before = await lockUser(tx, userId);
-    const revision = revise(before, changes);
+    const revision = await revisionOf(before, tx);
     await tx.update(users).set(revision).where(eq(users.id, userId)).catch(refuseTakenId);
 
     const after = { ...before, ...revision };

@@ -1,5 +1,6 @@
 import { Refusal } from '@waxwing/shared/errors';
 import { eq } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import type { Database } from '../db/connection';
 import { isAnyOf } from '../db/many';
 import { contacts, devices, users } from '../db/schema/accounts';
@@ -8,11 +9,8 @@ import type { Transaction } from '../db/transaction';
 export type User = typeof users.$inferSelect;
 
 /** What others may see of a user: of a row, or of the table as a selection. */
-export const profileOf = <Id, Text, Name>(user: { id: Id; publicId: Text; nickname: Name }) => ({
-  id: user.id,
-  publicId: user.publicId,
-  nickname: user.nickname,
-});
+export const profileOf = <Source extends User | typeof users>(user: Source) =>
+  pick(user, ['id', 'publicId', 'nickname', 'avatarId']);
 
 /** Changes to an account's profile, devices and contacts take turns on its row. */
 export async function lockUser(tx: Transaction, userId: string): Promise<User> {

@@ -5,6 +5,7 @@ import { SECOND_MS } from '@waxwing/shared/time';
 import axios, { isAxiosError, isCancel, type AxiosError } from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import type { z } from 'zod';
+import { BINARY_BODIES } from '../media/binary-bodies';
 import type { ClientParts } from '../parts';
 
 /** Patient enough for a poor mobile link. */
@@ -49,7 +50,11 @@ export function createHttp(parts: Pick<ClientParts, 'serverUrl' | 'network'>): H
       if (!usable) throw new Refusal('UNREACHABLE');
       const headers = accessToken ? { authorization: `Bearer ${accessToken}` } : {};
       const { data } = await client
-        .request<unknown>({ ...requestFor(endpoint, input), headers })
+        .request<unknown>({
+          ...requestFor(endpoint, input),
+          ...(endpoint.binary && BINARY_BODIES[endpoint.binary]),
+          headers,
+        })
         .catch((error: unknown) => {
           throw isAxiosError(error) ? toRefusal(error) : error;
         });

@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { uuid } from '../fields';
 
 /** What others see of an account. */
-export const profile = z.object({ id: uuid, publicId: z.string(), nickname: z.string() });
+export const profile = z.object({
+  id: uuid,
+  publicId: z.string(),
+  nickname: z.string(),
+  avatarId: uuid.nullable(),
+});
 export type Profile = z.infer<typeof profile>;
 
 /** `anyone` is by my ID or from a group that we share. */

@@ -10,6 +10,7 @@ export const users = pgTable('users', {
   publicId: text('public_id').notNull(),
   canChangeId: boolean('can_change_id').notNull().default(true),
   nickname: text('nickname').notNull().default(''),
+  avatarId: uuid('avatar_id'),
   whoCanAddMe: text('who_can_add_me').$type<WhoCanAddMe>().notNull().default('anyone'),
   createdAt: wholeNumber('created_at').notNull(),
 });
