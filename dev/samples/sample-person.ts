@@ -4,6 +4,7 @@ import { createClient } from '@waxwing/client/client';
 import { signUp } from '../accounts/sign-up';
 import type { Inbox } from '../inbox/inbox';
 import type { Resources } from '../resources';
+import { diskFiles } from '../stand-ins/disk-files';
 import { fileSql } from '../stand-ins/file-sql';
 import { fileStore } from '../stand-ins/file-store';
 import { nodeParts } from '../stand-ins/node-parts';
@@ -27,6 +28,7 @@ export async function startSamplePerson(
     createClient({
       ...(await nodeParts(apiUrl)),
       sql: await fileSql(join(directory, 'waxwing.db')),
+      files: diskFiles(directory),
       keyStore: await fileStore(join(directory, 'keys.db')),
       settingsStore: await fileStore(join(directory, 'settings.db')),
     }),

@@ -2,6 +2,7 @@ import * as nodeCrypto from 'node:crypto';
 import type { ClientParts } from '@waxwing/client/parts';
 import { createNodePrimitives } from '@waxwing/crypto/node-primitives';
 import { WebSocket } from 'ws';
+import { memoryFiles } from './memory-files';
 import { memorySql } from './memory-sql';
 import { memoryStore } from './memory-store';
 import { switchableNetwork } from './switchable-network';
@@ -17,6 +18,7 @@ export async function nodeParts(
   return {
     serverUrl,
     sql: await memorySql(),
+    files: memoryFiles(),
     keyStore: memoryStore(),
     settingsStore: memoryStore(),
     primitives: nodePrimitives,

@@ -1,10 +1,14 @@
 import type { Client } from '@waxwing/client/client';
 import type { Platform } from '@waxwing/mobile/platform';
 import type { Login, SignedIn } from '../../accounts/sign-up';
+import type { filesIn } from '../../stand-ins/memory-files';
 import type { SwitchableNetwork } from '../../stand-ins/switchable-network';
+import type { SwitchablePermissions } from '../parts/permissions';
 
 export interface BrowserPlatform extends Platform {
   network: SwitchableNetwork;
+  files: ReturnType<typeof filesIn>;
+  permissions: SwitchablePermissions;
   /** Everything that this device has stored, as one text. */
   dumpStorage: () => Promise<string>;
 }

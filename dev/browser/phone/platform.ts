@@ -2,10 +2,14 @@ import { version } from '@waxwing/mobile/package.json';
 import { dumpSql } from '../../stand-ins/dump-sql';
 import { switchableNetwork } from '../../stand-ins/switchable-network';
 import { fetchDatabaseId } from '../dev-api';
+import { audio } from '../parts/audio';
 import { clipboard } from '../parts/clipboard';
 import { haptics } from '../parts/haptics';
+import { imagePicker } from '../parts/image-picker';
+import { indexedFiles } from '../parts/indexed-files';
 import { indexedStore } from '../parts/indexed-store';
 import { opfsSql } from '../parts/opfs-sql';
+import { switchablePermissions } from '../parts/permissions';
 import { webPrimitives } from '../parts/web-primitives';
 import type { BrowserPlatform } from './handle';
 
@@ -23,6 +27,7 @@ export async function browserPlatform(device: string): Promise<BrowserPlatform> 
   return {
     serverUrl: `${location.origin}/api`,
     sql,
+    files: indexedFiles(`${storageName}/files`),
     keyStore,
     settingsStore,
     primitives: webPrimitives,
@@ -31,6 +36,9 @@ export async function browserPlatform(device: string): Promise<BrowserPlatform> 
     clock: () => Date.now(),
     clipboard,
     haptics,
+    permissions: switchablePermissions(),
+    imagePicker,
+    audio,
     deviceInfo: { appVersion: version, model: `Browser (${device})` },
     dumpStorage: async () =>
       (await Promise.all([dumpSql(sql), keyStore.dump(), settingsStore.dump()])).join('\n'),

@@ -11,9 +11,13 @@ function findChromium() {
   return path;
 }
 
-export const launchChromium = (): Promise<Browser> =>
-  chromium.launch({ executablePath: findChromium() });
+/** A generated picture and tone in place of a camera and a microphone, allowed without asking. */
+const MEDIA_FLAGS = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
+
+const launchOptions = () => ({ executablePath: findChromium(), args: MEDIA_FLAGS });
+
+export const launchChromium = (): Promise<Browser> => chromium.launch(launchOptions());
 
 /** A Chromium whose storage is on disk, where a new context's is in memory. */
 export const launchProfile = (directory: string, options: BrowserContextOptions) =>
-  chromium.launchPersistentContext(directory, { ...options, executablePath: findChromium() });
+  chromium.launchPersistentContext(directory, { ...options, ...launchOptions() });
