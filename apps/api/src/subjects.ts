@@ -2,11 +2,13 @@ import { authJobs } from './auth/jobs';
 import type { Context } from './context';
 import { groupJobs } from './groups/jobs';
 import type { Job } from './jobs';
+import { mediaJobs } from './media/discard';
 import type { ServerParts } from './parts';
 import { relayJobs } from './relay/discard';
 import { serveAuth } from './routes/auth';
 import { serveContacts } from './routes/contacts';
 import { serveGroups } from './routes/groups';
+import { serveMedia } from './routes/media';
 import { servePrekeys } from './routes/prekeys';
 import type { Router } from './routes/router';
 import { serveSignals } from './routes/signals';
@@ -28,6 +30,7 @@ export function serveSubjects({ context, parts, router, requests }: Wiring) {
   servePrekeys(router, context);
   serveSignals(requests, context);
   serveGroups(router, requests, context);
+  serveMedia(router, context);
 }
 
 /** Everything that it does unasked. */
@@ -35,4 +38,5 @@ export const jobsOf = (context: Context): Job[] => [
   ...relayJobs(context),
   ...authJobs(context),
   ...groupJobs(context),
+  ...mediaJobs(context),
 ];
