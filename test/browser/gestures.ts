@@ -1,4 +1,5 @@
 import type { Locator, Page } from 'playwright-core';
+import type { BrowserPerson } from '../support/browser/people';
 
 interface Phone {
   page: Page;
@@ -52,6 +53,13 @@ export async function send(phone: Phone, text: string) {
   await field(phone, 'Message').fill(text);
   await button(phone, 'Send').click();
 }
+
+export const sendWithoutScreens = (from: BrowserPerson, to: BrowserPerson, ...texts: string[]) =>
+  from.run(
+    ({ signedIn }, { chat, bodies }) =>
+      Promise.all(bodies.map((body) => signedIn().messenger.messages.sendText(chat, body))),
+    { chat: { kind: 'direct', id: to.userId } as const, bodies: texts },
+  );
 
 /** Holds until the menu opens. */
 export async function longPress(target: Locator) {

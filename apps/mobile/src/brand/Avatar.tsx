@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
+import { useAvatarUri } from '../queries/media';
 import { fills, radius } from '../theme/tokens';
 import { avatarFacets } from './avatar-facets';
 
@@ -9,10 +10,13 @@ const SIDES = { tiny: 20, small: 32, medium: 44, large: 72, huge: 96 };
 interface AvatarProps {
   /** An account's or a group's id. Inside a group pass the seat's, which reveals no account. */
   id: string;
+  /** The person's photo, if they have one. */
+  avatarId?: string | null;
   size?: keyof typeof SIDES;
 }
 
-export const Avatar = memo(function Avatar({ id, size = 'medium' }: AvatarProps) {
+export const Avatar = memo(function Avatar({ id, avatarId, size = 'medium' }: AvatarProps) {
+  const uri = useAvatarUri(id, avatarId);
   const side = SIDES[size];
   const artSide = 2 * Math.round(side * 0.3);
   return (
@@ -22,6 +26,7 @@ export const Avatar = memo(function Avatar({ id, size = 'medium' }: AvatarProps)
           <Polygon key={facet.points} {...facet} />
         ))}
       </Svg>
+      {uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 });
@@ -30,6 +35,7 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
+    overflow: 'hidden',
     borderRadius: radius.m,
     backgroundColor: fills.pine,
   },

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +21,9 @@ export function AppBar({ title, actions, onBack }: AppBarProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isTab = useIsTab();
-  const hasBack = onBack !== undefined || (!isTab && navigation.canGoBack());
+  const { key } = useRoute();
+  const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);
+  const hasBack = onBack !== undefined || (!isTab && !isFirst);
   return (
     <View style={[styles.bar, title !== undefined && styles.ruled]}>
       {hasBack && (

@@ -77,7 +77,7 @@ function PickerRow({
 }: ContactPickerProps & { contact: Contact }) {
   const obstacle = obstacleFor?.(contact.id);
   const row = {
-    leading: <Avatar id={contact.id} />,
+    leading: <Avatar id={contact.id} avatarId={contact.avatarId} />,
     title: <PersonName person={contact} />,
     subtitle: obstacle ?? contact.publicId,
     disabled: obstacle !== undefined,

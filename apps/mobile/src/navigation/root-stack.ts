@@ -6,6 +6,7 @@ import { contactRoutes } from '../screens/contacts/routes';
 import { conversationRoutes } from '../screens/conversation/routes';
 import { groupRoutes } from '../screens/groups/routes';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
+import { mediaRoutes } from '../screens/media/routes';
 import { meRoutes } from '../screens/me/routes';
 import {
   otherAccountRoutes,
@@ -41,6 +42,7 @@ export const rootStack = createNativeStackNavigator({
         ...contactRoutes,
         ...conversationRoutes,
         ...groupRoutes,
+        ...mediaRoutes,
         ...meRoutes,
       },
     },

@@ -1,5 +1,6 @@
 import { QueryClient, type Query } from '@tanstack/react-query';
 import type { Messenger } from '@waxwing/client/messenger';
+import { delay } from 'es-toolkit';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -18,6 +19,9 @@ export const createQueryClient = () =>
     },
   });
 
+/** Too short to notice, and enough that a backlog is not held up by a redraw after each write. */
+const REST_BETWEEN_ROUNDS_MS = 50;
+
 /** Keeps local queries fresh. Writes made during a round of reads share the next round. */
 export function rereadOnWrite(queryClient: QueryClient, { watch }: Pick<Messenger, 'watch'>) {
   let written = new Set<string>();
@@ -30,12 +34,14 @@ export function rereadOnWrite(queryClient: QueryClient, { watch }: Pick<Messenge
       written = new Set();
       const predicate = ({ meta }: Query) =>
         meta?.shelfNames?.some((name) => round.has(name)) ?? false;
+      if (queryClient.getQueryCache().findAll({ predicate }).length === 0) continue;
       // A read under way may have missed the write, and react-query would settle for its answer.
       await queryClient.refetchQueries(
         { predicate, fetchStatus: 'fetching' },
         { cancelRefetch: false },
       );
       await queryClient.invalidateQueries({ predicate });
+      await delay(REST_BETWEEN_ROUNDS_MS);
     }
     isReading = false;
   }

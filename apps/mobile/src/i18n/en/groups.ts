@@ -108,6 +108,7 @@ export const groupErrors = {
   NO_SUCH_MEMBER: 'This person is no longer in the group.',
   NOT_A_MEMBER: 'You are not a member of this group.',
   NOT_FROM_GROUPS: 'This person does not take contact requests from groups.',
+  NOT_FROM_THIS_DEVICE: 'Only the device that sent an anonymous post can change it.',
   ONLY_ADMINS_POST: 'Only admins can post in this group.',
   OUTRANKED: 'You can do this only to someone with a lower role.',
   OWNER_MUST_STAY: 'Make someone else the owner, or dissolve the group.',
