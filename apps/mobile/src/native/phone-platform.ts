@@ -1,23 +1,33 @@
+import * as FileSystem from '@dr.pogodin/react-native-fs';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
+import * as Picker from 'react-native-image-picker';
 import * as Keychain from 'react-native-keychain';
+import { createSound } from 'react-native-nitro-sound';
 import SQLite from 'react-native-sqlite-storage';
 import type { Platform } from '../platform';
+import { createAudio } from './audio';
 import { clipboard } from './clipboard';
 import { deviceInfo } from './device-info';
+import { createFiles } from './files';
 import { haptics } from './haptics';
+import { createImagePicker } from './image-picker';
 import { createKeyStore } from './key-store';
 import { createNetwork } from './network';
+import { permissions } from './permissions';
 import { primitives } from './primitives';
+import { createScratch } from './scratch';
 import { settingsStore } from './settings-store';
 import { createSql } from './sql';
 
 export function createPhonePlatform(serverUrl: string): Platform {
+  const scratch = createScratch(FileSystem);
   return {
     serverUrl,
     sql: createSql(SQLite),
     keyStore: createKeyStore(Keychain),
     settingsStore,
+    files: createFiles(FileSystem),
     primitives,
     network: createNetwork(NetInfo, AppState),
     openSocket: (url) => new WebSocket(url),
@@ -25,5 +35,8 @@ export function createPhonePlatform(serverUrl: string): Platform {
     clipboard,
     haptics,
     deviceInfo,
+    permissions,
+    imagePicker: createImagePicker(Picker, scratch),
+    audio: createAudio(createSound, scratch),
   };
 }
