@@ -12,7 +12,6 @@ import { createI18n } from './i18n/create-i18n';
 import type { Platform } from './platform';
 import { createQueryClient, rereadOnWrite } from './queries/query-client';
 import { Shell } from './Shell';
-import { clearDrafts } from './store/drafts';
 import { createPreferences } from './store/preferences';
 import { closePrompt } from './store/prompt';
 
@@ -49,7 +48,6 @@ function followSessions(client: Client, queryClient: QueryClient) {
     if (messenger === messengerOf(before)) return;
     stopRereading?.();
     queryClient.removeQueries();
-    clearDrafts();
     closePrompt();
     stopRereading = messenger && rereadOnWrite(queryClient, messenger);
   });

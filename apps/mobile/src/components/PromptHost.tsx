@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useClientState } from '../hooks/services';
 import {
   closePrompt,
   finishPrompt,
@@ -19,6 +20,7 @@ export function PromptHost() {
   const { t } = useTranslation();
   const state = usePromptStore();
   const prompt = state.phase === 'closed' ? undefined : state.prompt;
+  const isSignedIn = useClientState(({ status }) => status === 'signedIn');
   const cancel = () => closePrompt();
   return (
     <Sheet
@@ -27,7 +29,8 @@ export function PromptHost() {
       onClose={cancel}
       onHidden={finishPrompt}
     >
-      {prompt?.kind === 'menu' && <Choices {...prompt} />}
+      {prompt?.kind === 'menu' && isSignedIn && prompt.content}
+      {prompt?.kind === 'menu' && <MenuChoices {...prompt} />}
       {prompt?.kind === 'confirmation' && <Question {...prompt} />}
       <View style={styles.cancel}>
         <Button variant="quiet" label={t('common.cancel')} onPress={cancel} />
@@ -36,7 +39,7 @@ export function PromptHost() {
   );
 }
 
-function Choices({ choices }: Menu) {
+export function MenuChoices({ choices = [] }: Pick<Menu, 'choices'>) {
   return choices.map(({ label, icon, destructive, selected, onPress }) => {
     const row = { title: label, icon, onPress: () => closePrompt(onPress) };
     return selected === undefined ? (

@@ -13,6 +13,7 @@ const SHOULDERS = `${circle(9, 8, 3.2)}M2.5 20v-1a5 5 0 0 1 5-5h3a5 5 0 0 1 5 5v
 /** Outlines on a 24-point grid. */
 export const ICON_PATHS = {
   alert: `${RING}M12 7.5v5${dot(12, 16)}`,
+  at: `${circle(12, 12, 3.5)}M15.5 8.5V13a2.5 2.5 0 0 0 5 0v-1a8.5 8.5 0 1 0-3.5 6.9`,
   back: 'M15 5l-7 7 7 7',
   bell: BELL,
   bellOff: BELL + STRIKE,

@@ -32,3 +32,9 @@ export function useAuthorName(
   if (anonymousAlias !== undefined) return t('conversation.anonymous', { alias: anonymousAlias });
   return seatId ? nameOf(seatId) : '';
 }
+
+/** The same, where the other person in a direct chat does need naming. */
+export function useSpeakerName(chat: ConversationRef, author: Author): string {
+  const chatName = useChatName(chat);
+  return useAuthorName(chat, author) || (chat.kind === 'direct' ? chatName : '');
+}

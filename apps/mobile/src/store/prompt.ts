@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { create } from 'zustand';
 import type { IconName } from '../components/icon-paths';
 
@@ -12,7 +13,11 @@ export interface MenuChoice {
 
 export interface Menu {
   title: string;
-  choices: MenuChoice[];
+  /** Drawn above the choices, and only while someone is signed in. */
+  content?: ReactNode;
+  choices?: MenuChoice[];
+  /** The id of a message that it shows, and must not outlast. */
+  about?: string;
 }
 
 export interface Confirmation {
@@ -44,6 +49,12 @@ export const askToConfirm = (confirmation: Confirmation) =>
 export function closePrompt(answer?: () => void) {
   const state = usePromptStore.getState();
   if (state.phase === 'open') enter({ phase: 'closing', prompt: state.prompt, answer });
+}
+
+export function closeMenuAbout(id: string) {
+  const state = usePromptStore.getState();
+  if (state.phase === 'open' && state.prompt.kind === 'menu' && state.prompt.about === id)
+    closePrompt();
 }
 
 export function finishPrompt() {

@@ -1,6 +1,8 @@
 import { Refusal } from '@waxwing/shared/errors';
+import { foldForSearch, holdsAll, searchTerms } from '@waxwing/shared/messages/search-text';
 import { acquaintances } from '../contacts/shelf';
 import type { Core } from '../core';
+import { groupChat, groupRecords } from '../groups/shelves';
 import type { ConversationRef } from '../messaging/channel';
 import { createChoices } from './choices';
 import { createClearing } from './clearing';
@@ -70,6 +72,23 @@ export function createConversations(core: Core, receipts: Receipts, groups: Grou
     },
 
     get: (chat: ConversationRef) => readConversation(store, chat),
+
+    /** Contacts and groups, whether or not anything has been said in their chats. */
+    async findByName(typed: string, limit: number): Promise<ConversationRef[]> {
+      const terms = searchTerms(typed);
+      if (terms.length === 0) return [];
+      const matches = (name: string) => holdsAll(foldForSearch(name), terms);
+      const people = (await store.list(acquaintances))
+        .filter(
+          ({ state, nickname, publicId }) =>
+            state === 'accepted' && matches(`${nickname} @${publicId}`),
+        )
+        .map(({ id }) => ({ kind: 'direct', id }) as const);
+      const named = (await store.list(groupRecords))
+        .filter(({ roster }) => matches(roster.settings.name))
+        .map(({ roster }) => groupChat(roster.groupId));
+      return [...people, ...named].slice(0, limit);
+    },
 
     /** How many chats have something unread. A muted one counts only if that mentions me. */
     countUnread: () => store.count(unreadConversations),

@@ -1,4 +1,4 @@
-import { searchTerms } from '@waxwing/shared/messages/search-text';
+import { holdsAll, searchTerms } from '@waxwing/shared/messages/search-text';
 import { sortBy } from 'es-toolkit';
 import type { Core } from '../core';
 import type { ConversationRef } from '../messaging/channel';
@@ -23,7 +23,7 @@ async function findIds(reader: Reader, conversationId: string, terms: string[], 
     const range = { before, descending: true, limit: PAGES_PER_READ };
     const pages = await reader.list(searchPagesOf(conversationId), range);
     for (const { from, entries } of pages) {
-      const found = entries.filter(([, , text]) => terms.every((term) => text.includes(term)));
+      const found = entries.filter(([, , text]) => holdsAll(text, terms));
       ids.push(...found.map(([id]) => id).reverse());
       before = { rank: from };
     }

@@ -42,7 +42,7 @@ export function createSending({ store, outbox, history, newId }: Core) {
       sentAt: await history.nextTime(tx, chat),
       status: 'sending',
       mine: true,
-      anonymous,
+      ...(anonymous && { anonymous }),
     };
     await history.add(tx, chat, message);
     return message;

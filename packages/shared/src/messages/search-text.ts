@@ -23,6 +23,9 @@ export const foldForSearch = (text: string): string =>
 export const searchTerms = (typed: string): string[] =>
   uniq(foldForSearch(typed).match(/\S+/g) ?? []).slice(0, MAX_SEARCH_TERMS);
 
+export const holdsAll = (folded: string, terms: string[]): boolean =>
+  terms.every((term) => folded.includes(term));
+
 /** Cuts a text, as it was written, around its first match. */
 export function excerpt(text: string, typed: string) {
   const written = [...splitGraphemes(text.replace(/\s+/g, ' '))];

@@ -1,23 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ConversationSummary } from '@waxwing/client/conversations/conversations';
 import { isMuted } from '@waxwing/client/conversations/shelves';
+import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Avatar } from '../../brand/Avatar';
 import { CountBadge } from '../../components/CountBadge';
 import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
+import { MenuChoices } from '../../components/PromptHost';
 import { Text } from '../../components/Text';
 import { useLongPressMenu } from '../../hooks/use-long-press-menu';
-import { useFormats } from '../../i18n/formats';
+import { useIsTyping } from '../../queries/conversations';
 import { useChatName } from '../../queries/names';
-import { themedStyles } from '../../theme/theme';
-import { size, space } from '../../theme/tokens';
-import { ChatName } from '../conversation/ChatName';
-import { MessagePreview } from '../conversation/MessagePreview';
+import { asOneLine } from '../conversation/bodies/text';
+import { useDeletionChoice, usePinChoice } from '../conversation/chat-choices';
+import { MessagePreview, PreviewLine } from '../conversation/MessagePreview';
 import { useMuteChoice } from '../conversation/use-mute-choice';
+import { ChatRowFrame } from './ChatRowFrame';
 
 interface ChatRowProps {
   conversation: ConversationSummary;
@@ -25,60 +24,78 @@ interface ChatRowProps {
 }
 
 export const ChatRow = memo(function ChatRow({ conversation, now }: ChatRowProps) {
-  const { kind, id, unread, lastMessage, lastMessageAt } = conversation;
+  const { kind, id, unread, unreadMentions = 0, pinned, lastMessageAt } = conversation;
   const chat = { kind, id };
   const { t } = useTranslation();
-  const styles = useStyles();
-  const formats = useFormats();
   const navigation = useNavigation();
   const muted = isMuted(conversation, now);
   const menu = useLongPressMenu({
     title: useChatName(chat),
-    choices: [useMuteChoice(chat, muted)],
+    content: <ChatMenu chat={chat} muted={muted} pinned={pinned} />,
   });
   return (
-    <Tappable
+    <ChatRowFrame
+      chat={chat}
+      at={lastMessageAt}
+      now={now}
+      marks={
+        <>
+          {muted && <Icon name="bellOff" size={14} tone="quiet" label={t('chats.muted')} />}
+          {pinned && <Icon name="pin" size={14} tone="quiet" label={t('conversation.pinned')} />}
+        </>
+      }
       onPress={() => navigation.navigate('Conversation', chat)}
       onLongPress={menu.show}
-      style={styles.row}
       {...menu.accessibility}
     >
-      <Avatar id={id} />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <View style={styles.start}>
-            <ChatName chat={chat} />
-            {muted && <Icon name="bellOff" size={14} tone="quiet" label={t('chats.muted')} />}
-          </View>
-          {lastMessageAt > 0 && (
-            <Text variant="caption" tone="quiet">
-              {formats.moment(lastMessageAt, now)}
-            </Text>
-          )}
-        </View>
-        <View style={styles.line}>
-          <View style={styles.start}>
-            {lastMessage && <MessagePreview chat={chat} message={lastMessage} />}
-          </View>
-          <CountBadge count={unread} quiet={muted} label={t('tabs.unread', { count: unread })} />
-        </View>
-      </View>
-    </Tappable>
+      <Latest chat={chat} {...conversation} />
+      {unreadMentions > 0 && (
+        <Icon name="at" size={18} tone="accent" label={t('conversation.mentionsYou')} />
+      )}
+      <CountBadge count={unread} quiet={muted} label={t('tabs.unread', { count: unread })} />
+    </ChatRowFrame>
   );
 }, isEqual);
 
-const useStyles = themedStyles((theme) => ({
-  row: {
-    minHeight: 72,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.m,
-    paddingHorizontal: space.l,
-    paddingVertical: space.m,
-    borderBottomWidth: size.hairline,
-    borderColor: theme.hairline,
-  },
-  lines: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-  start: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.s },
-}));
+function Latest({
+  chat,
+  lastMessage,
+  draftText,
+  unread,
+}: ConversationSummary & { chat: ConversationRef }) {
+  const { t } = useTranslation();
+  if (useIsTyping(chat)) {
+    return (
+      <PreviewLine name="">
+        <Text variant="caption" tone="accent">
+          {t('conversation.typing')}
+        </Text>
+      </PreviewLine>
+    );
+  }
+  if (draftText && unread === 0) {
+    return (
+      <PreviewLine name={t('conversation.draft')} tone="accent">
+        {asOneLine(draftText)}
+      </PreviewLine>
+    );
+  }
+  return lastMessage && <MessagePreview chat={chat} message={lastMessage} />;
+}
+
+function ChatMenu({
+  chat,
+  muted,
+  pinned,
+}: {
+  chat: ConversationRef;
+  muted: boolean;
+  pinned?: boolean;
+}) {
+  const choices = [
+    usePinChoice(chat, pinned),
+    useMuteChoice(chat, muted),
+    useDeletionChoice(chat, 'clear'),
+  ];
+  return <MenuChoices choices={choices} />;
+}

@@ -17,7 +17,7 @@ export function ChatsScreen() {
   const { query, showMore } = useConversations();
   const now = useNow();
   return (
-    <Screen header={<AppBar title={t('tabs.Chats')} />} scroll={false}>
+    <Screen header={<AppBar title={t('tabs.Chats')} actions={<SearchButton />} />} scroll={false}>
       <Loaded query={query}>
         {(conversations) => (
           <FlatList
@@ -32,6 +32,18 @@ export function ChatsScreen() {
       </Loaded>
       <StartButton />
     </Screen>
+  );
+}
+
+function SearchButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="search"
+      label={t('conversation.search.all')}
+      onPress={() => navigation.navigate('Search')}
+    />
   );
 }
 

@@ -1,3 +1,4 @@
 import { NewChatScreen } from './NewChatScreen';
+import { SearchScreen } from './SearchScreen';
 
-export const chatRoutes = { NewChat: NewChatScreen };
+export const chatRoutes = { NewChat: NewChatScreen, Search: SearchScreen };

@@ -1,6 +1,8 @@
 import type { Message } from '@waxwing/client/conversations/message';
 import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useFormats } from '../../i18n/formats';
 import { themedStyles } from '../../theme/theme';
@@ -15,14 +17,19 @@ export const tonesOn = ({ mine }: Message) =>
 
 /** The time shares a short message's line, and wraps below a long one. */
 export function Bubble({ message, children }: PropsWithChildren<{ message: Message }>) {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const formats = useFormats();
+  const time = useFormats().time(message.sentAt);
+  const tone = tonesOn(message).quiet;
   return (
     <View style={[styles.bubble, message.mine && styles.mine]}>
       <View style={styles.content}>{children}</View>
       <View style={styles.stamp}>
-        <Text variant="small" tone={tonesOn(message).quiet}>
-          {formats.time(message.sentAt)}
+        {message.content.lifetimeMs !== undefined && (
+          <Icon name="timer" size={12} tone={tone} label={t('conversation.disappears')} />
+        )}
+        <Text variant="small" tone={tone}>
+          {message.editedAt ? t('conversation.editedStamp', { time }) : time}
         </Text>
         {message.mine && <StatusMark status={message.status} />}
       </View>

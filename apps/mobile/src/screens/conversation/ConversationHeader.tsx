@@ -1,31 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { isMuted } from '@waxwing/client/conversations/shelves';
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../brand/Avatar';
 import { AppBar } from '../../components/AppBar';
 import { IconButton } from '../../components/IconButton';
 import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/use-now';
 import { useConversation } from '../../queries/conversations';
 import { useGroupOf } from '../../queries/groups';
 import { useChatName } from '../../queries/names';
 import { showMenu, type MenuChoice } from '../../store/prompt';
 import { MAX_BAR_FONT_SCALE, size, space } from '../../theme/tokens';
-import { endingOf } from '../groups/ending';
+import { useDeletionChoice, useLifetimeChoice, usePinChoice } from './chat-choices';
 import { ChatName } from './ChatName';
+import { ChatStatus } from './ChatStatus';
 import { useMuteChoice } from './use-mute-choice';
+import { useTakesPart } from './use-takes-part';
 
 export function ConversationHeader({ chat }: { chat: ConversationRef }) {
   const { t } = useTranslation();
-  const group = useGroupOf(chat).data;
-  const conversation = useConversation(chat);
-  const now = useNow();
   const details = useDetailsChoice(chat);
-  const mute = useMuteChoice(chat, conversation !== undefined && isMuted(conversation, now));
-  const menu = { title: useChatName(chat), choices: [details, mute] };
+  const menu = { title: useChatName(chat), choices: [details, ...useChatChoices(chat)] };
   return (
     <AppBar
       title={
@@ -33,22 +31,35 @@ export function ConversationHeader({ chat }: { chat: ConversationRef }) {
           <Avatar id={chat.id} size="small" />
           <View style={styles.words}>
             <ChatName chat={chat} variant="subtitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />
-            {group && !endingOf(group) && (
-              <Text
-                variant="label"
-                tone="quiet"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              >
-                {t('groups.memberCount', { count: group.memberCount })}
-              </Text>
-            )}
+            <ChatStatus chat={chat} />
           </View>
         </Tappable>
       }
       actions={<IconButton icon="more" label={t('common.more')} onPress={() => showMenu(menu)} />}
     />
   );
+}
+
+function useChatChoices(chat: ConversationRef) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const conversation = useConversation(chat);
+  const now = useNow();
+  const takesPart = useTakesPart(chat);
+  const role = useGroupOf(chat).data?.myRole;
+  const lifetime = useLifetimeChoice(chat, conversation?.lifetimeMs);
+  const wipe = useDeletionChoice(chat, 'wipe');
+  return compact<MenuChoice | false>([
+    {
+      label: t('conversation.search.within'),
+      icon: 'search',
+      onPress: () => navigation.navigate('Search', { within: chat }),
+    },
+    usePinChoice(chat, conversation?.pinned),
+    useMuteChoice(chat, conversation !== undefined && isMuted(conversation, now)),
+    takesPart && role !== 'member' && lifetime,
+    takesPart && (chat.kind === 'direct' || role === 'owner') && wipe,
+  ]);
 }
 
 function useDetailsChoice({ kind, id }: ConversationRef): MenuChoice {

@@ -1,32 +1,64 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import type { MessagePlace } from '@waxwing/client/conversations/timeline';
 import { reportFault } from '@waxwing/client/faults';
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
-import { useEffect } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useMessenger } from '../../hooks/services';
 import { useIsWatched } from '../../hooks/use-is-watched';
-import { useConversation } from '../../queries/conversations';
-import { Composer } from './Composer';
+import { useConversation, useOpening, type Opening } from '../../queries/conversations';
+import { Composer } from './composer/Composer';
 import { ConversationHeader } from './ConversationHeader';
 import { MessageList } from './MessageList';
+import { createVisit, VisitContext } from './visit';
 
-export function ConversationScreen({
-  route: { params: chat },
-}: StaticScreenProps<Readonly<ConversationRef>>) {
-  useReadWhileWatched(chat);
+/** With `at`, the chat opens at that message. */
+type Params = Readonly<ConversationRef & { at?: MessagePlace }>;
+
+export function ConversationScreen({ route }: StaticScreenProps<Params>) {
+  const { kind, id, at } = route.params;
+  const chat = useMemo(() => ({ kind, id }), [kind, id]);
   return (
-    <Screen key={chat.id} header={<ConversationHeader chat={chat} />} scroll={false}>
-      <MessageList chat={chat} />
-      <Composer chat={chat} />
+    <Screen key={id} header={<ConversationHeader chat={chat} />} scroll={false}>
+      <Loaded query={useOpening(chat)}>
+        {(opening) => <OpenChat chat={chat} at={at} {...opening} />}
+      </Loaded>
     </Screen>
   );
 }
 
-function useReadWhileWatched(chat: ConversationRef) {
-  const { conversations } = useMessenger();
-  const unreadSince = useConversation(chat)?.unreadSince;
-  const isWatched = useIsWatched();
+function OpenChat({
+  chat,
+  at,
+  draft,
+  unread,
+}: Opening & { chat: ConversationRef; at?: MessagePlace }) {
+  const [visit] = useState(() =>
+    createVisit({ chat, draft, destination: at ?? { sentAt: unread.unreadSince } }),
+  );
   useEffect(() => {
-    if (isWatched && unreadSince !== undefined) conversations.markRead(chat).catch(reportFault);
-  }, [conversations, chat, isWatched, unreadSince]);
+    if (at) visit.setState({ destination: at });
+  }, [visit, at]);
+  useReadWhileWatched(
+    chat,
+    useStore(visit, ({ isAway }) => isAway),
+  );
+  return (
+    <VisitContext value={visit}>
+      <MessageList chat={chat} unread={unread} />
+      <Composer chat={chat} />
+    </VisitContext>
+  );
+}
+
+/** What arrives while I am further up stays unread, and is counted on the way back down. */
+function useReadWhileWatched(chat: ConversationRef, isAway: boolean) {
+  const { conversations } = useMessenger();
+  const unreadUntil = useConversation(chat)?.unreadUntil;
+  const isReading = useIsWatched() && !isAway;
+  useEffect(() => {
+    if (isReading) conversations.markRead(chat).catch(reportFault);
+  }, [conversations, chat, isReading, unreadUntil]);
 }

@@ -1,51 +1,54 @@
-import { compact } from 'es-toolkit';
-import type { PropsWithChildren } from 'react';
+import { isShared } from '@waxwing/client/conversations/amendment';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
-import { useMessenger } from '../../hooks/services';
-import { useAction } from '../../hooks/use-action';
-import { useCopy } from '../../hooks/use-copy';
+import { Animated, StyleSheet } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  useLongPressGesture,
+} from 'react-native-gesture-handler';
 import { useLongPressMenu } from '../../hooks/use-long-press-menu';
-import type { Menu, MenuChoice } from '../../store/prompt';
+import { closeMenuAbout } from '../../store/prompt';
 import type { MessageProps } from './bodies/message-type';
 import { messageType } from './bodies/message-types';
+import { MessageMenu } from './MessageMenu';
+import { useReplySwipe } from './use-reply-swipe';
+import { useVisitStore } from './visit';
 
 const LONG_PRESS_MS = 350;
 
-export function MessageActions({ children, ...props }: PropsWithChildren<MessageProps>) {
-  const menu = useLongPressMenu(useMessageMenu(props));
+/** Holding a message opens its menu, and pulling it aside starts a reply. */
+export function MessageActions({ children, chat, message }: PropsWithChildren<MessageProps>) {
+  const { t } = useTranslation();
+  const visit = useVisitStore().getState();
+  const { id, content } = message;
+  const { textToCopy, hasControls } = messageType(content.type);
+  const text = textToCopy?.(content);
+  const menu = useLongPressMenu({
+    about: id,
+    // The sheet may cover the message, so its title repeats it.
+    title: text ?? t('conversation.thisMessage'),
+    content: <MessageMenu chat={chat} message={message} text={text} visit={visit} />,
+  });
+  useEffect(() => () => closeMenuAbout(id), [id, content.type]);
+
+  const swipe = useReplySwipe(isShared(message), () => visit.startReply(message));
   const longPress = useLongPressGesture({
     minDuration: LONG_PRESS_MS,
     disableReanimated: true,
     onActivate: menu.show,
   });
   return (
-    <GestureDetector gesture={longPress} touchAction="pan-y">
-      <View accessible style={styles.target} {...menu.accessibility}>
+    <GestureDetector gesture={useCompetingGestures(longPress, swipe.gesture)} touchAction="pan-y">
+      <Animated.View
+        accessible={!hasControls}
+        style={[styles.target, swipe.style]}
+        {...menu.accessibility}
+      >
         {children}
-      </View>
+      </Animated.View>
     </GestureDetector>
   );
-}
-
-function useMessageMenu({ chat, message: { id, content } }: MessageProps): Menu {
-  const { t } = useTranslation();
-  const { messages } = useMessenger();
-  const copy = useCopy();
-  const deleteForMe = useAction(() => messages.deleteForMe(chat, id));
-  const text = messageType(content.type).textToCopy?.(content);
-  const choices = compact<MenuChoice | false>([
-    text !== undefined && { label: t('common.copy'), icon: 'copy', onPress: () => copy(text) },
-    {
-      label: t('conversation.deleteForMe'),
-      icon: 'trash',
-      destructive: true,
-      onPress: deleteForMe.run,
-    },
-  ]);
-  // The sheet may cover the message, so its title repeats it.
-  return { title: text ?? t('conversation.thisMessage'), choices };
 }
 
 const styles = StyleSheet.create({ target: { maxWidth: '100%' } });

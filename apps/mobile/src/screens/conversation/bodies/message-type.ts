@@ -22,5 +22,7 @@ export interface MessageType<Name extends TypeName> {
   Preview: (props: BodyProps<Name>) => ReactNode;
   /** It stands in the middle, with no author, status or menu. */
   isLine?: boolean;
-  textToCopy?: (content: ContentOf<Name>) => string;
+  /** A screen reader must be able to reach inside it. */
+  hasControls?: boolean;
+  textToCopy?: (content: ContentOf<Name>) => string | undefined;
 }

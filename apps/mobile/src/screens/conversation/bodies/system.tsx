@@ -1,25 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/Text';
-import { useAuthorName } from '../../../queries/names';
 import { space } from '../../../theme/tokens';
 import { GroupLineWords } from '../../groups/GroupLineWords';
+import { ActWords } from './ActWords';
 import type { BodyProps, MessageType } from './message-type';
 
-const NOBODY = { mine: false };
-
-function SystemWords({ chat, content: { line } }: BodyProps<'system'>) {
+function SystemWords({ chat, message, content: { line } }: BodyProps<'system'>) {
   const { t } = useTranslation();
-  const author = line.kind === 'wiped' || line.kind === 'lifetime' ? line.by : NOBODY;
-  const by = useAuthorName(chat, author);
   switch (line.kind) {
     case 'keyChanged':
     case 'expired':
       return t(`conversation.lines.${line.kind}`);
     case 'wiped':
-      return t('conversation.lines.wiped', { by: author.mine ? t('common.youAsObject') : by });
     case 'lifetime':
-      return t(`conversation.lines.${line.lifetimeMs > 0 ? 'lifetimeOn' : 'lifetimeOff'}`, { by });
+      return <ActWords chat={chat} message={message} act={line} />;
     default:
       return <GroupLineWords groupId={chat.id} line={line} />;
   }
@@ -39,4 +34,4 @@ export const systemMessage: MessageType<'system'> = {
   isLine: true,
 };
 
-const styles = StyleSheet.create({ line: { paddingTop: space.m, paddingHorizontal: space.l } });
+const styles = StyleSheet.create({ line: { paddingTop: space.m, paddingHorizontal: space.xxl } });

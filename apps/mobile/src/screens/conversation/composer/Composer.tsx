@@ -1,14 +1,17 @@
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
-import { themedStyles } from '../../theme/theme';
-import { size, space } from '../../theme/tokens';
+import { Text } from '../../../components/Text';
+import { themedStyles } from '../../../theme/theme';
+import { size, space } from '../../../theme/tokens';
+import { useSendingObstacle } from '../use-sending-obstacle';
+import { ComposerBanner } from './ComposerBanner';
 import { TextComposer } from './TextComposer';
-import { useSendingObstacle } from './use-sending-obstacle';
+import { useSavedDraft } from './use-saved-draft';
 
 export function Composer({ chat }: { chat: ConversationRef }) {
   const styles = useStyles();
   const obstacle = useSendingObstacle(chat);
+  useSavedDraft(chat);
   return (
     <View style={styles.bar}>
       {obstacle ? (
@@ -16,7 +19,10 @@ export function Composer({ chat }: { chat: ConversationRef }) {
           {obstacle}
         </Text>
       ) : (
-        <TextComposer chat={chat} />
+        <>
+          <ComposerBanner chat={chat} />
+          <TextComposer chat={chat} />
+        </>
       )}
     </View>
   );
@@ -26,7 +32,8 @@ const useStyles = themedStyles((theme) => ({
   bar: {
     minHeight: size.target + 2 * space.m,
     justifyContent: 'center',
-    paddingHorizontal: space.l,
+    gap: space.s,
+    paddingHorizontal: space.s,
     paddingVertical: space.m,
     borderTopWidth: size.hairline,
     borderColor: theme.hairline,

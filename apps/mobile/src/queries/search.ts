@@ -1,0 +1,22 @@
+import { acquaintances } from '@waxwing/client/contacts/shelf';
+import { conversations } from '@waxwing/client/conversations/shelves';
+import { groupRecords } from '@waxwing/client/groups/shelves';
+import type { ConversationRef } from '@waxwing/client/messaging/channel';
+import { useLocalList, useLocalQuery } from '../hooks/use-local-query';
+
+const RESULT_PAGE_SIZE = 20;
+
+export const useFoundMessages = (typed: string, within: ConversationRef | undefined) =>
+  useLocalList({
+    key: ['found messages', within?.id, typed],
+    shelves: [conversations],
+    pageSize: RESULT_PAGE_SIZE,
+    read: ({ messages }, limit) => messages.search(typed, { within, limit }),
+  });
+
+export const useFoundChats = (typed: string) =>
+  useLocalQuery({
+    key: ['found chats', typed],
+    shelves: [acquaintances, groupRecords],
+    read: (messenger) => messenger.conversations.findByName(typed, RESULT_PAGE_SIZE),
+  }).data ?? [];

@@ -1,0 +1,115 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ConversationRef } from '@waxwing/client/messaging/channel';
+import { debounce } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { Avatar } from '../../brand/Avatar';
+import { AppBar } from '../../components/AppBar';
+import { EmptyState } from '../../components/EmptyState';
+import { Input } from '../../components/Input';
+import { ListRow } from '../../components/ListRow';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
+import { useFoundChats, useFoundMessages } from '../../queries/search';
+import { size, space } from '../../theme/tokens';
+import { ChatName } from '../conversation/ChatName';
+import { SearchResultRow } from './SearchResultRow';
+
+/** Longer than the gap between two keys, so that a word is searched once. */
+const PAUSE_MS = 200;
+
+type Scope = { within?: ConversationRef };
+
+export function SearchScreen({ route }: StaticScreenProps<Scope | undefined>) {
+  const { t } = useTranslation();
+  const within = route.params?.within;
+  const [typed, setTyped] = useState('');
+  const [onChangeText] = useState(() =>
+    debounce((text: string) => setTyped(text.trim()), PAUSE_MS),
+  );
+  const label = t(within ? 'conversation.search.within' : 'conversation.search.all');
+  const input = (
+    <Input
+      autoFocus
+      autoCorrect={false}
+      enterKeyHint="search"
+      label={label}
+      placeholder={label}
+      onChangeText={onChangeText}
+      style={styles.input}
+    />
+  );
+  return (
+    <Screen header={<AppBar title={input} />} scroll={false}>
+      {typed ? (
+        <Results key={typed} typed={typed} within={within} />
+      ) : (
+        <EmptyState
+          icon="search"
+          title={t('conversation.search.title')}
+          message={t('conversation.search.hint')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function Results({ typed, within }: Scope & { typed: string }) {
+  const { t } = useTranslation();
+  const chats = useFoundChats(within ? '' : typed);
+  const { query, showMore } = useFoundMessages(typed, within);
+  return (
+    <Loaded query={query}>
+      {(results) =>
+        results.length + chats.length === 0 ? (
+          <EmptyState
+            icon="search"
+            title={t('conversation.search.none')}
+            message={t('conversation.search.noneHint')}
+          />
+        ) : (
+          <FlatList
+            data={results}
+            keyExtractor={({ chat, message }) => chat.id + message.id}
+            renderItem={({ item }) => <SearchResultRow {...item} typed={typed} />}
+            onEndReached={showMore}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            ListHeaderComponent={
+              <>
+                {chats.length > 0 && <FoundChats chats={chats} />}
+                {results.length > 0 && (
+                  <SectionLabel>{t('conversation.search.messages')}</SectionLabel>
+                )}
+              </>
+            }
+          />
+        )
+      }
+    </Loaded>
+  );
+}
+
+function FoundChats({ chats }: { chats: ConversationRef[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionLabel>{t('tabs.Chats')}</SectionLabel>
+      {chats.map((chat) => (
+        <ListRow
+          key={chat.id}
+          leading={<Avatar id={chat.id} />}
+          title={<ChatName chat={chat} />}
+          onPress={() => navigation.navigate('Conversation', chat)}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 1, minHeight: size.target, marginEnd: space.m },
+});

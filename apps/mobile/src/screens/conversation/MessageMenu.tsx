@@ -1,0 +1,78 @@
+import { isEditable, isShared } from '@waxwing/client/conversations/amendment';
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { MenuChoices } from '../../components/PromptHost';
+import { useMessenger } from '../../hooks/services';
+import { useAction } from '../../hooks/use-action';
+import { useCopy } from '../../hooks/use-copy';
+import { useGroupOf } from '../../queries/groups';
+import { askToConfirm, type MenuChoice } from '../../store/prompt';
+import type { MessageProps } from './bodies/message-type';
+import { ReactionBar } from './reactions/ReactionBar';
+import { useTakesPart } from './use-takes-part';
+import type { Visit } from './visit';
+
+interface MessageMenuProps extends MessageProps {
+  text: string | undefined;
+  visit: Pick<Visit, 'startReply' | 'startEdit'>;
+}
+
+export function MessageMenu({ chat, message, text, visit }: MessageMenuProps) {
+  const { t } = useTranslation();
+  const { messages, now } = useMessenger();
+  const copy = useCopy();
+  const mayAnswer = useTakesPart(chat) && isShared(message);
+  const mayEdit = mayAnswer && message.mine && isEditable(message, now());
+  const deleteForMe = useAction(() => messages.deleteForMe(chat, message.id));
+  const deleteForEveryone = useDeleteForEveryone({ chat, message });
+  const choices = compact<MenuChoice | false | undefined>([
+    mayAnswer && {
+      label: t('conversation.reply'),
+      icon: 'reply',
+      onPress: () => visit.startReply(message),
+    },
+    text !== undefined && { label: t('common.copy'), icon: 'copy', onPress: () => copy(text) },
+    mayEdit && {
+      label: t('conversation.edit'),
+      icon: 'edit',
+      onPress: () => visit.startEdit(message),
+    },
+    {
+      label: t('conversation.deleteForMe'),
+      icon: 'trash',
+      destructive: true,
+      onPress: deleteForMe.run,
+    },
+    mayAnswer && deleteForEveryone,
+  ]);
+  return (
+    <>
+      {mayAnswer && <ReactionBar chat={chat} message={message} />}
+      <MenuChoices choices={choices} />
+    </>
+  );
+}
+
+/** For its author, and for a group's admins. */
+function useDeleteForEveryone({
+  chat,
+  message: { id, mine },
+}: MessageProps): MenuChoice | undefined {
+  const { t } = useTranslation();
+  const { messages, groups } = useMessenger();
+  const role = useGroupOf(chat).data?.myRole ?? 'member';
+  const remove = useAction(() =>
+    mine ? messages.unsend(chat, id) : groups.deletePost(chat.id, id),
+  );
+  if (!mine && role === 'member') return undefined;
+  const label = t('conversation.unsend.label');
+  const onPress = () =>
+    askToConfirm({
+      title: t('conversation.unsend.title'),
+      message: t(mine ? 'conversation.unsend.asAuthor' : 'conversation.unsend.asAdmin'),
+      action: t('conversation.unsend.action'),
+      destructive: true,
+      onConfirm: remove.run,
+    });
+  return { label, icon: 'block', destructive: true, onPress };
+}

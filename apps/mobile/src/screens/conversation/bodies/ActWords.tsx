@@ -1,0 +1,20 @@
+import type { SystemLine } from '@waxwing/client/conversations/message';
+import { useTranslation } from 'react-i18next';
+import { useSpeakerName } from '../../../queries/names';
+import { describeLifetime } from '../lifetimes';
+import type { MessageProps } from './message-type';
+
+type Act = Extract<SystemLine, { kind: 'wiped' | 'lifetime' }>;
+
+/** What someone did to the whole chat. Mine says so while the other side has not been told. */
+export function ActWords({ chat, message: { status }, act }: MessageProps & { act: Act }) {
+  const { t } = useTranslation();
+  const by = useSpeakerName(chat, act.by);
+  if (status === 'failed') return t(`conversation.lines.${act.kind}Failed`);
+  if (act.kind === 'wiped') {
+    if (status === 'sending') return t('conversation.lines.wiping');
+    return t('conversation.lines.wiped', { by: act.by.mine ? t('common.youAsObject') : by });
+  }
+  if (act.lifetimeMs === 0) return t('conversation.lines.lifetimeOff', { by });
+  return t('conversation.lines.lifetimeOn', { by, lifetime: describeLifetime(t, act.lifetimeMs) });
+}
