@@ -6,5 +6,5 @@ export const until = (what: string, check: () => unknown) =>
     async () => {
       if (!(await check())) throw new Error(`Gave up waiting until ${what}.`);
     },
-    { retries: 2000, delay: 10 },
+    { retries: 220, delay: (attempts) => Math.min(5 * (attempts + 1), 100) },
   );

@@ -14,7 +14,19 @@ function findChromium() {
 /** A generated picture and tone in place of a camera and a microphone, allowed without asking. */
 const MEDIA_FLAGS = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
 
-const launchOptions = () => ({ executablePath: findChromium(), args: MEDIA_FLAGS });
+const DISABLED_FEATURES = [
+  // Each window would start a renderer for an address bar that nobody sees.
+  'PreloadTopChromeWebUI,WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+  // This flag replaces Playwright's own, so it repeats what keeps input reliable
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,PaintHolding,HttpsUpgrades',
+  // and what keeps Chromium off the network.
+  'AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
+];
+
+const launchOptions = () => ({
+  executablePath: findChromium(),
+  args: [...MEDIA_FLAGS, `--disable-features=${DISABLED_FEATURES.join()}`],
+});
 
 export const launchChromium = (): Promise<Browser> => chromium.launch(launchOptions());
 
