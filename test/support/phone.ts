@@ -1,5 +1,5 @@
 import { createClient, type Client } from '@waxwing/client/client';
-import type { ClientParts, RawSocket, Sql } from '@waxwing/client/parts';
+import type { ClientParts, Sql } from '@waxwing/client/parts';
 import { dumpSql } from '@waxwing/dev/stand-ins/dump-sql';
 import { memoryFiles } from '@waxwing/dev/stand-ins/memory-files';
 import { memorySql } from '@waxwing/dev/stand-ins/memory-sql';

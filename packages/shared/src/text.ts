@@ -15,7 +15,7 @@ export const graphemes = (min: number, max: number) =>
   z
     .string()
     .refine((text) => fitsGraphemes(text, max), {
-      message: `Expected at most ${max} characters`,
+      error: `Expected at most ${max} characters`,
       abort: true,
     })
     .refine(

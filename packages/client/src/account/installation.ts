@@ -4,6 +4,7 @@ import { derive } from '@waxwing/crypto/labelled';
 import { loadKeys, storeKeys } from '@waxwing/crypto/stored-keys';
 import { fromBase64, toBase64 } from '@waxwing/shared/bytes';
 import { z } from 'zod';
+import { ALL_ATTACHMENTS } from '../media/files';
 import type { ClientParts } from '../parts';
 import { slot } from '../store/shelf';
 import { eraseStore, openStore } from '../store/store';
@@ -66,6 +67,7 @@ export async function loadInstallation(parts: ClientParts): Promise<Installation
 /** Erases whatever this device holds, and makes it a new device of the account. */
 export async function installFor(parts: ClientParts, userId: string): Promise<Installation> {
   await eraseStore(parts.sql);
+  await parts.files.remove(ALL_ATTACHMENTS);
   const storageKey = parts.primitives.randomBytes(KEY_BYTES);
   await parts.keyStore.set(STORAGE_KEY, JSON.stringify({ version: 1, key: toBase64(storageKey) }));
   const identity = await renewIdentity(parts, userId);

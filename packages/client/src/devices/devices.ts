@@ -126,16 +126,19 @@ export class Devices {
     );
   }
 
-  /** Someone blocked waits until they are not, so that they cannot put lines in my chats. */
   private async refreshStale() {
-    const { store } = this.core;
-    for (const { userId, changedAt } of await store.list(stalePins)) {
-      if ((await store.get(acquaintances, userId))?.state === 'blocked') continue;
-      await this.refresh(userId, changedAt);
-      await store.write(async (tx) => {
-        if ((await tx.get(stalePins, userId))?.changedAt === changedAt)
-          tx.delete(stalePins, userId);
-      });
+    for (const { userId, changedAt } of await this.core.store.list(stalePins)) {
+      this.core.inBackground(this.refreshChanged(userId, changedAt));
     }
+  }
+
+  /** Someone blocked waits until they are not, so that they cannot put lines in my chats. */
+  private async refreshChanged(userId: string, changedAt: number) {
+    const { store } = this.core;
+    if ((await store.get(acquaintances, userId))?.state === 'blocked') return;
+    await this.refresh(userId, changedAt);
+    await store.write(async (tx) => {
+      if ((await tx.get(stalePins, userId))?.changedAt === changedAt) tx.delete(stalePins, userId);
+    });
   }
 }

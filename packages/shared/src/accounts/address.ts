@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString, type NumberType } from 'libphonenumber-js/max';
+import { parsePhoneNumberFromString, type PhoneNumberType } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import { Refusal } from '../errors';
 import { foldTyped } from '../text';
@@ -13,7 +13,7 @@ export interface Address {
 const email = z.email().max(254);
 
 /** Texts to other kinds are lost or, at premium rates, earn money for whoever asked for them. */
-const TEXTABLE: readonly NumberType[] = ['MOBILE', 'FIXED_LINE_OR_MOBILE', 'VOIP'];
+const TEXTABLE: readonly PhoneNumberType[] = ['MOBILE', 'FIXED_LINE_OR_MOBILE', 'VOIP'];
 
 function parseEmail(text: string): Address {
   if (!email.safeParse(text).success) throw new Refusal('BAD_EMAIL');
@@ -24,7 +24,8 @@ function parsePhone(text: string): Address {
   const international = text.replace(/^\(?(00|\+)/, '+');
   if (!international.startsWith('+')) throw new Refusal('COUNTRY_NEEDED');
   const phone = parsePhoneNumberFromString(international, { extract: false });
-  if (!phone || phone.ext || !TEXTABLE.includes(phone.getType())) throw new Refusal('BAD_PHONE');
+  const type = phone?.getType();
+  if (!phone || !type || phone.ext || !TEXTABLE.includes(type)) throw new Refusal('BAD_PHONE');
   return { kind: 'phone', value: phone.number, display: phone.formatInternational() };
 }
 
