@@ -13,7 +13,11 @@ declare module 'vitest' {
 /** Builds the browser phone once, for every test file of the run. */
 export async function setup(project: TestProject) {
   const directory = await mkdtemp(join(tmpdir(), 'waxwing-site-'));
+  // Under Vitest's NODE_ENV, Vite would bundle React's slow development runtime.
+  const { NODE_ENV } = process.env;
+  if (NODE_ENV === 'test') process.env.NODE_ENV = 'production';
   await buildSite(directory);
+  process.env.NODE_ENV = NODE_ENV;
   project.provide('siteDirectory', directory);
   return () => rm(directory, { recursive: true });
 }
