@@ -57,6 +57,14 @@ function createMediaSending({ parts, newId }: Core, messages: Messages, vault: V
   };
 }
 
+/** A voice gives its speaker away, so even one that a modified app sends is not shown. */
+function dropAnonymousVoiceNotes({ history }: Core) {
+  history.changed.listen((_tx, _chat, { before, after }) => {
+    const isNewVoiceNote = !before && after?.content.type === 'voice';
+    if (isNewVoiceNote && after.anonymousAlias !== undefined) throw new CryptoError('malformed');
+  });
+}
+
 /** Images, voice notes and avatars, alike in direct chats and groups. */
 export function createMedia(core: Core, messages: Messages) {
   const vault = new Vault(core);
@@ -67,9 +75,7 @@ export function createMedia(core: Core, messages: Messages) {
 
   messages.accept(imageContent);
   messages.accept(voiceContent);
-  core.history.changed.listen((_tx, _chat, { after }) => {
-    if (after?.content.type === 'voice' && after.authorKey) throw new CryptoError('malformed');
-  });
+  dropAnonymousVoiceNotes(core);
 
   return {
     ...createMediaSending(core, messages, vault),

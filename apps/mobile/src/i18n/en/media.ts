@@ -16,6 +16,7 @@ export const media = {
   caption: 'Caption',
   stripped: 'Location and camera details have been removed.',
   photo: 'Photo',
+  photoWithCaption: 'Photo · {{caption}}',
   sendAnonymously: 'Send anonymously',
   previousPhoto: 'Previous photo',
   nextPhoto: 'Next photo',

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { useMessenger } from '../../hooks/services';
 import { useFormats } from '../../i18n/formats';
 import { useGalleryPlace, usePhotoUri } from '../../queries/media';
-import { useAuthorName, useChatName } from '../../queries/names';
+import { useChatName, useSpeakerName } from '../../queries/names';
 import { space } from '../../theme/tokens';
 import type { BodyProps } from '../conversation/bodies/message-type';
 import { ZoomablePhoto } from './ZoomablePhoto';
@@ -49,8 +49,7 @@ function GalleryPage({ chat, message, content, previousId, nextId, onTurn }: Gal
   const { t } = useTranslation();
   const { now } = useMessenger();
   const formats = useFormats();
-  const authorName = useAuthorName(chat, message);
-  const chatName = useChatName(chat);
+  const senderName = useSpeakerName(chat, message);
   const turn = (toNext: boolean) => onTurn((toNext ? nextId : previousId) ?? message.id);
   return (
     <>
@@ -71,7 +70,7 @@ function GalleryPage({ chat, message, content, previousId, nextId, onTurn }: Gal
         />
         <View style={styles.credit}>
           <Text variant="strongCaption" centered numberOfLines={1}>
-            {authorName || chatName}
+            {senderName}
           </Text>
           <Text variant="small" tone="quiet" centered>
             {`${formats.day(message.sentAt, now())} · ${formats.time(message.sentAt)}`}

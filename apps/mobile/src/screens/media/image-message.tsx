@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { fromBase64 } from '@waxwing/shared/bytes';
-import { textDirection } from '@waxwing/shared/text';
 import { attempt } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +11,9 @@ import { describeError } from '../../i18n/describe-error';
 import { usePhotoUri } from '../../queries/media';
 import { fills, radius, space } from '../../theme/tokens';
 import type { BodyProps, MessageType } from '../conversation/bodies/message-type';
-import { textMessage } from '../conversation/bodies/text';
-import { Bubble, tonesOn } from '../conversation/Bubble';
+import { asOneLine } from '../conversation/bodies/text';
+import { Bubble } from '../conversation/Bubble';
+import { RichText } from '../conversation/RichText';
 import { BubbleButton } from './BubbleButton';
 import { frameOf } from './photo-frame';
 import { TransferBadge } from './TransferBadge';
@@ -62,28 +62,15 @@ function ImageBody(props: BodyProps<'image'>) {
     <View style={{ width: frameOf(content).width + 2 * BORDER }}>
       <Bubble message={message}>
         <Photo {...props} />
-        {content.body ? (
-          <Text
-            tone={tonesOn(message).text}
-            style={{ writingDirection: textDirection(content.body) }}
-          >
-            {content.body}
-          </Text>
-        ) : null}
+        <RichText message={message} />
       </Bubble>
     </View>
   );
 }
 
-function ImagePreview({ content: { body }, ...props }: BodyProps<'image'>) {
+function ImagePreview({ content: { body } }: BodyProps<'image'>) {
   const { t } = useTranslation();
-  if (!body) return t('media.photo');
-  return (
-    <textMessage.Preview
-      {...props}
-      content={{ type: 'text', body: `${t('media.photo')} · ${body}` }}
-    />
-  );
+  return body ? t('media.photoWithCaption', { caption: asOneLine(body) }) : t('media.photo');
 }
 
 export const imageMessage: MessageType<'image'> = {
