@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { claimPrekeys, getPrekeyStock, uploadPrekeys } from '@waxwing/shared/direct/endpoints';
-import { ONE_TIME_PREKEY_STOCK } from '@waxwing/shared/direct/limits';
+import { ONE_TIME_PREKEY_RATE, ONE_TIME_PREKEY_STOCK } from '@waxwing/shared/direct/limits';
 import { DAY_MS } from '@waxwing/shared/time';
 import { range, uniq } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
@@ -37,6 +37,14 @@ describe('prekeys', () => {
     await atAna.say('hi');
     await atBen.shows('hi');
     await expect.poll(() => stockOf(ben)).toMatchObject({ oneTimeCount: ONE_TIME_PREKEY_STOCK });
+  });
+
+  it('cannot be used up again and again by one contact', async () => {
+    const { ana, ben } = await pair();
+    await claimMany(ONE_TIME_PREKEY_RATE.count, ana, ben);
+    const upload = { signed: anyPrekey(100), oneTime: [anyPrekey(101)] };
+    await ben.api.call(uploadPrekeys, upload);
+    expect(await claim(ana, ben)).toEqual({ signed: upload.signed });
   });
 
   it('are not revived by a repeated upload, nor stocked past the limit', async () => {

@@ -47,18 +47,43 @@ describe('a message that does not open', () => {
     expect(await atAna.find(id)).toMatchObject({ status: 'sent' });
   });
 
-  it('is not resent once its sender has deleted it', async () => {
+  it.each([
+    ['deleted', ({ messages }, chat, id) => messages.deleteForMe(chat, id)],
+    ['unsent', ({ messages }, chat, id) => messages.unsend(chat, id)],
+    ['wiped', ({ conversations }, chat) => conversations.wipe(chat)],
+  ])('is not resent once its sender has %s it', async (_, takeBack) => {
     const { ana, ben, atAna, atBen } = await pair();
     ben.goOffline();
     const id = await atAna.say('Forget this');
     await atAna.marks(id, 'sent');
-    await ana.messenger.messages.deleteForMe(atAna.ref, id);
-
+    ana.goOffline();
+    const takenBack = takeBack(ana.messenger, atAna.ref, id);
     ben.wire.meddleOnce(damage);
     ben.goOnline();
-    await drained(ben);
+    await expect.poll(() => ben.wire.repairs).toHaveLength(1);
+
+    // The request is read while what takes the message back is still unacked.
+    ana.wire.loses = 'acks';
+    ana.goOnline();
+    await expect.poll(() => ana.wire.received).not.toEqual([]);
+    await drained(ana);
+    ana.network.dropSockets();
+    ana.wire.loses = 'nothing';
+    await takenBack;
     await settle(atAna, atBen);
-    await atBen.shows('ping', 'pong');
+    expect(await atBen.lines()).not.toContain('Forget this');
+    expect(ana.wire.repairs).toEqual([]);
+  });
+
+  it('comes again if it is an edit', async () => {
+    const { ana, ben, atAna, atBen } = await pair();
+    const id = await atAna.say('See you at 7');
+    await atAna.marks(id, 'delivered');
+    ben.wire.meddleOnce(damage);
+    await ana.messenger.messages.edit(atAna.ref, id, 'See you at 8');
+
+    await atBen.shows('See you at 8');
+    expect(ben.wire.repairs).toHaveLength(1);
   });
 
   it('because its reader lost every session and prekey comes again in a fresh session', async () => {

@@ -4,6 +4,7 @@ import type { Devices } from '../devices/devices';
 import type { Channel } from '../messaging/channel';
 import type { DirectContext } from './context';
 import { finishListChecks } from './list-check';
+import { dropAmendmentsWithMessages } from './originals';
 import { keepPrekeysStocked } from './prekeys';
 import { readPage } from './reading';
 import { forgetOldResends } from './resends';
@@ -22,6 +23,7 @@ async function tidy(direct: DirectContext) {
 export function createDirectChannel(core: Core, devices: Devices): Channel {
   const direct: DirectContext = { ...core, devices, restockPrekeys: keepPrekeysStocked(core) };
   const audiences = new Map<string, Audience>();
+  dropAmendmentsWithMessages(core.history);
   core.inbox.events.on('caughtUp', () => core.inBackground(tidy(direct)));
 
   return {
@@ -40,6 +42,10 @@ export function createDirectChannel(core: Core, devices: Devices): Channel {
       const both = uniq([conversation.id, core.identity.userId]);
       await Promise.all(both.map((userId) => devices.refresh(userId)));
       return 'now';
+    },
+
+    onSent(tx, { conversation: { id } }) {
+      if (audiences.get(id)?.heldId) tx.afterCommit(() => core.outbox.wake(id));
     },
 
     read: (_stream, page) => readPage(direct, page),

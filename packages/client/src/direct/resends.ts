@@ -2,13 +2,12 @@ import { retireSessions } from '@waxwing/crypto/direct/sessions';
 import { toUtf8 } from '@waxwing/shared/bytes';
 import { ENVELOPE_LIFETIME_MS } from '@waxwing/shared/relay/limits';
 import { chunk, groupBy, without } from 'es-toolkit';
-import { messagesOf } from '../conversations/shelves';
 import type { Content, Outgoing } from '../messaging/channel';
 import type { Shelf } from '../store/shelf';
 import type { Transaction } from '../store/transaction';
 import type { DirectContext } from './context';
+import { keepOriginal, recallContent, type Original } from './originals';
 import { MAX_UNOPENED_IDS, type Body, type Route } from './payload';
-import { goesAsLetter } from './seal';
 import { readSessions, sessionsOf } from './shelves';
 
 /** One fresh session mends any accident. The bound stops a fault that repeats from looping. */
@@ -27,12 +26,6 @@ interface Resend {
   type: 'resend';
   original: Original;
   attempt: number;
-}
-
-interface Original extends Pick<Outgoing, 'id' | 'conversation' | 'kind' | 'lasting'> {
-  contentType: string;
-  /** Of receipts and letters only. A message is read from its chat, so no copy outlives it. */
-  content?: Content;
 }
 
 interface Sent extends Omit<Resend, 'type'> {
@@ -61,7 +54,7 @@ const awaited: Shelf<Unopened> = {
 export const isRequest = (content: Content): content is Request =>
   content.type === 'resend-request';
 
-const isResend = (content: Content): content is Resend => content.type === 'resend';
+export const isResend = (content: Content): content is Resend => content.type === 'resend';
 
 /** Asks each sending device once for all of its envelopes. */
 export async function askAgain({ outbox }: DirectContext, tx: Transaction, all: Unopened[]) {
@@ -87,19 +80,17 @@ export async function takeAwaited(tx: Transaction, fromDevice: string, id: strin
   return envelope;
 }
 
-export function noteSent(
+export async function noteSent(
   { now }: DirectContext,
   tx: Transaction,
   item: Outgoing,
   deviceIds: string[],
 ) {
-  const { id, conversation, kind, content } = item;
+  const { id, content } = item;
   if (isRequest(content)) return;
-  const lasting = goesAsLetter(item);
-  const kept = { contentType: content.type, ...((lasting || kind === 'receipt') && { content }) };
   const { original, attempt } = isResend(content)
     ? content
-    : { original: { id, conversation, kind, lasting, ...kept }, attempt: 0 };
+    : { original: await keepOriginal(tx, item), attempt: 0 };
   if (attempt < MAX_RESENDS) tx.put(sentLog, { id, sealedAt: now(), deviceIds, original, attempt });
 }
 
@@ -129,7 +120,7 @@ export async function answerRequest(
   }
 }
 
-/** What an outbox item says. A resend says nothing once its message is deleted, wiped or unsent. */
+/** What an outbox item says. A resend may have nothing left to say. */
 export async function bodyOf(
   tx: Transaction,
   queued: Content,
@@ -138,10 +129,8 @@ export async function bodyOf(
   if (isRequest(queued)) return { unopened: queued.unopened };
   if (!isResend(queued)) return { content: plaintext };
 
-  const { id, conversation, contentType, content: kept } = queued.original;
-  const content = kept ?? (await tx.get(messagesOf(conversation.id), id))?.content;
-  if (content?.type !== contentType) return undefined;
-  return { content: toUtf8(JSON.stringify(content)), replaces: id };
+  const content = await recallContent(tx, queued.original);
+  return content && { content: toUtf8(JSON.stringify(content)), replaces: queued.original.id };
 }
 
 export function forgetOldResends({ now }: DirectContext, tx: Transaction) {

@@ -3,13 +3,13 @@ import { canSend } from '@waxwing/crypto/direct/sessions';
 import { encode } from '@waxwing/crypto/encoding';
 import { fromBase64 } from '@waxwing/shared/bytes';
 import { claimPrekeys } from '@waxwing/shared/direct/endpoints';
-import { uniq, uniqBy } from 'es-toolkit';
+import { dropWhile, uniq, uniqBy } from 'es-toolkit';
 import type { Channel, Outgoing } from '../messaging/channel';
 import type { Reader } from '../store/shelf';
 import type { Transaction } from '../store/transaction';
 import type { DirectContext } from './context';
 import type { Payload } from './payload';
-import { bodyOf, isRequest, noteSent } from './resends';
+import { bodyOf, isRequest, isResend, noteSent } from './resends';
 import { goesAsLetter, sealCopy, type Bundles } from './seal';
 import { sessionsOf } from './shelves';
 
@@ -18,6 +18,8 @@ export interface Audience {
   theirs: DeviceChain;
   mine: DeviceChain;
   bundles: Bundles;
+  /** A resend behind an edit or unsend waits for its ack, or it would bring the old words back. */
+  heldId?: string;
 }
 
 /** Their devices come first, because the relay takes the recipient from the first copy. */
@@ -52,7 +54,8 @@ export async function gatherAudience(
     devices.known(items[0].conversation.id),
     devices.known(identity.userId),
   ]);
-  const audience: Audience = { theirs, mine, bundles: new Map() };
+  const held = dropWhile(items, ({ amends }) => !amends).find(({ content }) => isResend(content));
+  const audience: Audience = { theirs, mine, bundles: new Map(), heldId: held?.id };
   const claim = async (deviceId: string) =>
     audience.bundles.set(deviceId, (await api.call(claimPrekeys, { deviceId })).bundle);
   await Promise.all((await devicesToClaimFor(direct, store, audience, items)).map(claim));
@@ -66,6 +69,7 @@ export async function sealItem(
   item: Outgoing,
   content: Uint8Array,
 ): ReturnType<Channel['seal']> {
+  if (item.id === audience.heldId) return 'later';
   if ((await devicesToClaimFor(direct, tx, audience, [item])).length > 0) {
     // A session has ended since the audience was gathered.
     tx.afterCommit(() => direct.outbox.wake(item.conversation.id));
@@ -88,7 +92,7 @@ export async function sealItem(
   if (!first) return 'nobody';
 
   const deviceIds = sealed.map(({ to }) => to);
-  noteSent(direct, tx, item, deviceIds);
+  await noteSent(direct, tx, item, deviceIds);
   return {
     ...first,
     ...(copies.length > 0 && { copies }),
