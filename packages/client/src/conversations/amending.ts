@@ -40,8 +40,9 @@ function applyAmendments({ handlers, outbox, history }: Core) {
   handlers.onContent(unsendContent, apply);
   handlers.onContent(reactionContent, apply);
   outbox.onSettled(async (tx, item, outcome) => {
-    if (outcome instanceof Refusal || !isAmending(item)) return;
+    if (!isAmending(item)) return;
     const { conversation, content } = item;
+    if (outcome instanceof Refusal) return history.touch(tx, conversation);
     await apply(tx, content, { conversation, author: { mine: true }, sentAt: outcome.sentAt });
   });
   dropReactionsWithMessages(history);
@@ -77,7 +78,7 @@ function deletingForMe(core: Core) {
  * refuses it, the message is as it was.
  */
 export function createAmending(core: Core) {
-  const { store, outbox, now } = core;
+  const { store, outbox, history, now } = core;
   const deleteForMe = deletingForMe(core);
   applyAmendments(core);
 
@@ -89,7 +90,10 @@ export function createAmending(core: Core) {
     if (type === 'edit' && !isEditable(message, now())) throw new Refusal('TOO_LATE_TO_EDIT');
     const anonymous = type !== 'reaction' && message.anonymous;
     const lasting = type === 'unsend' && conversation.kind === 'direct';
-    await outbox.deliver({ conversation, content, amends: target, anonymous, lasting });
+    await Promise.all([
+      outbox.deliver({ conversation, content, amends: target, anonymous, lasting }),
+      store.write((tx) => history.touch(tx, conversation)),
+    ]);
   }
 
   /** What never left this device needs no word to anyone, and leaves no mark. */

@@ -52,12 +52,9 @@ export function createChoices(core: Core) {
     const { id, conversation, author, sentAt } = origin;
     if (conversation.kind !== 'direct') return;
     await settle(tx, conversation, ['lifetimeMs', lifetimeMs], sentAt);
-    await history.addLine(
-      tx,
-      conversation,
-      { kind: 'lifetime', by: author, lifetimeMs },
-      { id, sentAt },
-    );
+    // Their line takes an id of ours, or they could hide it behind one that is in use.
+    const place = { id: author.mine ? id : undefined, sentAt };
+    await history.addLine(tx, conversation, { kind: 'lifetime', by: author, lifetimeMs }, place);
   });
 
   const chooseForMe = (

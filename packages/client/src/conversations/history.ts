@@ -75,6 +75,7 @@ export class History {
     const after = before && change(before);
     if (!after || after === before) return;
     await this.putMessage(tx, chat, before, after);
+    if (after.content !== before.content || after.status === 'failed') await this.touch(tx, chat);
     if (after.sentAt === before.sentAt) return;
     if (isWiped(await readConversation(tx, chat), after)) await this.remove(tx, chat, id);
     await this.changeConversation(tx, chat, ({ lastMessageAt }) => ({
@@ -148,6 +149,11 @@ export class History {
   ) {
     const before = await readConversation(tx, chat);
     this.putConversation(tx, { ...before, ...change(before) });
+  }
+
+  /** Tells whoever watches the list of chats that this one's preview may have changed. */
+  touch(tx: Transaction, chat: ConversationRef) {
+    return this.changeConversation(tx, chat, () => ({}));
   }
 
   /** A time that sorts after everything in the chat. */

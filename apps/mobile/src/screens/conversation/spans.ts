@@ -1,6 +1,8 @@
 import { mentionText, type Words } from '@waxwing/client/conversations/words';
 import { escapeRegExp, sortBy } from 'es-toolkit';
-import { find } from 'linkifyjs';
+import { find, registerCustomProtocol } from 'linkifyjs';
+
+registerCustomProtocol('waxwing');
 
 export type Span =
   | { kind: 'plain'; text: string }
