@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Contact } from '@waxwing/shared/contacts/contact';
-import { foldTyped } from '@waxwing/shared/text';
-import { deburr } from 'es-toolkit';
+import { foldForSearch } from '@waxwing/shared/messages/search-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -28,13 +27,11 @@ interface ContactPickerProps {
   obstacleFor?: (userId: string) => string | undefined;
 }
 
-const fold = (text: string) => deburr(foldTyped(text));
-
 export function ContactPicker({ children, ...props }: ContactPickerProps) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const matches = ({ nickname, publicId }: Contact) =>
-    fold(`${nickname} @${publicId}`).includes(fold(search));
+    foldForSearch(`${nickname} @${publicId}`).includes(foldForSearch(search.trim()));
   const label = t('picker.search');
   return (
     <Loaded query={useContacts('accepted')}>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { themedStyles } from '../theme/theme';
-import { motionMs, size, space } from '../theme/tokens';
+import { ThemeContext, useTheme } from '../theme/theme';
+import { motionMs, size, space, themes } from '../theme/tokens';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -20,9 +20,12 @@ interface SheetProps {
 /** The library takes a duration of 0 for "use the default". */
 const INSTANT_MS = 1;
 
+/** A dark sheet is lighter than the screen under it, so what sits on it is darker. */
+const DARK_SHEET = { ...themes.dark, canvas: themes.dark.surface, surface: themes.dark.canvas };
+
 /** For a plain menu or a confirmation, call `showMenu` or `askToConfirm` instead. */
 export function Sheet({ visible, title, children, onClose, onHidden }: SheetProps) {
-  const styles = useStyles();
+  const theme = useTheme().isDark ? DARK_SHEET : themes.light;
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
   const still = useReducedMotion();
@@ -45,12 +48,16 @@ export function Sheet({ visible, title, children, onClose, onHidden }: SheetProp
       statusBarTranslucent
       style={[styles.modal, { paddingTop: insets.top + size.bar }]}
     >
-      <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.sheet}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, { backgroundColor: theme.canvas }]}
+      >
         <Text role="heading" variant="subtitle" numberOfLines={3} style={styles.title}>
           {title}
         </Text>
         <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-          {children}
+          <ThemeContext value={theme}>{children}</ThemeContext>
         </ScrollView>
         <View style={{ height: insets.bottom }} />
       </KeyboardAvoidingView>
@@ -58,8 +65,8 @@ export function Sheet({ visible, title, children, onClose, onHidden }: SheetProp
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const styles = StyleSheet.create({
   modal: { margin: 0, justifyContent: 'flex-end' },
-  sheet: { flexShrink: 1, backgroundColor: theme.isDark ? theme.surface : theme.canvas },
+  sheet: { flexShrink: 1 },
   title: { marginHorizontal: space.l, marginTop: space.xl, marginBottom: space.s },
-}));
+});
