@@ -44,5 +44,5 @@ export const contacts = {
   safetyCodeHint: 'Check that nobody is in between',
   safetyCodeMessage:
     'Compare these digits with those on {{nickname}}’s phone, in person or on a call you trust. If they match, only the two of you can read this chat.',
-  safetyCodeChanges: 'The code changes when either of you starts over with new keys.',
+  safetyCodeChanges: 'It changes when either of you starts over.',
 } as const;

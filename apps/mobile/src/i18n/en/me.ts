@@ -24,7 +24,7 @@ export const me = {
     nobody: 'My ID cannot be found. I can still add others',
   },
   readReceipts: 'Read receipts',
-  readReceiptsHint: 'Let people see when I have read their messages',
+  readReceiptsHint: 'When off, I neither send nor see them',
   security: 'Security',
   fingerprint: 'Key fingerprint',
   fingerprintMessage:

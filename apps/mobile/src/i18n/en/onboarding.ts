@@ -28,5 +28,5 @@ export const onboarding = {
   switchAccount: 'Erase and switch',
 
   profileTitle: 'Set up your profile',
-  profileMessage: 'People see these, and never your number or e-mail.',
+  profileMessage: 'Your number or e-mail stays private.',
 } as const;

@@ -51,7 +51,7 @@ export const ContactRow = memo(function ContactRow({ contact }: { contact: Conta
   const navigation = useNavigation();
   return (
     <ListRow
-      leading={<Avatar id={contact.id} />}
+      leading={<Avatar id={contact.id} avatarId={contact.avatarId} />}
       title={<PersonName person={contact} />}
       subtitle={t('me.id', { publicId: contact.publicId })}
       actions={actionsFor(contact)}

@@ -19,7 +19,7 @@ export function KeyDigits({ groups }: { groups: string[] }) {
       <View style={styles.panel}>
         {chunk(groups, GROUPS_PER_LINE).map((line, index) => (
           <Text key={index} variant="title" centered style={styles.line}>
-            {line.join('\u2003')}
+            {line.join('\u2002')}
           </Text>
         ))}
       </View>

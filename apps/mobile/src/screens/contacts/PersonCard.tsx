@@ -18,7 +18,7 @@ export function PersonCard({ person, state }: PersonCardProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.card}>
-      <Avatar id={person.id} size="huge" />
+      <Avatar id={person.id} avatarId={person.avatarId} size="huge" />
       <View style={styles.names}>
         <PersonName person={person} variant="title" />
         <Text tone="quiet" selectable>

@@ -16,14 +16,14 @@ export function SafetyCodeScreen({ route }: StaticScreenProps<{ userId: string }
   const { userId } = route.params;
   const { t } = useTranslation();
   const account = useAccount();
-  const nickname = useContact(userId).data?.nickname ?? '';
+  const { nickname = '', avatarId } = useContact(userId).data ?? {};
   const query = useSafetyCode(userId);
   return (
     <Screen padded header={<AppBar title={t('contacts.safetyCode')} />}>
       <View style={styles.pair}>
-        <Avatar id={account.id} size="large" />
+        <Avatar id={account.id} avatarId={account.avatarId} size="large" />
         <Icon name="lock" tone="accent" />
-        <Avatar id={userId} size="large" />
+        <Avatar id={userId} avatarId={avatarId} size="large" />
       </View>
       <Text centered>{t('contacts.safetyCodeMessage', { nickname })}</Text>
       <Loaded query={query}>{(groups) => <KeyDigits groups={groups} />}</Loaded>

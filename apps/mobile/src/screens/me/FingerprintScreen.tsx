@@ -11,7 +11,7 @@ export function FingerprintScreen() {
   const query = useFingerprint();
   return (
     <Screen padded header={<AppBar title={t('me.fingerprint')} />}>
-      <Text>{t('me.fingerprintMessage')}</Text>
+      <Text centered>{t('me.fingerprintMessage')}</Text>
       <Loaded query={query}>{(groups) => <KeyDigits groups={groups} />}</Loaded>
       <Text variant="caption" tone="quiet" centered>
         {t('me.fingerprintChanges')}

@@ -23,7 +23,7 @@ export function MeScreen() {
   return (
     <Screen header={<AppBar title={t('tabs.Me')} />}>
       <ListRow
-        leading={<Avatar id={account.id} size="large" />}
+        leading={<Avatar id={account.id} avatarId={account.avatarId} size="large" />}
         title={
           <View style={styles.names}>
             <PersonName person={account} variant="title" />

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../brand/Avatar';
 import { ErrorText } from '../../components/ErrorText';
 import { TextField } from '../../components/TextField';
-import { space } from '../../theme/tokens';
+import { AvatarPicker } from '../media/AvatarPicker';
 import type { ProfileForm } from './use-profile-form';
 
 export function ProfileFields({ form }: { form: ProfileForm }) {
@@ -11,9 +9,7 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
   const { account, draft, errors, edit, submit } = form;
   return (
     <>
-      <View style={styles.avatar}>
-        <Avatar id={account.id} size="huge" />
-      </View>
+      <AvatarPicker />
       <TextField
         label={t('me.nickname')}
         error={errors.nickname}
@@ -41,7 +37,3 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', paddingVertical: space.s },
-});

@@ -37,7 +37,7 @@ export function Decision({ title, message, consequences, action, onProceed }: De
     </>
   );
   return (
-    <Screen stage padded header={<AppBar />} footer={footer}>
+    <Screen stage padded header={<AppBar onBack={cancel.run} />} footer={footer}>
       <StepHeading title={title} message={message} />
       {consequences.map(({ icon, text }) => (
         <View key={icon} style={styles.consequence}>

@@ -2,10 +2,13 @@ import type { Address } from '@waxwing/shared/accounts/address';
 import { SECOND_MS } from '@waxwing/shared/time';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
 import { useClient } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
 import { showToast } from '../../store/toast';
+import { size } from '../../theme/tokens';
 
 /** A new code cancels the last, so that one gets time to arrive. */
 const WAIT_SECONDS = 30;
@@ -29,13 +32,25 @@ export function ResendButton({ address, onSent }: { address: Address; onSent: ()
     return () => clearInterval(timer);
   }, [isWaiting]);
 
+  if (!isWaiting) {
+    return (
+      <Button
+        variant="quiet"
+        label={t('onboarding.resend')}
+        busy={resend.busy}
+        onPress={resend.run}
+      />
+    );
+  }
   return (
-    <Button
-      variant="quiet"
-      label={isWaiting ? t('onboarding.resendIn', { seconds }) : t('onboarding.resend')}
-      disabled={isWaiting}
-      busy={resend.busy}
-      onPress={resend.run}
-    />
+    <View style={styles.countdown}>
+      <Text variant="caption" tone="quiet" centered>
+        {t('onboarding.resendIn', { seconds })}
+      </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: size.control, justifyContent: 'center' },
+});
