@@ -1,4 +1,5 @@
 import * as nodeCrypto from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import type { ClientParts } from '@waxwing/client/parts';
 import { createNodePrimitives } from '@waxwing/crypto/node-primitives';
 import { WebSocket } from 'ws';
@@ -6,6 +7,9 @@ import { memoryFiles } from './memory-files';
 import { memorySql } from './memory-sql';
 import { memoryStore } from './memory-store';
 import { switchableNetwork } from './switchable-network';
+
+// Each subject of a client listens to one abort signal, and Node takes more than ten for a leak.
+setMaxListeners(100);
 
 export const nodePrimitives = createNodePrimitives(nodeCrypto);
 
