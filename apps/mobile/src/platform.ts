@@ -6,6 +6,13 @@ export interface Clipboard {
   read: () => Promise<string>;
 }
 
+export interface Links {
+  /** Hears the link that started the app, and each one that is opened while it runs. */
+  onOpen: (listener: (link: string) => void) => void;
+  /** Opens the system's share sheet. */
+  share: (message: string) => Promise<void>;
+}
+
 export interface Haptics {
   play: (feel: 'tap' | 'success' | 'warning') => void;
 }
@@ -19,6 +26,7 @@ export interface DeviceInfo {
 /** Everything that differs between a phone and a browser. An entry point hands it to the app. */
 export interface Platform extends ClientParts, MediaParts {
   clipboard: Clipboard;
+  links: Links;
   haptics: Haptics;
   deviceInfo: DeviceInfo;
 }

@@ -21,6 +21,19 @@ test.each([
   expect(formats.day(local(at), justAfterMidnight)).toBe(day);
 });
 
+test.each([
+  ['2027-03-12T14:52', '14:52'],
+  ['2027-03-13T14:52', '14:52 on 13 Mar'],
+  ['2028-01-02T14:52', '14:52 on 2 Jan 2028'],
+])('a deadline of %s reads "%s"', (at, words) => {
+  expect(formatsIn('en-GB').deadline(local(at), justAfterMidnight)).toBe(words);
+});
+
+test('a duration is given in its largest whole unit', () => {
+  const durations = [90_000, 600_000, 3_600_000, 604_800_000].map(formatsIn('en-GB').duration);
+  expect(durations).toEqual(['90 seconds', '10 minutes', '1 hour', '1 week']);
+});
+
 test("the clock follows the phone's region", () => {
   const afternoon = local('2027-03-12T14:52');
   expect(formatsIn('en-GB').time(afternoon)).toBe('14:52');

@@ -13,6 +13,7 @@ import { createFiles } from './files';
 import { haptics } from './haptics';
 import { createImagePicker } from './image-picker';
 import { createKeyStore } from './key-store';
+import { links } from './links';
 import { createNetwork } from './network';
 import { permissions } from './permissions';
 import { primitives } from './primitives';
@@ -33,6 +34,7 @@ export function createPhonePlatform(serverUrl: string): Platform {
     openSocket: (url) => new WebSocket(url),
     clock: Date.now,
     clipboard,
+    links,
     haptics,
     deviceInfo,
     permissions,
