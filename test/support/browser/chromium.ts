@@ -32,4 +32,8 @@ export const launchChromium = (): Promise<Browser> => chromium.launch(launchOpti
 
 /** A Chromium whose storage is on disk, where a new context's is in memory. */
 export const launchProfile = (directory: string, options: BrowserContextOptions) =>
-  chromium.launchPersistentContext(directory, { ...options, ...launchOptions() });
+  chromium.launchPersistentContext(directory, {
+    ...options,
+    ...launchOptions(),
+    handleSIGINT: false,
+  });
