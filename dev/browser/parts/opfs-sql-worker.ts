@@ -15,7 +15,10 @@ async function openDatabase(name: string) {
     verbosity: 0,
   };
   const pool = await retry(() => sqlite.installOpfsSAHPoolVfs(options), WAIT_FOR_FILES);
-  return proxy(strictSql(new pool.OpfsSAHPoolDb('/waxwing.db')));
+  const database = new pool.OpfsSAHPoolDb('/waxwing.db');
+  // As the file's only user, it need not check the file before each query.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+  return proxy(strictSql(database));
 }
 
 export type OpenDatabase = typeof openDatabase;

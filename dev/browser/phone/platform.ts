@@ -8,6 +8,7 @@ import { haptics } from '../parts/haptics';
 import { imagePicker } from '../parts/image-picker';
 import { indexedFiles } from '../parts/indexed-files';
 import { indexedStore } from '../parts/indexed-store';
+import { links } from '../parts/links';
 import { opfsSql } from '../parts/opfs-sql';
 import { switchablePermissions } from '../parts/permissions';
 import { webPrimitives } from '../parts/web-primitives';
@@ -35,6 +36,7 @@ export async function browserPlatform(device: string): Promise<BrowserPlatform> 
     openSocket: network.openSocket,
     clock: () => Date.now(),
     clipboard,
+    links,
     haptics,
     permissions: switchablePermissions(),
     imagePicker,
