@@ -2,6 +2,7 @@ import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../theme/theme';
 import { rootStack } from './root-stack';
+import { useLinkNavigation } from './use-link-navigation';
 
 const Navigation = createStaticNavigation(rootStack);
 
@@ -11,6 +12,7 @@ export function Navigator() {
   const colors = { ...DefaultTheme.colors, background: canvas, card: canvas };
   return (
     <Navigation
+      ref={useLinkNavigation()}
       direction={i18n.dir()}
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, dark: isDark, colors }}

@@ -1,14 +1,9 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import {
-  groupRecords,
-  lastPosts,
-  nicknamesOf,
-  seatShelvesOf,
-} from '@waxwing/client/groups/shelves';
+import { useQuery } from '@tanstack/react-query';
+import { groupRecords, lastPosts, nicknamesOf, pendingJoins } from '@waxwing/client/groups/shelves';
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
-import { uniqBy } from 'es-toolkit';
 import { useMessenger } from '../hooks/services';
 import { useLocalQuery } from '../hooks/use-local-query';
+import { useRefetchAt } from '../hooks/use-refetch-at';
 
 export const useGroup = (groupId: string, enabled = true) =>
   useLocalQuery({
@@ -29,19 +24,40 @@ export const useNicknames = (groupId: string, seatIds: string[]) =>
     read: ({ groups }) => groups.nicknames(groupId, seatIds),
   }).data;
 
-/** Pages from the server, asked for again when this device sees the seats change. */
-export function useMembers(groupId: string) {
-  const { groups } = useMessenger();
-  return useInfiniteQuery({
-    queryKey: ['members', groupId],
-    meta: { shelfNames: [seatShelvesOf(groupId).name] },
-    initialPageParam: 0,
-    queryFn: ({ pageParam: offset }) => groups.members.page(groupId, { offset }),
-    getNextPageParam: ({ nextOffset }) => nextOffset,
-    select: ({ pages }) =>
-      uniqBy(
-        pages.flatMap(({ members }) => members),
-        ({ seatId }) => seatId,
-      ),
+export const useInviteLinks = (groupId: string) =>
+  useLocalQuery({
+    key: ['invite links', groupId],
+    shelves: [groupRecords],
+    read: ({ groups }) => groups.links.list(groupId),
   });
+
+export const usePendingJoins = () =>
+  useLocalQuery({
+    key: ['pending joins'],
+    shelves: [pendingJoins],
+    read: ({ groups }) => groups.joining.pending(),
+  });
+
+export function useLinkPreview(link: string) {
+  const { groups } = useMessenger();
+  return useQuery({
+    queryKey: ['link preview', link],
+    queryFn: () => groups.joining.preview(link),
+    gcTime: 0,
+  });
+}
+
+/** Asked for only while I wear the mask, and unknown while I am offline. */
+export function useMyAlias(chat: ConversationRef, anonymous: boolean) {
+  const { groups } = useMessenger();
+  const enabled = Boolean(useGroupOf(chat).data?.anonymousAllowed) && anonymous;
+  const query = useQuery({
+    queryKey: ['alias', chat.id],
+    queryFn: () => groups.myAlias(chat.id),
+    enabled,
+    gcTime: 0,
+  });
+  const alias = enabled && !query.isError ? query.data : undefined;
+  useRefetchAt(query, alias && Math.min(alias.expiresAt, alias.mutedUntil ?? Infinity));
+  return alias;
 }

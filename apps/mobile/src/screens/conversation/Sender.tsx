@@ -1,21 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Author, ConversationRef } from '@waxwing/client/messaging/channel';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../brand/Avatar';
 import { Icon } from '../../components/Icon';
 import { PersonName } from '../../components/PersonName';
+import { Tappable } from '../../components/Tappable';
 import { useAuthorName } from '../../queries/names';
 import { space } from '../../theme/tokens';
 
+/** Who wrote a post in a group. A member's name opens their card. */
 export function Sender({ chat, author }: { chat: ConversationRef; author: Author }) {
+  const navigation = useNavigation();
   const nickname = useAuthorName(chat, author);
-  return (
+  const name = <PersonName person={{ nickname }} variant="strongCaption" />;
+  const seatId = author.senderId;
+  return seatId ? (
+    <Tappable
+      hitSlop={space.m}
+      onPress={() => navigation.navigate('Member', { groupId: chat.id, seatId })}
+      style={styles.sender}
+    >
+      <Avatar id={seatId} size="tiny" />
+      {name}
+    </Tappable>
+  ) : (
     <View style={styles.sender}>
-      {author.senderId ? (
-        <Avatar id={author.senderId} size="tiny" />
-      ) : (
-        <Icon name="mask" size={20} tone="quiet" />
-      )}
-      <PersonName person={{ nickname }} variant="strongCaption" />
+      <Icon name="mask" size={20} tone="quiet" />
+      {name}
     </View>
   );
 }

@@ -1,5 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { groupChat } from '@waxwing/client/groups/shelves';
 import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +10,10 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { TextField } from '../../components/TextField';
 import { useMessenger } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
+import { useConfirmLeaving } from '../../hooks/use-confirm-leaving';
 import { space } from '../../theme/tokens';
 import { useAddContacts } from './use-add-contacts';
+import { useEnterGroup } from './use-enter-group';
 
 export function NewGroupScreen() {
   const { t } = useTranslation();
@@ -51,15 +51,18 @@ export function NewGroupScreen() {
 
 /** The chat opens as soon as the group exists, so that a failure to add cannot lead to a second one. */
 function useCreateGroup(name: string, userIds: string[]) {
-  const navigation = useNavigation();
+  const { t } = useTranslation();
   const { groups } = useMessenger();
   const add = useAddContacts();
+  const [createdId, setCreatedId] = useState<string>();
+  const isBegun = name.trim() !== '' || userIds.length > 0;
+  useConfirmLeaving(isBegun && !createdId, t('groups.discard', { returnObjects: true }));
+  useEnterGroup(createdId);
   return useAction(() => groups.create(name), {
     inline: true,
     onSuccess: (groupId) => {
       add.run({ groupId, userIds });
-      if (navigation.isFocused())
-        navigation.dispatch(StackActions.replace('Conversation', groupChat(groupId)));
+      setCreatedId(groupId);
     },
   });
 }

@@ -1,0 +1,19 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useClientState } from '../hooks/services';
+import { forgetOpenedLink, useOpenedLink } from '../store/opened-link';
+import { closePrompt } from '../store/prompt';
+
+/** Shows an opened link as soon as someone is signed in. Answers the ref for the navigator. */
+export function useLinkNavigation() {
+  const navigation = useNavigationContainerRef();
+  const { link } = useOpenedLink();
+  const isSignedIn = useClientState(({ status }) => status === 'signedIn');
+  useEffect(() => {
+    if (!link || !isSignedIn) return;
+    forgetOpenedLink();
+    closePrompt();
+    navigation.navigate('Invitation', { link });
+  }, [navigation, link, isSignedIn]);
+  return navigation;
+}

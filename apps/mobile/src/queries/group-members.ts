@@ -1,0 +1,92 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import type { Member } from '@waxwing/client/groups/members';
+import { seatShelvesOf } from '@waxwing/client/groups/shelves';
+import type { Group } from '@waxwing/client/groups/view';
+import { uniqBy } from 'es-toolkit';
+import { useEffect } from 'react';
+import { useMessenger } from '../hooks/services';
+import { useRefetchAt } from '../hooks/use-refetch-at';
+
+// The server answers these, and a large group changes all the time. So a change only marks an
+// answer as outdated, and it is asked for again after a pause.
+
+/** For each request that a refresh takes. It keeps a list at half of the rate that the server allows. */
+const PAUSE_MS = 400;
+
+function useOutdatedBySeats(name: string, groupId: string) {
+  const { watch } = useMessenger();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      watch((shelfNames) => {
+        if (!shelfNames.includes(seatShelvesOf(groupId).name)) return;
+        void queryClient.invalidateQueries({ queryKey: [name, groupId], refetchType: 'none' });
+      }),
+    [watch, queryClient, name, groupId],
+  );
+}
+
+/** A join between two pages shifts them, so someone may be on both. */
+const joinPages = ({ pages }: InfiniteData<{ members: Member[] }>) =>
+  uniqBy(
+    pages.flatMap(({ members }) => members),
+    ({ seatId }) => seatId,
+  );
+
+export function useMembers({ id, protection }: Group, search = '') {
+  const { groups } = useMessenger();
+  useOutdatedBySeats('members', id);
+  return useInfiniteQuery({
+    queryKey: ['members', id, protection, search],
+    initialPageParam: 0,
+    queryFn: ({ pageParam: offset }) => groups.members.page(id, { search, offset }),
+    getNextPageParam: ({ nextOffset }) => nextOffset,
+    select: joinPages,
+    refetchInterval: ({ state }) =>
+      state.isInvalidated && !state.error && PAUSE_MS * (state.data?.pages.length ?? 1),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+export function useMember({ id, protection }: Group, seatId: string) {
+  const { groups } = useMessenger();
+  useOutdatedBySeats('member', id);
+  const query = useQuery({
+    queryKey: ['member', id, protection, seatId],
+    queryFn: async () => (await groups.members.get(id, seatId)) ?? null,
+    refetchInterval: ({ state }) => state.isInvalidated && !state.error && PAUSE_MS,
+    gcTime: 0,
+  });
+  useRefetchAt(query, query.data?.mutedUntil);
+  return query;
+}
+
+/** For admins. */
+export function useJoinRequests(groupId: string) {
+  const { groups } = useMessenger();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      groups.requests.watch((changedId) => {
+        const queryKey = ['join requests', changedId];
+        // An answer under way may predate the change, and its arrival would clear the mark.
+        void queryClient
+          .refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false })
+          .then(() => queryClient.invalidateQueries({ queryKey, refetchType: 'none' }));
+      }),
+    [groups, queryClient],
+  );
+  return useQuery({
+    queryKey: ['join requests', groupId],
+    queryFn: () => groups.requests.list(groupId),
+    refetchInterval: ({ state }) => state.isInvalidated && !state.error && PAUSE_MS,
+    gcTime: 0,
+  });
+}

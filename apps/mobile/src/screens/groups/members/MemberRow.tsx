@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Member } from '@waxwing/client/groups/members';
+import { compact, xor } from 'es-toolkit';
+import { memo, type Dispatch, type SetStateAction } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../brand/Avatar';
+import { ChoiceRow } from '../../../components/ChoiceRow';
+import { ListRow } from '../../../components/ListRow';
+import { PersonName } from '../../../components/PersonName';
+import { useMemberStatus } from './use-member-status';
+
+export interface Selection {
+  seatIds: string[];
+  change: Dispatch<SetStateAction<string[]>>;
+}
+
+function useRowContent(member: Member) {
+  const { t } = useTranslation();
+  const identity = member.mine ? t('common.you') : member.account?.publicId;
+  return {
+    leading: <Avatar id={member.seatId} />,
+    title: <PersonName person={member} />,
+    subtitle: compact([identity, useMemberStatus(member)]).join(' · '),
+    value: member.role === 'member' ? undefined : t(`groups.roles.${member.role}`),
+  };
+}
+
+export const MemberRow = memo(function MemberRow(props: { groupId: string; member: Member }) {
+  const { groupId, member } = props;
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      {...useRowContent(member)}
+      onPress={() => navigation.navigate('Member', { groupId, seatId: member.seatId })}
+    />
+  );
+});
+
+interface MemberCheckboxProps extends Pick<Selection, 'change'> {
+  member: Member;
+  selected: boolean;
+  disabled: boolean;
+}
+
+export const MemberCheckbox = memo(function MemberCheckbox(props: MemberCheckboxProps) {
+  const { member, change, ...state } = props;
+  return (
+    <ChoiceRow
+      {...useRowContent(member)}
+      {...state}
+      role="checkbox"
+      onPress={() => change((seatIds) => xor(seatIds, [member.seatId]))}
+    />
+  );
+});
