@@ -12,6 +12,7 @@ import { createI18n } from './i18n/create-i18n';
 import type { Platform } from './platform';
 import { createQueryClient, rereadOnWrite } from './queries/query-client';
 import { Shell } from './Shell';
+import { openInApp } from './store/opened-link';
 import { createPreferences } from './store/preferences';
 import { closePrompt } from './store/prompt';
 
@@ -24,6 +25,7 @@ export function createApp(platform: Platform) {
   followSessions(client, queryClient);
   onlineManager.setEventListener(platform.network.watch);
   focusManager.setEventListener(watchForeground);
+  platform.links.onOpen(openInApp);
 
   function App() {
     return (
