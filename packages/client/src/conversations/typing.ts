@@ -18,7 +18,7 @@ const SHOWN_FOR_MS = 2 * ANNOUNCE_EVERY_MS;
 
 /** Who is typing, in direct chats only. Who hides their reading hides this too, and sees none. */
 export function createTyping(core: Core, devices: Devices, receipts: Receipts) {
-  const { socket, history, now, signal, inBackground } = core;
+  const { socket, history, now, inBackground } = core;
   const context = { ...core, devices };
   const typists = createStore<readonly string[]>(() => []);
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
@@ -38,7 +38,7 @@ export function createTyping(core: Core, devices: Devices, receipts: Receipts) {
   async function hear(sealed: z.output<typeof signalSent.data>) {
     if (!(await receipts.sharesReading())) return;
     const typedAt = decode(timestamp, await openSignal(context, TOPIC, sealed));
-    if (now() - typedAt < SHOWN_FOR_MS && !signal.aborted) show(sealed.from, true);
+    if (now() - typedAt < SHOWN_FOR_MS) show(sealed.from, true);
   }
 
   async function tell(userId: string) {
@@ -48,7 +48,6 @@ export function createTyping(core: Core, devices: Devices, receipts: Receipts) {
   }
 
   socket.onNotice(signalSent, (sealed) => inBackground(hear(sealed)));
-  signal.addEventListener('abort', () => timers.forEach(clearTimeout));
   history.changed.listen((tx, { id }, { before, after }) => {
     if (before) return;
     if (after?.mine) announcedAt.delete(id);

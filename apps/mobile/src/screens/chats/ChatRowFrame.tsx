@@ -1,13 +1,13 @@
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '../../brand/Avatar';
 import { Tappable, type TappableProps } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useFormats } from '../../i18n/formats';
 import { themedStyles } from '../../theme/theme';
 import { size, space } from '../../theme/tokens';
 import { ChatName } from '../conversation/ChatName';
+import { ChatAvatar } from '../media/ChatAvatar';
 
 interface ChatRowFrameProps extends TappableProps {
   chat: ConversationRef;
@@ -25,7 +25,7 @@ export function ChatRowFrame({ chat, at, now, marks, children, ...press }: ChatR
   const formats = useFormats();
   return (
     <Tappable style={styles.row} {...press}>
-      <Avatar id={chat.id} />
+      <ChatAvatar chat={chat} />
       <View style={styles.lines}>
         <View style={styles.line}>
           <View style={styles.name}>

@@ -10,6 +10,7 @@ import { useNow } from '../../hooks/use-now';
 import { CHAT_PAGE_SIZE, useConversations } from '../../queries/conversations';
 import { showMenu } from '../../store/prompt';
 import { size, space } from '../../theme/tokens';
+import { PendingJoins } from '../groups/joining/PendingJoins';
 import { ChatRow } from './ChatRow';
 
 export function ChatsScreen() {
@@ -25,6 +26,7 @@ export function ChatsScreen() {
             renderItem={({ item }) => <ChatRow conversation={item} now={now} />}
             initialNumToRender={CHAT_PAGE_SIZE}
             onEndReached={showMore}
+            ListHeaderComponent={PendingJoins}
             ListEmptyComponent={NoChats}
             contentContainerStyle={styles.list}
           />
@@ -68,6 +70,11 @@ function StartButton() {
       choices: [
         { label: t('chats.newChat'), icon: 'chat', onPress: () => navigation.navigate('NewChat') },
         { label: t('groups.new'), icon: 'people', onPress: () => navigation.navigate('NewGroup') },
+        {
+          label: t('groups.join.withLink'),
+          icon: 'link',
+          onPress: () => navigation.navigate('PasteLink'),
+        },
       ],
     });
   return (

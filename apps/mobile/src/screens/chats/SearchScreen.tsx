@@ -1,24 +1,20 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
-import { debounce } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { Avatar } from '../../brand/Avatar';
 import { AppBar } from '../../components/AppBar';
 import { EmptyState } from '../../components/EmptyState';
-import { Input } from '../../components/Input';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { SearchInput } from '../../components/SearchInput';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useFoundChats, useFoundMessages } from '../../queries/search';
 import { size, space } from '../../theme/tokens';
 import { ChatName } from '../conversation/ChatName';
+import { ChatAvatar } from '../media/ChatAvatar';
 import { SearchResultRow } from './SearchResultRow';
-
-/** Longer than the gap between two keys, so that a word is searched once. */
-const PAUSE_MS = 200;
 
 type Scope = { within?: ConversationRef };
 
@@ -26,21 +22,8 @@ export function SearchScreen({ route }: StaticScreenProps<Scope | undefined>) {
   const { t } = useTranslation();
   const within = route.params?.within;
   const [typed, setTyped] = useState('');
-  const [onChangeText] = useState(() =>
-    debounce((text: string) => setTyped(text.trim()), PAUSE_MS),
-  );
   const label = t(within ? 'conversation.search.within' : 'conversation.search.all');
-  const input = (
-    <Input
-      autoFocus
-      autoCorrect={false}
-      enterKeyHint="search"
-      label={label}
-      placeholder={label}
-      onChangeText={onChangeText}
-      style={styles.input}
-    />
-  );
+  const input = <SearchInput autoFocus label={label} onSearch={setTyped} style={styles.input} />;
   return (
     <Screen header={<AppBar title={input} />} scroll={false}>
       {typed ? (
@@ -101,7 +84,7 @@ function FoundChats({ chats }: { chats: ConversationRef[] }) {
       {chats.map((chat) => (
         <ListRow
           key={chat.id}
-          leading={<Avatar id={chat.id} />}
+          leading={<ChatAvatar chat={chat} />}
           title={<ChatName chat={chat} />}
           onPress={() => navigation.navigate('Conversation', chat)}
         />

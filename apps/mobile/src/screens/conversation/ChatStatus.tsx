@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text, type TextProps } from '../../components/Text';
+import { useFormats } from '../../i18n/formats';
 import { useConversation, useIsTyping } from '../../queries/conversations';
 import { useGroupOf } from '../../queries/groups';
 import { MAX_BAR_FONT_SCALE, space } from '../../theme/tokens';
 import { endingOf } from '../groups/ending';
-import { describeLifetime } from './lifetimes';
 
 /** The line under a chat's name. */
 export function ChatStatus({ chat }: { chat: ConversationRef }) {
   const { t } = useTranslation();
+  const formats = useFormats();
   const group = useGroupOf(chat).data;
   const lifetimeMs = useConversation(chat)?.lifetimeMs ?? 0;
   if (useIsTyping(chat)) return <Status tone="accent">{t('conversation.typing')}</Status>;
@@ -25,7 +26,7 @@ export function ChatStatus({ chat }: { chat: ConversationRef }) {
       {lifetimeMs > 0 && (
         <>
           <Icon name="timer" size={13} tone="quiet" label={t('conversation.lifetime.title')} />
-          <Status>{describeLifetime(t, lifetimeMs)}</Status>
+          <Status>{formats.duration(lifetimeMs)}</Status>
         </>
       )}
     </View>

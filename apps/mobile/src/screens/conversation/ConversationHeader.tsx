@@ -4,7 +4,6 @@ import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../brand/Avatar';
 import { AppBar } from '../../components/AppBar';
 import { IconButton } from '../../components/IconButton';
 import { Tappable } from '../../components/Tappable';
@@ -14,6 +13,7 @@ import { useGroupOf } from '../../queries/groups';
 import { useChatName } from '../../queries/names';
 import { showMenu, type MenuChoice } from '../../store/prompt';
 import { MAX_BAR_FONT_SCALE, size, space } from '../../theme/tokens';
+import { ChatAvatar } from '../media/ChatAvatar';
 import { useDeletionChoice, useLifetimeChoice, usePinChoice } from './chat-choices';
 import { ChatName } from './ChatName';
 import { ChatStatus } from './ChatStatus';
@@ -28,7 +28,7 @@ export function ConversationHeader({ chat }: { chat: ConversationRef }) {
     <AppBar
       title={
         <Tappable accessibilityHint={details.label} onPress={details.onPress} style={styles.title}>
-          <Avatar id={chat.id} size="small" />
+          <ChatAvatar chat={chat} size="small" />
           <View style={styles.words}>
             <ChatName chat={chat} variant="subtitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />
             <ChatStatus chat={chat} />

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { useMessenger } from '../../hooks/services';
 import { useIsWatched } from '../../hooks/use-is-watched';
 import { useConversation, useOpening, type Opening } from '../../queries/conversations';
+import { JoinRequestsBanner } from '../groups/inviting/JoinRequestsBanner';
 import { Composer } from './composer/Composer';
 import { ConversationHeader } from './ConversationHeader';
 import { MessageList } from './MessageList';
@@ -47,6 +48,7 @@ function OpenChat({
   );
   return (
     <VisitContext value={visit}>
+      <JoinRequestsBanner chat={chat} />
       <MessageList chat={chat} unread={unread} />
       <Composer chat={chat} />
     </VisitContext>

@@ -7,6 +7,7 @@ import { useAction } from '../../hooks/use-action';
 import { useCopy } from '../../hooks/use-copy';
 import { useGroupOf } from '../../queries/groups';
 import { askToConfirm, type MenuChoice } from '../../store/prompt';
+import { useMuteAliasChoice } from '../groups/posting/use-mute-alias-choice';
 import type { MessageProps } from './bodies/message-type';
 import { ReactionBar } from './reactions/ReactionBar';
 import { useTakesPart } from './use-takes-part';
@@ -25,6 +26,7 @@ export function MessageMenu({ chat, message, text, visit }: MessageMenuProps) {
   const mayEdit = mayAnswer && message.mine && isEditable(message, now());
   const deleteForMe = useAction(() => messages.deleteForMe(chat, message.id));
   const deleteForEveryone = useDeleteForEveryone({ chat, message });
+  const muteAlias = useMuteAliasChoice(chat, message);
   const choices = compact<MenuChoice | false | undefined>([
     mayAnswer && {
       label: t('conversation.reply'),
@@ -37,6 +39,7 @@ export function MessageMenu({ chat, message, text, visit }: MessageMenuProps) {
       icon: 'edit',
       onPress: () => visit.startEdit(message),
     },
+    mayAnswer && muteAlias,
     {
       label: t('conversation.deleteForMe'),
       icon: 'trash',

@@ -3,6 +3,7 @@ import { textDirection } from '@waxwing/shared/text';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
+import { openInApp } from '../../store/opened-link';
 import { showToast } from '../../store/toast';
 import { tonesOn } from './Bubble';
 import { toSpans } from './spans';
@@ -13,8 +14,11 @@ export function RichText({ message }: { message: Message }) {
   const words = wordsOf(message.content);
   if (!words) return null;
   const tone = message.mine ? 'ink' : 'accent';
-  const open = (href: string) =>
-    void Linking.openURL(href).catch(() => showToast(t('conversation.cannotOpenLink'), 'failed'));
+  function open(href: string) {
+    // An invite's secret must not go to another app that claims our scheme.
+    if (openInApp(href)) return;
+    Linking.openURL(href).catch(() => showToast(t('conversation.cannotOpenLink'), 'failed'));
+  }
   return (
     <Text tone={tonesOn(message).text} style={{ writingDirection: textDirection(words.body) }}>
       {toSpans(words).map((span, index) => {

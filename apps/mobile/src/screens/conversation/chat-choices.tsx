@@ -1,13 +1,14 @@
 import type { Conversation } from '@waxwing/client/conversations/shelves';
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@waxwing/shared/time';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Text } from '../../components/Text';
+import { MenuHint } from '../../components/MenuHint';
 import { useMessenger } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
+import { useFormats } from '../../i18n/formats';
 import { askToConfirm, showMenu, type MenuChoice } from '../../store/prompt';
-import { space } from '../../theme/tokens';
-import { describeLifetime, LIFETIMES_MS } from './lifetimes';
+
+const LIFETIMES_MS = [0, 5 * MINUTE_MS, HOUR_MS, DAY_MS, 7 * DAY_MS, 28 * DAY_MS, 90 * DAY_MS];
 
 export function usePinChoice(chat: ConversationRef, pinned: Conversation['pinned']): MenuChoice {
   const { t } = useTranslation();
@@ -23,20 +24,17 @@ export function usePinChoice(chat: ConversationRef, pinned: Conversation['pinned
 export function useLifetimeChoice(chat: ConversationRef, presentMs = 0): MenuChoice {
   const { t } = useTranslation();
   const { conversations } = useMessenger();
+  const formats = useFormats();
   const change = useAction((lifetimeMs: number) => conversations.setLifetime(chat, lifetimeMs));
   const title = t('conversation.lifetime.title');
   const choices = LIFETIMES_MS.map((lifetimeMs) => ({
-    label: describeLifetime(t, lifetimeMs),
+    label: lifetimeMs > 0 ? formats.duration(lifetimeMs) : t('conversation.lifetime.off'),
     selected: lifetimeMs === presentMs,
     onPress: () => {
       if (lifetimeMs !== presentMs) change.run(lifetimeMs);
     },
   }));
-  const content = (
-    <Text tone="quiet" style={styles.hint}>
-      {t('conversation.lifetime.hint')}
-    </Text>
-  );
+  const content = <MenuHint>{t('conversation.lifetime.hint')}</MenuHint>;
   return { label: title, icon: 'timer', onPress: () => showMenu({ title, content, choices }) };
 }
 
@@ -58,5 +56,3 @@ export function useDeletionChoice(chat: ConversationRef, reach: 'wipe' | 'clear'
     });
   return { label: t(`${words}.label`), icon: 'trash', destructive: true, onPress };
 }
-
-const styles = StyleSheet.create({ hint: { paddingHorizontal: space.l, paddingBottom: space.s } });

@@ -3,6 +3,7 @@ import type { ShownMessage } from '@waxwing/client/conversations/timeline';
 import { ALL_READ } from '@waxwing/client/conversations/unread';
 import { MINUTE_MS } from '@waxwing/shared/time';
 import { isSameDay } from 'date-fns/isSameDay';
+import { partition } from 'es-toolkit';
 
 /** After a longer pause, the same person's next message reads as a new thought. */
 const MAX_PAUSE_IN_RUN_MS = 5 * MINUTE_MS;
@@ -24,9 +25,11 @@ const continuesRun = (earlier: Message, later: Message) =>
   later.sentAt - earlier.sentAt <= MAX_PAUSE_IN_RUN_MS;
 
 export function toRows(
-  newestFirst: readonly ShownMessage[],
+  stored: readonly ShownMessage[],
   { unread, unreadSince = Infinity, unreadUntil = 0 } = ALL_READ,
 ): Row[] {
+  // What is still on its way will land after the rest, whatever time it has been given meanwhile.
+  const newestFirst = partition(stored, ({ status }) => status === 'sending').flat();
   const firstUnread = newestFirst
     .filter(({ sentAt }) => sentAt >= unreadSince && sentAt <= unreadUntil)
     .at(-1);

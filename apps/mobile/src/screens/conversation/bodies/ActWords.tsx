@@ -1,7 +1,7 @@
 import type { SystemLine } from '@waxwing/client/conversations/message';
 import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../../i18n/formats';
 import { useSpeakerName } from '../../../queries/names';
-import { describeLifetime } from '../lifetimes';
 import type { MessageProps } from './message-type';
 
 type Act = Extract<SystemLine, { kind: 'wiped' | 'lifetime' }>;
@@ -9,6 +9,7 @@ type Act = Extract<SystemLine, { kind: 'wiped' | 'lifetime' }>;
 /** What someone did to the whole chat. Mine says so while the other side has not been told. */
 export function ActWords({ chat, message: { status }, act }: MessageProps & { act: Act }) {
   const { t } = useTranslation();
+  const formats = useFormats();
   const by = useSpeakerName(chat, act.by);
   if (status === 'failed') return t(`conversation.lines.${act.kind}Failed`);
   if (act.kind === 'wiped') {
@@ -16,5 +17,5 @@ export function ActWords({ chat, message: { status }, act }: MessageProps & { ac
     return t('conversation.lines.wiped', { by: act.by.mine ? t('common.youAsObject') : by });
   }
   if (act.lifetimeMs === 0) return t('conversation.lines.lifetimeOff', { by });
-  return t('conversation.lines.lifetimeOn', { by, lifetime: describeLifetime(t, act.lifetimeMs) });
+  return t('conversation.lines.lifetimeOn', { by, lifetime: formats.duration(act.lifetimeMs) });
 }

@@ -12,6 +12,8 @@ import { IconButton } from '../../../components/IconButton';
 import { Input } from '../../../components/Input';
 import { useMessenger } from '../../../hooks/services';
 import { size, space } from '../../../theme/tokens';
+import { usePostBlock } from '../../groups/posting/post-blocks';
+import { PostingNotice } from '../../groups/posting/PostingNotice';
 import { AttachButton } from '../../media/AttachButton';
 import { RecordButton } from '../../media/RecordButton';
 import { VoiceRecorder } from '../../media/VoiceRecorder';
@@ -36,6 +38,7 @@ export function TextComposer({ chat }: { chat: ConversationRef }) {
   const input = useFocusOn(edit?.id ?? draft.replyTo);
   const [cursor, setCursor] = useState(text.length);
   const [isRecording, setRecording] = useState(false);
+  const isHeld = usePostBlock(chat, anonymous) !== undefined && !edit;
   const isBlank = text.trim() === '';
   const isGroup = chat.kind === 'group';
   const media = { chat, options: { anonymous, replyTo: draft.replyTo }, onSent: sending.noteSent };
@@ -53,8 +56,9 @@ export function TextComposer({ chat }: { chat: ConversationRef }) {
         <MentionPicker chat={chat} cursor={cursor} onPicked={() => input.current?.focus()} />
       )}
       {sending.error ? <ErrorText>{sending.error}</ErrorText> : null}
+      {isGroup && !edit && <PostingNotice chat={chat} anonymous={anonymous} />}
       <View style={styles.line}>
-        {!edit && <AttachButton {...media} />}
+        {!edit && !isHeld && <AttachButton {...media} />}
         {isGroup && !edit && <AnonymousToggle chat={chat} />}
         <Input
           ref={input}
@@ -68,19 +72,19 @@ export function TextComposer({ chat }: { chat: ConversationRef }) {
           onKeyPress={(event) => {
             if (!isSendKey(event)) return;
             event.preventDefault();
-            sending.run();
+            if (!isHeld) sending.run();
           }}
           style={styles.input}
         />
-        {isBlank && !edit && !anonymous ? (
+        {isBlank && !edit && !anonymous && !isHeld ? (
           <RecordButton onAllowed={() => setRecording(true)} />
         ) : (
           <IconButton
             icon={edit ? 'check' : 'send'}
             tone="quiet"
             label={t(edit ? 'common.save' : 'conversation.send')}
-            primary={!isBlank}
-            disabled={isBlank}
+            primary={!isBlank && !isHeld}
+            disabled={isBlank || isHeld}
             onPress={sending.run}
           />
         )}
