@@ -10,7 +10,7 @@ import { LOOPBACK } from './loopback';
 import type { Resources } from './resources';
 
 /** The real server with its real mail and SMS senders, whose messages end in the inbox. */
-export async function startApi({ use }: Resources, databaseUrl: string, inbox: Inbox) {
+export async function startApi({ own }: Resources, databaseUrl: string, inbox: Inbox) {
   const settings = readSettings({
     DATABASE_URL: databaseUrl,
     HOST: LOOPBACK,
@@ -19,8 +19,8 @@ export async function startApi({ use }: Resources, databaseUrl: string, inbox: I
     // Fixed, so that a restart signs no phone out.
     AUTH_SECRET: 'for development on loopback, and nothing else',
     MAIL_FROM: 'codes@waxwing.test',
-    SMTP_URL: use(await startMailCatcher(inbox)).url,
-    SMS_GATEWAY_URL: use(await startSmsGateway(inbox)).url,
+    SMTP_URL: own(await startMailCatcher(inbox)).url,
+    SMS_GATEWAY_URL: own(await startSmsGateway(inbox)).url,
   });
   const parts = {
     clock: Date.now,
@@ -28,5 +28,5 @@ export async function startApi({ use }: Resources, databaseUrl: string, inbox: I
     mail: smtpMail(settings),
     sms: gatewaySms(settings),
   };
-  return use(await startServer(settings, parts));
+  return own(await startServer(settings, parts));
 }

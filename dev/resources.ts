@@ -2,7 +2,7 @@
 export class Resources {
   readonly #open: { close: () => unknown }[] = [];
 
-  readonly use = <Resource extends { close: () => unknown }>(resource: Resource) => {
+  readonly own = <Resource extends { close: () => unknown }>(resource: Resource) => {
     this.#open.unshift(resource);
     return resource;
   };

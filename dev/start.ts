@@ -23,7 +23,7 @@ export async function startDev(resources: Resources, options: DevOptions): Promi
   const databaseId = await readDatabaseId(databaseUrl);
   const inbox = new Inbox();
   const { url: apiUrl } = await startApi(resources, databaseUrl, inbox);
-  const site = resources.use(await serveSite({ apiUrl, port, inbox, databaseId }));
+  const site = resources.own(await serveSite({ apiUrl, port, inbox, databaseId }));
 
   for (const person of SAMPLE_PEOPLE) {
     const directory = join(dataDirectory, databaseId, person.publicId);

@@ -17,7 +17,16 @@ export type Serve = <Input extends z.ZodType, Output extends z.ZodType>(
 function newUser(): User {
   const id = randomUUID();
   const publicId = id.slice(0, 8);
-  return { account: { id, publicId, nickname: '', canChangeId: true, whoCanAddMe: 'anyone' } };
+  return {
+    account: {
+      id,
+      publicId,
+      nickname: '',
+      avatarId: null,
+      canChangeId: true,
+      whoCanAddMe: 'anyone',
+    },
+  };
 }
 
 export function answerSignIn(serve: Serve, tables: Tables, inbox: Inbox) {

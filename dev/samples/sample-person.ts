@@ -19,12 +19,12 @@ interface Surroundings {
 
 /** Its storage outlasts the run, or each restart would show its contacts a change of key. */
 export async function startSamplePerson(
-  { use }: Resources,
+  { own }: Resources,
   person: SamplePerson,
   { apiUrl, inbox, directory }: Surroundings,
 ) {
   await mkdir(directory, { recursive: true });
-  const client = use(
+  const client = own(
     createClient({
       ...(await nodeParts(apiUrl)),
       sql: await fileSql(join(directory, 'waxwing.db')),
@@ -38,5 +38,5 @@ export async function startSamplePerson(
     address: `${person.publicId}@samples.waxwing.test`,
     readCode: (address) => inbox.codeFor(address),
   });
-  use(keepAnswering(messenger, person));
+  own(keepAnswering(messenger, person));
 }

@@ -8,7 +8,8 @@ import { strictSql } from './strict-sql';
 export async function fileSql(path: string): Promise<Sql> {
   const { capi, oo1 } = await sqlite();
   const nameInMemory = randomUUID();
-  if (existsSync(path)) capi.sqlite3_js_posix_create_file(nameInMemory, readFileSync(path));
+  if (existsSync(path))
+    capi.sqlite3_js_posix_create_file(nameInMemory, new Uint8Array(readFileSync(path)));
   const database = new oo1.DB(nameInMemory);
   const { query, batch } = strictSql(database);
   return {

@@ -49,7 +49,7 @@ export async function openPhone(tab: Tab, siteUrl: string) {
     dumpStorage: () => run((phone) => phone.platform.dumpStorage()),
     goOffline: () => page.context().setOffline(true),
     goOnline: () => page.context().setOffline(false),
-    async restart() {
+    restart: async () => {
       await page.reload();
       await started();
     },

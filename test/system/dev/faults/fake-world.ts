@@ -9,11 +9,11 @@ import { expect, onTestFinished } from 'vitest';
 export async function startFakeWorld() {
   const resources = new Resources();
   onTestFinished(() => resources.close());
-  const server = resources.use(await startFakeServer());
+  const server = resources.own(await startFakeServer());
 
   async function install() {
     const parts = await nodeParts(server.url, server.emitter.openSocket);
-    return { client: resources.use(createClient(parts)), network: parts.network };
+    return { client: resources.own(createClient(parts)), network: parts.network };
   }
 
   async function join(nickname: string) {
