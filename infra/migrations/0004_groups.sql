@@ -26,7 +26,8 @@ CREATE INDEX groups_dissolved ON groups (dissolved_at) WHERE dissolved_at IS NOT
 -- coming back lifts neither a removal nor a mute.
 CREATE TABLE group_members (
   group_id uuid NOT NULL REFERENCES groups ON DELETE CASCADE,
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- No cascade: a seat may leave this table only by an entry in the log.
+  user_id uuid NOT NULL REFERENCES users,
   state text NOT NULL CHECK (state IN ('requested', 'active', 'removed')),
   seat_id uuid NOT NULL,
   seat jsonb NOT NULL,

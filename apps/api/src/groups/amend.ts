@@ -11,7 +11,7 @@ import { primitives } from '../primitives';
 import { carryOut } from './consequences';
 import { publishEntry } from './log-writer';
 import { findStanding, lockGroup, type GroupRow, type MemberRow } from './membership';
-import { rekeyScheduleAfter } from './rekey-schedule';
+import { scheduleRekey } from './rekey-schedule';
 import { saveSeats, seatsOf } from './seat-table';
 
 /** How far back a repeated request finds its entry. Repeats come within seconds. */
@@ -51,7 +51,7 @@ function append(context: Context, caller: Caller, { groupId, entry, ...attached 
 
     const accepted = { logged, outcome, ...attached };
     const { roster } = outcome;
-    const schedule = rekeyScheduleAfter(group, logged, roster);
+    const schedule = scheduleRekey(context, tx, group, accepted);
     await tx
       .update(groups)
       .set({ roster, ...schedule })

@@ -4,6 +4,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../context';
 import { groupMembers, groups, groupSnapshots } from '../db/schema/groups';
 import type { Transaction } from '../db/transaction';
+import { dropGroupAttachments } from '../media/discard';
 import type { Accepted } from './log-writer';
 import { isIn, isMember, requireMember } from './membership';
 import { announceRequests, dropRequests, isSponsoredBy } from './requests';
@@ -73,7 +74,8 @@ export async function carryOut(
     case 'appoint':
       return change.role === 'owner' && passOwnership(tx, groupId, change.seatId);
     case 'wipe':
-      return context.relay.dropPosts(tx, groupId);
+      await context.relay.dropPosts(tx, groupId);
+      return dropGroupAttachments(tx, groupId);
     case 'checkpoint':
       return keepSnapshot(tx, before, accepted);
     case 'dissolve':

@@ -1,68 +1,22 @@
-import { keepVouched, makerOf, seatFor } from '@waxwing/crypto/groups/rules/arrivals';
+import { makerOf } from '@waxwing/crypto/groups/rules/arrivals';
 import { Refusal } from '@waxwing/shared/errors';
 import type { Candidate, LinkPreview } from '@waxwing/shared/groups/endpoints';
 import { choreOffered } from '@waxwing/shared/groups/events';
 import { MEMBER_ENTRY_RATE, STEP_INTERVAL_MS } from '@waxwing/shared/groups/limits';
 import { isAdmin, type Roster } from '@waxwing/shared/groups/roster';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { mapValues, pick, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import type { Caller, Context } from '../context';
 import { isAnyOf } from '../db/many';
 import { contacts } from '../db/schema/accounts';
-import { groupMembers, groups } from '../db/schema/groups';
-import { databaseErrorOf, type Transaction } from '../db/transaction';
-import { primitives } from '../primitives';
+import { groups } from '../db/schema/groups';
+import type { Transaction } from '../db/transaction';
 import { openDoor } from './eligibility';
 import { joinStateOf, waitOf } from './join-state';
 import { findStanding, lockGroup, requireMember, type GroupRow } from './membership';
+import { enqueue, type Applicant } from './queue';
 import { announceRequests } from './requests';
-import { sealingColumns } from './sealing-keys';
-import { seatsOf } from './seat-table';
-
-// Nobody enters the log by asking. A request waits here until a member's step or rekey seats it,
-// so every seat in the log has had the group key from its first moment.
-
-type Applicant = Candidate & { userId: string };
-
-const REPLACED_BY_NEW_REQUEST = mapValues(
-  pick(groupMembers, [
-    'state',
-    'seatId',
-    'seat',
-    'newcomer',
-    'sealingKey',
-    'sealingKeyAt',
-    'joinedAt',
-  ]),
-  ({ name }) => sql`excluded.${sql.identifier(name)}`,
-);
-
-async function enqueue(context: Context, tx: Transaction, roster: Roster, applicants: Applicant[]) {
-  const { groupId } = roster;
-  const newcomers = applicants.map(({ newcomer }) => newcomer);
-  const vouched = await keepVouched(primitives, { roster, seats: seatsOf(tx, groupId) }, newcomers);
-  if (vouched.length < newcomers.length) throw new Refusal('BAD_ENTRY');
-
-  const rows = await Promise.all(
-    applicants.map(async ({ userId, newcomer, sealingKey }) => {
-      const seat = await seatFor(primitives, newcomer);
-      const sealing = await sealingColumns(context, groupId, seat.signingKey, sealingKey);
-      const request = { state: 'requested', newcomer, joinedAt: context.clock() } as const;
-      return { groupId, userId, seatId: seat.id, seat, ...request, ...sealing };
-    }),
-  );
-  const target = [groupMembers.userId, groupMembers.groupId];
-  try {
-    await tx
-      .insert(groupMembers)
-      .values(rows)
-      .onConflictDoUpdate({ target, set: REPLACED_BY_NEW_REQUEST });
-  } catch (error) {
-    if (databaseErrorOf(error)?.constraint !== 'one_account_a_seat') throw error;
-    throw new Refusal('BAD_ENTRY', { message: 'This seat belongs to another account.' });
-  }
-}
 
 const isOpen = ({ links }: Roster, link: string) => links.some(({ key }) => key === link);
 

@@ -11,7 +11,7 @@ import { groupEntries } from '../db/schema/groups';
 import type { Transaction } from '../db/transaction';
 import { primitives } from '../primitives';
 import { deviceIdsOf } from '../users/queries';
-import { nicknamesOf } from './members';
+import { seatProfiles } from './members';
 import { saveSeals } from './seals';
 
 /** An entry that has passed the log's checks. */
@@ -30,11 +30,12 @@ const saltOf = ({ entry: { change, previous } }: LoggedEntry) =>
 
 /** Stores the entry and streams it: the first row of those who arrive, the last of those who go. */
 export async function publishEntry(
-  { relay }: Context,
+  context: Context,
   tx: Transaction,
   accepted: Accepted,
   accounts: { arrived: string[]; departed: string[] },
 ) {
+  const { relay } = context;
   const { logged, outcome, seals } = accepted;
   const { entry } = logged;
   const { groupId } = outcome.roster;
@@ -49,6 +50,6 @@ export async function publishEntry(
   if (arrived.length > 0) await relay.follow(tx, groupId, await deviceIdsOf(tx, arrived));
   const lastFor = departed.length > 0 ? await deviceIdsOf(tx, departed) : undefined;
   const shown = subjectsOf(entry.change, outcome.joined).slice(0, NAMES_PER_LINE);
-  const names = await nicknamesOf(tx, groupId, [entry.author, ...shown]);
-  await relay.append(tx, [groupId], entryLogged, { ...logged, names }, { lastFor });
+  const profiles = await seatProfiles(context, tx, groupId, [entry.author, ...shown]);
+  await relay.append(tx, [groupId], entryLogged, { ...logged, profiles }, { lastFor });
 }

@@ -1,9 +1,11 @@
 import { Refusal } from '@waxwing/shared/errors';
 import type { MemberProfile } from '@waxwing/shared/groups/endpoints';
 import { MEMBER_PAGE_SIZE } from '@waxwing/shared/groups/limits';
+import { seatProfile } from '@waxwing/shared/groups/post-header';
 import { seesAccounts } from '@waxwing/shared/groups/roster';
 import { cleanName, foldTyped } from '@waxwing/shared/text';
 import { and, desc, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
+import { keyBy, mapValues } from 'es-toolkit';
 import { changeContact } from '../contacts/change';
 import { request } from '../contacts/pair';
 import type { Caller, Context } from '../context';
@@ -11,27 +13,31 @@ import type { Database } from '../db/connection';
 import { isAnyOf } from '../db/many';
 import { users } from '../db/schema/accounts';
 import { groupMembers } from '../db/schema/groups';
+import { seatAvatarId } from '../media/seat-avatars';
+import type { Settings } from '../settings';
 import { findStanding, isIn, requireMember } from './membership';
 
-export const memberProfile = {
+export const profileColumns = {
+  groupId: groupMembers.groupId,
   seatId: groupMembers.seatId,
+  state: groupMembers.state,
   nickname: users.nickname,
+  avatarId: users.avatarId,
   account: { id: users.id, publicId: users.publicId },
 };
 
 const selectProfiles = (db: Database) =>
-  db
-    .select({ ...memberProfile, state: groupMembers.state })
-    .from(groupMembers)
-    .innerJoin(users, eq(users.id, groupMembers.userId));
+  db.select(profileColumns).from(groupMembers).innerJoin(users, eq(users.id, groupMembers.userId));
 
 type ProfileRow = Awaited<ReturnType<typeof selectProfiles>>[number];
 
-/** The one place where a seat's account is disclosed to another member. */
-const disclose = (rows: ProfileRow[], withAccounts: boolean): MemberProfile[] =>
-  rows.map(({ account, state, ...profile }) =>
-    withAccounts && state === 'active' ? { ...profile, account } : profile,
-  );
+/** The one place that decides what a member learns of the account in another seat. */
+export function disclose(settings: Settings, row: ProfileRow, withAccount: boolean): MemberProfile {
+  const { seatId, nickname } = row;
+  if (row.state === 'removed') return { seatId, nickname };
+  const account = withAccount ? row.account : undefined;
+  return { seatId, nickname, avatarId: seatAvatarId(settings, row), account };
+}
 
 const profilesOf = (db: Database, groupId: string, seatIds: string[]) =>
   selectProfiles(db).where(
@@ -42,14 +48,20 @@ const profilesOf = (db: Database, groupId: string, seatIds: string[]) =>
     ),
   );
 
-export async function nicknamesOf(db: Database, groupId: string, seatIds: string[]) {
-  const rows = await profilesOf(db, groupId, seatIds);
-  return Object.fromEntries(rows.map(({ seatId, nickname }) => [seatId, nickname]));
+/** By seat, and fit for every member to see. */
+export async function seatProfiles(
+  { settings }: Context,
+  db: Database,
+  groupId: string,
+  seatIds: string[],
+) {
+  const rows = keyBy(await profilesOf(db, groupId, seatIds), ({ seatId }) => seatId);
+  return mapValues(rows, (row) => seatProfile.parse(disclose(settings, row, false)));
 }
 
 /** A former member may ask too, to put names to the history that they keep. */
 export async function findMembers(
-  { db }: Context,
+  { db, settings }: Context,
   caller: Caller,
   { groupId, seatIds }: { groupId: string; seatIds: string[] },
 ) {
@@ -57,7 +69,8 @@ export async function findMembers(
   const active = standing?.member.state === 'active';
   if (!active && !standing?.member.leftAt) throw new Refusal('NOT_A_MEMBER');
   const withAccounts = active && seesAccounts(standing.roster, standing.member.seat);
-  return { members: disclose(await profilesOf(db, groupId, seatIds), withAccounts) };
+  const rows = await profilesOf(db, groupId, seatIds);
+  return { members: rows.map((row) => disclose(settings, row, withAccounts)) };
 }
 
 /** Under protection an ID finds nobody, or searching would tell whether its holder is a member. */
@@ -72,7 +85,7 @@ function matches(search: string, withAccounts: boolean) {
 
 /** The owner, the admins, those whose new key awaits an admin, and then the rest by name. */
 export async function listMembers(
-  { db }: Context,
+  { db, settings }: Context,
   caller: Caller,
   { groupId, search, offset }: { groupId: string; search: string; offset: number },
 ) {
@@ -90,7 +103,7 @@ export async function listMembers(
     .limit(MEMBER_PAGE_SIZE + 1)
     .offset(offset);
   return {
-    members: disclose(rows.slice(0, MEMBER_PAGE_SIZE), withAccounts),
+    members: rows.slice(0, MEMBER_PAGE_SIZE).map((row) => disclose(settings, row, withAccounts)),
     nextOffset: rows.length > MEMBER_PAGE_SIZE ? offset + MEMBER_PAGE_SIZE : undefined,
   };
 }

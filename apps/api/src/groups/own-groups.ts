@@ -1,9 +1,11 @@
+import { Refusal } from '@waxwing/shared/errors';
 import type { OwnGroups } from '@waxwing/shared/groups/endpoints';
 import { and, eq } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import type { Caller, Context } from '../context';
 import { groupMembers, groups } from '../db/schema/groups';
 import { cursors } from '../db/schema/relay';
+import type { Transaction } from '../db/transaction';
 import { lockGroup, requireMember } from './membership';
 
 /** What a device checks after connecting, to find the upkeep that each of its groups needs. */
@@ -36,4 +38,13 @@ export function followGroup(context: Context, caller: Caller, groupId: string) {
     await context.relay.follow(tx, groupId, [caller.deviceId]);
     return { from: lastSentAt + 1 };
   });
+}
+
+/** For deleting an account, whose device must first have left every group. */
+export async function forgetMember(tx: Transaction, userId: string) {
+  const rows = await tx
+    .delete(groupMembers)
+    .where(eq(groupMembers.userId, userId))
+    .returning({ state: groupMembers.state });
+  if (rows.some(({ state }) => state !== 'removed')) throw new Refusal('STILL_IN_GROUPS');
 }

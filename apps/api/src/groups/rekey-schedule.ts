@@ -1,4 +1,3 @@
-import type { LoggedEntry } from '@waxwing/shared/groups/entries';
 import { choreOffered } from '@waxwing/shared/groups/events';
 import {
   KEY_PERIOD_MS,
@@ -6,34 +5,48 @@ import {
   REKEY_AFTER_LEAVE_MS,
   REKEY_TURN_MS,
 } from '@waxwing/shared/groups/limits';
-import type { Roster } from '@waxwing/shared/groups/roster';
+import { getsGroupKey } from '@waxwing/shared/groups/roster';
 import { HOUR_MS } from '@waxwing/shared/time';
 import { and, between, eq, isNull, lte, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../context';
 import { groups } from '../db/schema/groups';
+import type { Transaction } from '../db/transaction';
+import type { Accepted } from './log-writer';
 import { requireMember, type GroupRow } from './membership';
 
 /** After this nobody is online, and the first member to connect is told instead. */
 const KEEP_ASKING_MS = HOUR_MS;
 
-function patienceAfter({ entry }: LoggedEntry, { rekeyDue }: Roster): number | undefined {
-  // Whoever makes a rekey due gets the first turn at it, except a leaver, who must not know the key.
-  if (entry.change.type !== 'leave') return rekeyDue ? REKEY_TURN_MS : undefined;
-  return rekeyDue ? 0 : REKEY_AFTER_LEAVE_MS;
+/** More than the devices of one account, since those of a member who just left may be among them. */
+const ASKED_AT_ONCE = 8;
+
+/** Whoever makes a rekey due gets the first turn at it, unless they may not know the new key. */
+function patienceAfter({ logged, outcome }: Accepted): number | undefined {
+  const hasLeft = logged.entry.change.type === 'leave';
+  if (!outcome.roster.rekeyDue) return hasLeft ? REKEY_AFTER_LEAVE_MS : undefined;
+  return hasLeft || !outcome.changed.every(getsGroupKey) ? 0 : REKEY_TURN_MS;
 }
 
-export function rekeyScheduleAfter(
-  { rekeyAt }: GroupRow,
-  logged: LoggedEntry,
-  roster: Roster,
+/** The columns that say when the next rekey is wanted. If that is now, it asks for one. */
+export function scheduleRekey(
+  { relay }: Context,
+  tx: Transaction,
+  { id: groupId, rekeyAt }: GroupRow,
+  accepted: Accepted,
 ): Partial<GroupRow> {
-  if (logged.entry.change.type === 'rekey' || roster.dissolved) {
-    const keyPeriodEndsAt = logged.at + KEY_PERIOD_MS;
+  const { entry, index, at } = accepted.logged;
+  if (entry.change.type === 'rekey' || entry.change.type === 'dissolve') {
+    const keyPeriodEndsAt = at + KEY_PERIOD_MS;
     return { rekeyAt: null, rekeyTurnEndsAt: 0, keyUsed: false, keyPeriodEndsAt };
   }
-  const patienceMs = patienceAfter(logged, roster);
-  if (patienceMs === undefined) return {};
-  return { rekeyAt: Math.min(rekeyAt ?? Infinity, logged.at + patienceMs) };
+  const patienceMs = patienceAfter(accepted);
+  if (patienceMs === 0) {
+    const offer = { groupId, index, chore: 'rekeyInTurn' } as const;
+    tx.afterCommit(() => relay.notify([groupId], choreOffered, offer, { sample: ASKED_AT_ONCE }));
+  }
+  return patienceMs === undefined
+    ? {}
+    : { rekeyAt: Math.min(rekeyAt ?? Infinity, at + patienceMs) };
 }
 
 /** If the member then stalls, others are asked. Asking when none is wanted counts as an entry. */

@@ -3,14 +3,13 @@ import { requestDeclined, requestsChanged } from '@waxwing/shared/groups/events'
 import { MAX_SEATS_PER_ENTRY } from '@waxwing/shared/groups/limits';
 import { and, eq, isNotNull, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { Caller, Context } from '../context';
-import type { Database } from '../db/connection';
 import { isAnyOf } from '../db/many';
 import { users } from '../db/schema/accounts';
 import { groupMembers } from '../db/schema/groups';
 import type { Transaction } from '../db/transaction';
 import { deviceIdsOf } from '../users/queries';
 import { requireReader } from './log-reader';
-import { memberProfile } from './members';
+import { disclose, profileColumns } from './members';
 import { isIn, requireAdmin } from './membership';
 
 const sponsoringLink = sql`${groupMembers.newcomer} #>> '{voucher,link}'`;
@@ -68,28 +67,34 @@ export async function declineRequests(
   await context.transact((tx) => dropRequests(context, tx, groupId, which));
 }
 
-async function oldestRequests(db: Database, groupId: string, which?: SQL) {
-  const { newcomer, joinedAt } = groupMembers;
+async function oldestRequests({ db, settings }: Context, groupId: string, which?: SQL) {
   const rows = await db
-    .select({ ...memberProfile, newcomer, requestedAt: joinedAt })
+    .select({
+      ...profileColumns,
+      newcomer: groupMembers.newcomer,
+      requestedAt: groupMembers.joinedAt,
+    })
     .from(groupMembers)
     .innerJoin(users, eq(users.id, groupMembers.userId))
     .where(and(isIn(groupId, 'requested'), which))
-    .orderBy(joinedAt)
+    .orderBy(groupMembers.joinedAt)
     .limit(MAX_SEATS_PER_ENTRY);
-  return rows.flatMap((row) => (row.newcomer ? { ...row, newcomer: row.newcomer } : []));
+  return rows.flatMap(({ newcomer, requestedAt, ...row }) =>
+    newcomer ? { ...disclose(settings, row, true), newcomer, requestedAt } : [],
+  );
 }
 
-export async function listRequests({ db }: Context, caller: Caller, groupId: string) {
+export async function listRequests(context: Context, caller: Caller, groupId: string) {
+  const { db } = context;
   await requireAdmin(db, groupId, caller);
-  const requests = await oldestRequests(db, groupId);
+  const requests = await oldestRequests(context, groupId);
   return { requests, total: await db.$count(groupMembers, isIn(groupId, 'requested')) };
 }
 
-export async function listWaiting({ db }: Context, caller: Caller, groupId: string) {
-  const { roster, readsUntil } = await requireReader(db, groupId, caller);
+export async function listWaiting(context: Context, caller: Caller, groupId: string) {
+  const { roster, readsUntil } = await requireReader(context.db, groupId, caller);
   if (readsUntil) throw new Refusal('NOT_A_MEMBER');
   if (roster.settings.approveJoins) return { newcomers: [] };
-  const waiting = await oldestRequests(db, groupId, isNotNull(sponsoringLink));
+  const waiting = await oldestRequests(context, groupId, isNotNull(sponsoringLink));
   return { newcomers: waiting.map(({ newcomer }) => newcomer) };
 }

@@ -4,8 +4,8 @@ import { isRefusal, Refusal } from '@waxwing/shared/errors';
 import { writeEntry, type Submission } from '@waxwing/shared/groups/endpoints';
 import type { Change } from '@waxwing/shared/groups/entries';
 import type { Core } from '../core';
+import type { GroupContext } from './context';
 import { readHolding, type Holding } from './holding';
-import { logReaches } from './waiting';
 
 /** Each lost race means that someone else's entry landed, so only a flood exhausts these. */
 const MAX_ATTEMPTS = 100;
@@ -27,9 +27,9 @@ export interface Vantage {
   reach: (index: number) => Promise<void>;
 }
 
-export const fromMySeat = (core: Core, groupId: string): Vantage => ({
-  look: () => readHolding(core.store, groupId),
-  reach: (index) => logReaches(core, groupId, index),
+export const fromMySeat = ({ store, waiting }: GroupContext, groupId: string): Vantage => ({
+  look: () => readHolding(store, groupId),
+  reach: (index) => waiting.forLog(groupId, index),
 });
 
 async function offer({ api, parts }: Core, { roster, seat, signing }: Holding, draft: Draft) {
@@ -59,8 +59,8 @@ export async function amendFrom(core: Core, vantage: Vantage, drafter: Drafter) 
   throw new Refusal('STALE_ROSTER');
 }
 
-export const amend = (core: Core, groupId: string, drafter: Drafter) =>
-  amendFrom(core, fromMySeat(core, groupId), drafter);
+export const amend = (context: GroupContext, groupId: string, drafter: Drafter) =>
+  amendFrom(context, fromMySeat(context, groupId), drafter);
 
-export const enact = (core: Core, groupId: string, change: Change) =>
-  amend(core, groupId, () => ({ change }));
+export const enact = (context: GroupContext, groupId: string, change: Change) =>
+  amend(context, groupId, () => ({ change }));

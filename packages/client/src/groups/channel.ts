@@ -1,7 +1,7 @@
 import { sealPost, type Voice } from '@waxwing/crypto/groups/post';
 import { loadKeys, storeKeys } from '@waxwing/crypto/stored-keys';
 import { fromBase64 } from '@waxwing/shared/bytes';
-import { isRefusal } from '@waxwing/shared/errors';
+import { isRefusal, Refusal } from '@waxwing/shared/errors';
 import type { Channel, Outgoing } from '../messaging/channel';
 import type { Transaction } from '../store/transaction';
 import type { GroupContext } from './context';
@@ -13,10 +13,13 @@ import type { Upkeep } from './upkeep';
 async function anonymousVoice(
   { parts, history }: GroupContext,
   tx: Transaction,
-  { id, conversation }: Outgoing,
+  { id, conversation, amends }: Outgoing,
 ): Promise<Voice> {
   const shelf = oneUseKeysOf(conversation.id);
-  const keys = (await tx.get(shelf, id)) ?? storeKeys(await parts.primitives.generateSigningKeys());
+  const held = await tx.get(shelf, amends ?? id);
+  if (held) return { keys: loadKeys(held) };
+  if (amends) throw new Refusal('NOT_FROM_THIS_DEVICE');
+  const keys = storeKeys(await parts.primitives.generateSigningKeys());
   tx.put(shelf, { ...keys, postId: id });
   await history.update(tx, conversation, id, (post) => ({ ...post, authorKey: keys.publicKey }));
   return { keys: loadKeys(keys) };
@@ -36,13 +39,14 @@ export function createChannel(context: GroupContext, upkeep: Upkeep): Channel {
       const { roster, seat, signing, groupKey } = await readHolding(tx, groupId);
       if (!groupKey || !signing || seat.invitedBy || roster.rekeyDue) return 'later';
       const anonymous = item.anonymous ? true : undefined;
+      const amendment = item.amends ? true : undefined;
       const voice = anonymous
         ? await anonymousVoice(context, tx, item)
         : { seatId: seat.id, keys: signing };
       const keyId = roster.key.id;
       const place = { groupId, keyId, postId: item.id, groupKey: fromBase64(groupKey.secret) };
       const sealed = await sealPost(parts.primitives, place, voice, plaintext);
-      return { to: groupId, post: { keyId, anonymous }, ...sealed };
+      return { to: groupId, post: { keyId, anonymous, amendment }, ...sealed };
     },
 
     async reseal({ conversation, sealed }, refusal) {
@@ -52,8 +56,8 @@ export function createChannel(context: GroupContext, upkeep: Upkeep): Channel {
       return 'later';
     },
 
-    async onSent(tx, { conversation: { id: groupId }, anonymous }, { sentAt }) {
-      if (!(await tx.get(groupRecords, groupId))?.roster.settings.slowModeMs) return;
+    async onSent(tx, { conversation: { id: groupId }, anonymous, amends }, { sentAt }) {
+      if (amends || !(await tx.get(groupRecords, groupId))?.roster.settings.slowModeMs) return;
       const before = await tx.get(lastPosts, groupId);
       tx.put(lastPosts, { ...before, groupId, [anonymous ? 'anonymousAt' : 'namedAt']: sentAt });
     },

@@ -1,18 +1,24 @@
 import { checkpointDue, snapshotDigest } from '@waxwing/crypto/groups/rules/snapshot';
 import { takeRekeyTurn } from '@waxwing/shared/groups/endpoints';
-import { getsGroupKey, isAdmin } from '@waxwing/shared/groups/roster';
+import type { choreOffered } from '@waxwing/shared/groups/events';
+import { isAdmin, type Roster } from '@waxwing/shared/groups/roster';
+import type { z } from 'zod';
 import { admitWaiting } from './admitting';
 import { amend } from './amend';
 import type { GroupContext } from './context';
 import { readHolding, type Holding } from './holding';
-import { rekeyWhile, welcoming } from './key-change';
+import { mayRekey, rekeyWhile, welcoming } from './key-change';
 import { confirmOwnClaim, secureSeat } from './own-seat';
-import { logReaches } from './waiting';
 
-async function rekeyInTurn(context: GroupContext, { roster: { groupId, key } }: Holding) {
-  const { granted } = await context.api.call(takeRekeyTurn, { groupId, keyId: key.id });
-  const isNeeded = ({ roster, groupKey }: Holding) =>
-    !groupKey || roster.rekeyDue || roster.key.id === key.id;
+async function rekeyInTurn(
+  context: GroupContext,
+  groupId: string,
+  isNeeded: (holding: Holding) => boolean,
+) {
+  const holding = await readHolding(context.store, groupId);
+  if (!mayRekey(holding) || !isNeeded(holding)) return;
+  const keyId = holding.roster.key.id;
+  const { granted } = await context.api.call(takeRekeyTurn, { groupId, keyId });
   if (granted) await rekeyWhile(context, groupId, isNeeded);
 }
 
@@ -30,25 +36,36 @@ async function serveNewcomers(context: GroupContext, groupId: string) {
 }
 
 /** Does whatever the group's present state asks of my seat. Usually that is nothing. */
-export async function tend(context: GroupContext, groupId: string, rekeyWanted: boolean) {
+export async function tend(context: GroupContext, groupId: string, rekeyWanted = false) {
   await secureSeat(context, groupId);
   const holding = await readHolding(context.store, groupId);
-  const { seat, signing, groupKey } = holding;
-  if (!signing) return;
+  if (!holding.signing) return;
   await confirmOwnClaim(context, holding);
-  if (getsGroupKey(seat) && (rekeyWanted || !groupKey)) await rekeyInTurn(context, holding);
-  if (isAdmin(seat)) await serveNewcomers(context, groupId);
+  const isUnchanged = (roster: Roster) =>
+    roster.rekeyDue || roster.key.id === holding.roster.key.id;
+  await rekeyInTurn(
+    context,
+    groupId,
+    ({ roster, groupKey }) => !groupKey || (rekeyWanted && isUnchanged(roster)),
+  );
+  if (isAdmin(holding.seat)) await serveNewcomers(context, groupId);
 }
 
-/** What the server asks of one member. Whoever is asked first reads the log that far. */
 export async function doChore(
   context: GroupContext,
-  { groupId, index, chore }: { groupId: string; index: number; chore: 'admit' | 'rekey' },
+  { groupId, index, chore }: z.infer<typeof choreOffered.data>,
 ) {
-  await logReaches(context, groupId, index);
-  if (chore === 'admit') {
-    await context.keyLock(groupId).runExclusive(() => admitWaiting(context, groupId));
-    return;
+  await context.waiting.forLog(groupId, index);
+  switch (chore) {
+    case 'admit':
+      return context.keyLock(groupId).runExclusive(() => admitWaiting(context, groupId));
+    case 'rekey':
+      return rekeyWhile(
+        context,
+        groupId,
+        ({ roster }) => roster.rekeyDue || roster.key.index <= index,
+      );
+    case 'rekeyInTurn':
+      return rekeyInTurn(context, groupId, ({ roster }) => roster.rekeyDue);
   }
-  await rekeyWhile(context, groupId, ({ roster }) => roster.rekeyDue || roster.key.index <= index);
 }

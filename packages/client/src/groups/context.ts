@@ -1,9 +1,11 @@
 import type { Mutex } from 'async-mutex';
 import type { Core } from '../core';
 import type { Devices } from '../devices/devices';
+import type { Waiting } from './waiting';
 
 export interface GroupContext extends Core {
   devices: Devices;
+  waiting: Waiting;
   /** Held while a group's log is read, by the stream or outside it. */
   readingLock: (groupId: string) => Mutex;
   /** Held while this device looks after its seat, so that it does no chore twice. */

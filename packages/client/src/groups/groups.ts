@@ -10,24 +10,24 @@ import { requestsChanged } from '@waxwing/shared/groups/events';
 import { MEMBER_CAP } from '@waxwing/shared/groups/limits';
 import { checkGroupName } from '@waxwing/shared/groups/typed';
 import { Mutex } from 'async-mutex';
-import { memoize } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 import mitt from 'mitt';
 import type { Core } from '../core';
 import type { Devices } from '../devices/devices';
 import { addContacts, approve } from './admitting';
-import { enact } from './amend';
 import { createChannel } from './channel';
 import type { GroupContext } from './context';
 import { createJoining } from './joining';
 import { keepKeys, receiveKeyLetters } from './key-letters';
 import { holdSeatKeys } from './keyring';
+import { leave, leaveAll } from './leaving';
 import { createLinks } from './links';
 import { createMembers } from './members';
 import { createModeration } from './moderation';
-import { readNicknames } from './nicknames';
+import { readProfiles } from './profiles';
 import { Upkeep } from './upkeep';
 import { readGroups, type Group } from './view';
-import { logReaches } from './waiting';
+import { Waiting } from './waiting';
 
 export type Groups = ReturnType<typeof createGroups>['groups'];
 
@@ -38,7 +38,7 @@ async function found(context: GroupContext, typedName: string, memberCap: number
   const { groupId, seatKeys, submission } = await draftFounding(context.parts.primitives, terms);
   await keepKeys(context, groupId, holdSeatKeys(seatKeys, context.now()));
   await context.api.call(foundGroup, submission);
-  await logReaches(context, groupId, 0);
+  await context.waiting.forLog(groupId, 0);
   return groupId;
 }
 
@@ -64,6 +64,7 @@ export function createGroups(core: Core, devices: Devices) {
   const context: GroupContext = {
     ...core,
     devices,
+    waiting: new Waiting(core),
     readingLock: lockPerGroup(),
     choreLock: lockPerGroup(),
     keyLock: lockPerGroup(),
@@ -75,11 +76,14 @@ export function createGroups(core: Core, devices: Devices) {
     get: async (groupId: string): Promise<Group | undefined> =>
       (await readGroups(core, [groupId]))[0],
     getMany: (groupIds: readonly string[]) => readGroups(core, groupIds),
-    nicknames: (groupId: string, seatIds: string[]) => readNicknames(core, groupId, seatIds),
+    profiles: (groupId: string, seatIds: string[]) => readProfiles(core, groupId, seatIds),
+    nicknames: async (groupId: string, seatIds: string[]) =>
+      mapValues(await readProfiles(core, groupId, seatIds), ({ nickname }) => nickname),
 
     create: (name: string, memberCap = MEMBER_CAP) => found(context, name, memberCap),
     add: (groupId: string, userIds: string[]) => addContacts(context, groupId, userIds),
-    leave: (groupId: string) => enact(core, groupId, { type: 'leave' }),
+    leave: (groupId: string) => leave(context, groupId),
+    leaveAll: () => leaveAll(context),
     ...createModeration(context),
 
     /** The number that my anonymous posts carry today. */

@@ -81,6 +81,7 @@ class Sealing {
     const missing = recipients.filter((seat) => !this.seals.has(holderOf(seat)));
     const total = recipients.length;
     let done = total - missing.length;
+    onProgress({ done, total });
     return forEachBatch(
       missing,
       (batch) => api.call(findSealingKeys, { groupId, seatIds: batch.map(({ id }) => id) }),
@@ -126,6 +127,9 @@ export function welcoming(core: Core) {
   };
 }
 
+export const mayRekey = ({ seat, signing }: Holding) =>
+  signing !== undefined && !seat.invitedBy && getsGroupKey(seat);
+
 export function rekeyWhile(
   context: GroupContext,
   groupId: string,
@@ -133,7 +137,8 @@ export function rekeyWhile(
   onProgress?: OnProgress,
 ) {
   const draftRekey = rekeying(context, onProgress);
-  const drafter = (holding: Holding) => (isNeeded(holding) ? draftRekey(holding) : undefined);
+  const drafter = (holding: Holding) =>
+    mayRekey(holding) && isNeeded(holding) ? draftRekey(holding) : undefined;
   return context.keyLock(groupId).runExclusive(() => amend(context, groupId, drafter));
 }
 

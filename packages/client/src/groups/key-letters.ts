@@ -5,7 +5,6 @@ import { mapValues, union } from 'es-toolkit';
 import { z } from 'zod';
 import type { GroupContext } from './context';
 import { addKeys, heldKeys, holdSeatKeys, keyPair, readKeys, type HeldKeys } from './keyring';
-import { whileOnline } from './waiting';
 
 // Seat keys travel as lasting letters in direct chats. Each letter is acked before its keys are
 // published, so it reaches a device before anything in the group's stream that needs them.
@@ -25,7 +24,7 @@ const passedKeys = z.object({ type: z.literal('seatKeys'), groupId: uuid, keys: 
 type Letter = z.infer<typeof invitation | typeof passedKeys>;
 
 const send = (context: GroupContext, userId: string, content: Letter) =>
-  whileOnline(context, () =>
+  context.waiting.whileOnline(() =>
     context.outbox.deliver({
       conversation: { kind: 'direct', id: userId },
       content,

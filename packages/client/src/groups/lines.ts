@@ -2,7 +2,7 @@ import type { Outcome } from '@waxwing/crypto/groups/roster-log';
 import type { GroupSettings, LoggedEntry } from '@waxwing/shared/groups/entries';
 import type { Role, Seat } from '@waxwing/shared/groups/roster';
 import { NAMES_PER_LINE } from '@waxwing/shared/groups/subjects';
-import { groupBy } from 'es-toolkit';
+import { groupBy, omit } from 'es-toolkit';
 
 /** Up to this size each join and leave has a line. Above it, one line a day counts them. */
 const CHATTY_SIZE = 50;
@@ -24,10 +24,8 @@ export type GroupLine =
   | { kind: 'roleChanged'; by: string; seatId: string; role: Role }
   | { kind: 'muted'; by: string; seatId: string; until: number }
   | { kind: 'unmuted'; by: string; seatId: string }
-  | { kind: 'settingsChanged'; by: string; settings: Partial<GroupSettings> }
+  | { kind: 'settingsChanged'; by: string; settings: Partial<Omit<GroupSettings, 'lifetimeMs'>> }
   | { kind: 'described'; by: string }
-  | { kind: 'postDeleted'; by: string }
-  | { kind: 'groupWiped'; by: string }
   | { kind: 'dissolved'; by: string }
   /** `awaitsAdmin`: the seat gets its role or the key back once confirmed, or after 48 hours. */
   | { kind: 'startedOver'; seatId: string; awaitsAdmin: boolean }
@@ -76,12 +74,12 @@ export function linesFor(logged: LoggedEntry, outcome: Outcome, mySeatId: string
       return change.durationMs > 0
         ? [{ kind: 'muted', by, seatId: change.seatId, until: logged.at + change.durationMs }]
         : [{ kind: 'unmuted', by, seatId: change.seatId }];
-    case 'settings':
-      return [{ kind: 'settingsChanged', by, settings: change.settings }];
+    case 'settings': {
+      const settings = omit(change.settings, ['lifetimeMs']);
+      return Object.keys(settings).length > 0 ? [{ kind: 'settingsChanged', by, settings }] : [];
+    }
     case 'describe':
       return [{ kind: 'described', by }];
-    case 'wipe':
-      return [{ kind: 'groupWiped', by }];
     case 'dissolve':
       return [{ kind: 'dissolved', by }];
     case 'startOver':

@@ -3,10 +3,9 @@ import type { LoggedEntry } from '@waxwing/shared/groups/entries';
 import { DAY_MS } from '@waxwing/shared/time';
 import type { History } from '../conversations/history';
 import type { Message } from '../conversations/message';
-import { messagesOf } from '../conversations/shelves';
 import type { Transaction } from '../store/transaction';
 import { linesFor, type GroupLine } from './lines';
-import { groupChat, oneUseKeysOf } from './shelves';
+import { groupChat } from './shelves';
 
 function addTurnover(message: Message, more: Extract<GroupLine, { kind: 'turnover' }>): Message {
   const { content } = message;
@@ -28,17 +27,16 @@ export async function narrate(history: History, tx: Transaction, happening: Happ
   const { author, change } = logged.entry;
   const chat = groupChat(outcome.roster.groupId);
   const entryId = `entry:${logged.index}`;
+  const act = {
+    id: entryId,
+    sentAt: logged.at,
+    by: { mine: author === mySeatId, senderId: author },
+  };
 
-  if (change.type === 'wipe') {
-    await history.clear(tx, chat, logged.at - 1);
-    tx.clear(oneUseKeysOf(chat.id));
-  }
-  const deleted =
-    change.type === 'deletePost' && (await tx.get(messagesOf(chat.id), change.postId));
-  if (deleted) {
-    await history.remove(tx, chat, deleted.id);
-    const inItsPlace = { id: entryId, sentAt: deleted.sentAt };
-    await history.addLine(tx, chat, { kind: 'postDeleted', by: author }, inItsPlace);
+  if (change.type === 'wipe') await history.wipe(tx, chat, act);
+  if (change.type === 'deletePost') await history.retract(tx, chat, change.postId, 'admin');
+  if (change.type === 'settings' && change.settings.lifetimeMs !== undefined) {
+    await history.setLifetime(tx, chat, change.settings.lifetimeMs, act);
   }
 
   for (const [position, line] of linesFor(logged, outcome, mySeatId).entries()) {

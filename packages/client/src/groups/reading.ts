@@ -18,7 +18,7 @@ import {
 } from './shelves';
 import { StoredSeats } from './stored-seats';
 
-export type OnMoved = (record: GroupRecord, news: { someoneLeft: boolean }) => void;
+export type OnMoved = (record: GroupRecord) => void;
 
 const NO_KEY: LazyKey = () => Promise.resolve(undefined);
 
@@ -35,7 +35,6 @@ export class Reading {
   private ending: Ending | undefined;
   private description: Description | undefined;
   private unprovenAdmin: string | undefined;
-  private someoneLeft = false;
   private readonly happenings: Happening[] = [];
 
   private constructor(
@@ -89,7 +88,6 @@ export class Reading {
     }
     // Now, because the next key may be made by someone who cannot wrap it.
     if (logged.entry.change.type === 'describe') await this.learnDescription();
-    this.someoneLeft ||= logged.entry.change.type === 'leave';
     this.happenings.push({ logged, outcome, mySeatId: seat.id });
   }
 
@@ -114,7 +112,7 @@ export class Reading {
     return (tx) => {
       tx.afterCommit(() => {
         this.core.outbox.wake(roster.groupId);
-        onMoved?.(record, { someoneLeft: this.someoneLeft });
+        onMoved?.(record);
       });
       return this.save(tx, record);
     };
@@ -128,7 +126,7 @@ export class Reading {
 
   private async save(tx: Transaction, record: GroupRecord) {
     const { history } = this.core;
-    const { groupId, at } = record.roster;
+    const { groupId, at, settings } = record.roster;
     tx.put(groupRecords, record);
     if (record.ending) tx.clear(seatShelvesOf(groupId));
     else this.replica.seats.save(tx);
@@ -139,6 +137,7 @@ export class Reading {
     await history.changeConversation(tx, chat, ({ lastMessageAt }) => ({
       lastMessageAt: Math.max(lastMessageAt, at),
     }));
+    await history.setLifetime(tx, chat, settings.lifetimeMs);
     if (!this.unprovenAdmin) return;
     const line = { kind: 'startedOver', seatId: this.unprovenAdmin, awaitsAdmin: false } as const;
     await history.addLine(tx, chat, line, { sentAt: at });

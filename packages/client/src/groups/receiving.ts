@@ -3,13 +3,15 @@ import { unlessForged } from '@waxwing/crypto/groups/unless-forged';
 import type { Primitives } from '@waxwing/crypto/primitives';
 import { fromBase64 } from '@waxwing/shared/bytes';
 import { entryLogged } from '@waxwing/shared/groups/events';
-import { refuseAnonymousPost, refusePost, refusePostKey } from '@waxwing/shared/groups/posting';
+import type { SeatProfile } from '@waxwing/shared/groups/post-header';
+import { refuseBySettings, refusePost, refusePostKey } from '@waxwing/shared/groups/posting';
 import type { Roster, Seat } from '@waxwing/shared/groups/roster';
 import type { IncomingEnvelope, StreamFrame } from '@waxwing/shared/relay/frames';
+import type { z } from 'zod';
 import type { Core } from '../core';
 import type { Opened, TakeFrame } from '../messaging/channel';
 import type { LazyKey } from './key-trail';
-import { keepNicknames } from './nicknames';
+import { keepProfiles } from './profiles';
 import { Reading, type OnMoved } from './reading';
 import { groupChat } from './shelves';
 import { breather, mapInSlices } from './slices';
@@ -19,9 +21,11 @@ interface PlacedPost {
   frame: IncomingEnvelope;
   roster: Roster;
   author: Seat | undefined;
-  mine: boolean;
+  ownSeatId: string;
   key: LazyKey;
 }
+
+type StreamedEntry = z.infer<typeof entryLogged.data>;
 
 const entryIn = (frame: StreamFrame) =>
   frame.type === 'event' && frame.name === entryLogged.event
@@ -32,27 +36,30 @@ const entryIn = (frame: StreamFrame) =>
 function wasAllowed({ frame, roster, author }: PlacedPost): boolean {
   const { post, from, alias, sentAt } = frame;
   if (!post || refusePostKey(roster, post)) return false;
-  if (author) return !refusePost(roster, author, { anonymous: false, at: sentAt });
-  return !from && alias !== undefined && !refuseAnonymousPost(roster.settings);
+  const { amendment } = post;
+  if (author) return !refusePost(roster, author, { amendment }, sentAt);
+  const isAnonymous = !from && (amendment ?? alias !== undefined);
+  return isAnonymous && !refuseBySettings(roster.settings, { anonymous: true, amendment });
 }
 
 async function open(primitives: Primitives, placed?: PlacedPost): Promise<Opened | undefined> {
   const key = placed && wasAllowed(placed) && (await placed.key());
   if (!key) return undefined;
-  const { frame, roster, author, mine } = placed;
+  const { frame, roster, author, ownSeatId } = placed;
   const { groupId } = roster;
   const { id, sentAt } = frame;
   const place = { groupId, keyId: roster.key.id, postId: id, groupKey: fromBase64(key.secret) };
   const post = await unlessForged(() => openPost(primitives, place, author, frame));
   if (!post) return undefined;
   const by = author
-    ? { mine, senderId: author.id }
-    : { mine, anonymousAlias: frame.alias, authorKey: post.oneUseKey };
-  return { id, sentAt, conversation: groupChat(groupId), author: by, plaintext: post.content };
+    ? { mine: author.id === ownSeatId, senderId: author.id }
+    : { mine: false, anonymousAlias: frame.alias, authorKey: post.oneUseKey };
+  const origin = { id, sentAt, conversation: groupChat(groupId), author: by, ownSeatId };
+  return { ...origin, amendment: frame.post?.amendment, plaintext: post.content };
 }
 
 /** Brings the reading up to a frame, from the log where the stream has lost entries to age. */
-async function advance(reading: Reading, frame: StreamFrame, logged: ReturnType<typeof entryIn>) {
+async function advance(reading: Reading, frame: StreamFrame, logged?: StreamedEntry) {
   const { replica } = reading;
   if (frame.type === 'gap' && frame.expired) await reading.catchUp(frame.sentAt + 1);
   if (logged && logged.index > replica.nextIndex) await reading.catchUp(logged.at);
@@ -61,13 +68,13 @@ async function advance(reading: Reading, frame: StreamFrame, logged: ReturnType<
 
   if (frame.post?.keyId !== replica.roster?.key.id) await reading.catchUp(frame.sentAt);
   const [author] = await replica.seats.find(frame.from ? [frame.from] : []);
-  const mine = frame.from === reading.seatId;
-  return { frame, roster: replica.state.roster, author, mine, key: reading.key };
+  const { seatId: ownSeatId, key } = reading;
+  return { frame, roster: replica.state.roster, author, ownSeatId, key };
 }
 
-function nicknamesIn(frame: StreamFrame, logged: ReturnType<typeof entryIn>): [string, string][] {
-  if (frame.type !== 'envelope') return Object.entries(logged?.names ?? {});
-  return frame.from && frame.post?.nickname ? [[frame.from, frame.post.nickname]] : [];
+function profilesIn(frame: StreamFrame, logged?: StreamedEntry): [string, SeatProfile][] {
+  if (frame.type !== 'envelope') return Object.entries(logged?.profiles ?? {});
+  return frame.from && frame.post?.profile ? [[frame.from, frame.post.profile]] : [];
 }
 
 /** Walks the page's entries in order, and then opens its posts together. */
@@ -89,19 +96,19 @@ export async function readPage(
     const logged = entryIn(frame);
     if (logged) await breathe();
     const post = await advance(reading, frame, logged);
-    walked.push({ frame, post, names: nicknamesIn(frame, logged), tell: reading.story() });
+    walked.push({ frame, post, seen: profilesIn(frame, logged), tell: reading.story() });
   }
   const read = await mapInSlices(clock, walked, async ({ frame, post, tell }) => {
     return [frame, { tell, opened: await open(primitives, post) }] as const;
   });
   const byFrame = new Map(read);
-  const nicknames = new Map(walked.flatMap(({ names }) => names));
+  const profiles = new Map(walked.flatMap(({ seen }) => seen));
   const save = await reading.conclude(onMoved);
 
   return async (tx, frame) => {
     if (frame === first) {
       await save(tx);
-      await keepNicknames(tx, groupId, nicknames);
+      await keepProfiles(tx, groupId, profiles);
     }
     await byFrame.get(frame)?.tell(tx);
     return byFrame.get(frame)?.opened;

@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@waxwing/shared/errors';
 import type { Candidate, JoinState } from '@waxwing/shared/groups/endpoints';
+import type { SeatProfile } from '@waxwing/shared/groups/post-header';
 import type { Roster, Seat } from '@waxwing/shared/groups/roster';
 import type { StoredKeyPair } from '@waxwing/crypto/stored-keys';
 import type { ConversationRef } from '../messaging/channel';
@@ -42,7 +43,7 @@ export const seatShelvesOf = (groupId: string): Shelf<{ shelf: string; seats: Se
   keyOf: ({ shelf }) => shelf,
 });
 
-export const nicknamesOf = (groupId: string): Shelf<{ seatId: string; nickname: string }> => ({
+export const nicknamesOf = (groupId: string): Shelf<SeatProfile & { seatId: string }> => ({
   name: `group-names/${groupId}`,
   keyOf: ({ seatId }) => seatId,
 });

@@ -1,5 +1,4 @@
 import { choreOffered } from '@waxwing/shared/groups/events';
-import { SMALL_GROUP_SIZE } from '@waxwing/shared/groups/limits';
 import { HOUR_MS } from '@waxwing/shared/time';
 import { attemptAsync } from 'es-toolkit';
 import { Alarm, backoffMs } from '../alarm';
@@ -34,14 +33,11 @@ export class Upkeep {
   readonly soon = () => this.alarm.ring();
 
   /** After the stream has moved a group on. */
-  readonly react: OnMoved = ({ roster, seat }, { someoneLeft }) => {
+  readonly react: OnMoved = ({ roster, seat }) => {
     const { context } = this;
     const { groupId } = roster;
     if (!this.caughtUp || !seat) return;
-    const rekeyWanted = someoneLeft && roster.rekeyDue && roster.size < SMALL_GROUP_SIZE;
-    const tending = context
-      .choreLock(groupId)
-      .runExclusive(() => tend(context, groupId, rekeyWanted));
+    const tending = context.choreLock(groupId).runExclusive(() => tend(context, groupId));
     context.inBackground(
       tending.catch((error: unknown) => {
         if (isPassing(error)) this.soon();

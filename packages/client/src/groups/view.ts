@@ -43,7 +43,7 @@ function refuse(record: GroupRecord, anonymous: boolean, at: number, lastPostAt 
   const { roster, seat } = record;
   if (!seat) return refusalFor(record);
   // A provisional seat is about to be accepted, and its posts wait for that.
-  const refusal = refusePost(roster, { ...seat, invitedBy: undefined }, { anonymous, at });
+  const refusal = refusePost(roster, { ...seat, invitedBy: undefined }, { anonymous }, at);
   const waitMs = slowModeFor(roster.settings, seat, anonymous);
   const until = lastPostAt + waitMs;
   return refusal ?? (waitMs > 0 && at < until ? new Refusal('SLOW_MODE', { until }) : undefined);

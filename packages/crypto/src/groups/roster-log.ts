@@ -84,6 +84,7 @@ export async function beginLog(
       approveJoins: false,
       onlyAdminsPost: false,
       slowModeMs: 0,
+      lifetimeMs: 0,
     },
     links: [],
     key: { index, id: hash, commitment },

@@ -5,6 +5,7 @@ import { refusalBody } from '../relay/frames';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { digest, loggedEntry, newcomer, publicKey, rosterEntry, sealingKey } from './entries';
 import { MAX_GROUPS_PER_ACCOUNT, MAX_MUTE_MS, MAX_SEATS_PER_ENTRY, MEMBER_CAP } from './limits';
+import { seatProfile } from './post-header';
 import { checkpoint } from './roster';
 
 /** For what a person does by tapping. */
@@ -206,9 +207,8 @@ export const listWaiting = defineEndpoint({
 });
 
 /** The person in a seat. Protection withholds `account` from ordinary members. */
-const memberProfile = z.object({
+const memberProfile = seatProfile.extend({
   seatId: uuid,
-  nickname: z.string(),
   account: z.object({ id: uuid, publicId: z.string() }).optional(),
 });
 export type MemberProfile = z.infer<typeof memberProfile>;

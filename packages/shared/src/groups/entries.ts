@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { base64Of, base64UpTo, count, timestamp, uuid } from '../fields';
+import { MAX_MESSAGE_LIFETIME_MS } from '../messages/limits';
 import {
   MAX_LINKS,
   MAX_MUTE_MS,
@@ -31,6 +32,8 @@ export const groupSettings = z.strictObject({
   onlyAdminsPost: z.boolean(),
   /** The least time between one member's posts. Zero is off. */
   slowModeMs: count.max(MAX_SLOW_MODE_MS),
+  /** How long new messages last. Zero is for ever. */
+  lifetimeMs: count.max(MAX_MESSAGE_LIFETIME_MS),
 });
 export type GroupSettings = z.infer<typeof groupSettings>;
 

@@ -2,27 +2,33 @@ import { Refusal } from '../errors';
 import type { PostHeader } from './post-header';
 import { getsGroupKey, isAdmin, type Roster, type Seat } from './roster';
 
+interface PostKind {
+  anonymous?: boolean;
+  amendment?: boolean;
+}
+
 /** Why the log forbids this seat a post at this time. The server, readers and composer all ask. */
 export function refusePost(
   { settings, dissolved }: Pick<Roster, 'settings' | 'dissolved'>,
   author: Seat,
-  { anonymous, at }: { anonymous: boolean; at: number },
+  kind: PostKind,
+  at: number,
 ): Refusal | undefined {
   if (dissolved) return new Refusal('DISSOLVED');
   if (author.invitedBy || !getsGroupKey(author)) return new Refusal('MEMBER_NOT_READY');
   if (author.mutedUntil && at < author.mutedUntil) {
     return new Refusal('MUTED', { until: author.mutedUntil });
   }
-  if (anonymous) return refuseAnonymousPost(settings);
-  if (settings.onlyAdminsPost && !isAdmin(author)) return new Refusal('ONLY_ADMINS_POST');
-  return undefined;
+  // Not under an alias, or a post that got through would show its author to be an admin.
+  return isAdmin(author) && !kind.anonymous ? undefined : refuseBySettings(settings, kind);
 }
 
-export function refuseAnonymousPost(settings: Roster['settings']): Refusal | undefined {
-  if (!settings.anonymousAllowed) return new Refusal('ANONYMOUS_OFF');
-  // Admins are refused too, or a post that got through would show its author to be one.
-  if (settings.onlyAdminsPost) return new Refusal('ONLY_ADMINS_POST');
-  return undefined;
+export function refuseBySettings(
+  { anonymousAllowed, onlyAdminsPost }: Roster['settings'],
+  { anonymous, amendment }: PostKind,
+): Refusal | undefined {
+  if (anonymous && !anonymousAllowed) return new Refusal('ANONYMOUS_OFF');
+  return onlyAdminsPost && !amendment ? new Refusal('ONLY_ADMINS_POST') : undefined;
 }
 
 /** Why a post must be encrypted again, under a later key. */
