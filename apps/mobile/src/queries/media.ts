@@ -5,7 +5,6 @@ import { fetchAvatar, type AvatarName } from '@waxwing/client/media/avatars';
 import { toBase64 } from '@waxwing/shared/bytes';
 import { Refusal } from '@waxwing/shared/errors';
 import { imageKindOf } from '@waxwing/shared/media/image-kind';
-import { useStore } from 'zustand';
 import { useClient, useMessenger } from '../hooks/services';
 import { useLocalQuery } from '../hooks/use-local-query';
 
@@ -26,9 +25,6 @@ export function usePhotoUri({ conversationId, id }: Message) {
     gcTime: 0,
   });
 }
-
-export const useTransferProgress = ({ id }: Message) =>
-  useStore(useMessenger().media.progress, (progress) => progress[id]);
 
 export const useGalleryPlace = (conversationId: string, id: string) =>
   useLocalQuery({

@@ -77,12 +77,16 @@ export class Transfers {
     move: (position: number) => Promise<Result>,
   ) {
     const results: Result[] = [];
+    let moved = 0;
+    const moveAndTell = async (position: number) => {
+      results[position] = await move(position);
+      this.progress.setState({ [id]: ++moved / partCount });
+    };
     for (const positions of chunk(range(partCount), PARTS_IN_FLIGHT)) {
-      const moves = positions.map(move);
+      const moves = positions.map(moveAndTell);
       // None may still be running when a failure lets the transfer start again.
       await Promise.allSettled(moves);
-      results.push(...(await Promise.all(moves)));
-      this.progress.setState({ [id]: results.length / partCount });
+      await Promise.all(moves);
     }
     return results;
   }

@@ -22,7 +22,6 @@ export const media = {
   nextPhoto: 'Next photo',
   uploading: 'Uploading',
   downloading: 'Downloading',
-  progress: '{{label}} · {{percent}}%',
   profilePhoto: 'Profile photo',
   changeProfilePhoto: 'Change profile photo',
   voiceNote: 'Voice note · {{duration}}',

@@ -16,6 +16,8 @@ const MAX_PHOTOS_AT_ONCE = 10;
 export function AttachButton(props: ComposerProps) {
   const { t } = useTranslation();
   const [photos, setPhotos] = useState<NewImage[]>();
+  // Kept here, so that closing the sheet by accident loses no typing.
+  const [caption, setCaption] = useState('');
   const { choices, busy } = useImageChoices({
     limit: MAX_PHOTOS_AT_ONCE,
     redraw: redrawPhoto,
@@ -30,7 +32,13 @@ export function AttachButton(props: ComposerProps) {
         <IconButton icon="plus" label={title} onPress={() => showMenu({ title, choices })} />
       )}
       {photos && (
-        <SendPhotosSheet {...props} photos={photos} onHidden={() => setPhotos(undefined)} />
+        <SendPhotosSheet
+          {...props}
+          photos={photos}
+          caption={caption}
+          onCaption={setCaption}
+          onHidden={() => setPhotos(undefined)}
+        />
       )}
     </View>
   );

@@ -9,23 +9,30 @@ import { TextField } from '../../components/TextField';
 import { useMessenger } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
 import { jpegUri } from '../../queries/media';
-import { useTheme } from '../../theme/theme';
 import { radius, space } from '../../theme/tokens';
 import type { ComposerProps } from './composer-props';
 import { frameOf } from './photo-frame';
 
 interface SendPhotosSheetProps extends ComposerProps {
   photos: NewImage[];
+  caption: string;
+  onCaption: (caption: string) => void;
   onHidden: () => void;
 }
 
 /** A last look before sending. Each photo is a message, and the first carries the caption. */
-export function SendPhotosSheet({ chat, options, photos, onSent, onHidden }: SendPhotosSheetProps) {
+export function SendPhotosSheet({
+  chat,
+  options,
+  photos,
+  caption,
+  onCaption,
+  onSent,
+  onHidden,
+}: SendPhotosSheetProps) {
   const { t } = useTranslation();
-  const { hairline } = useTheme();
   const { media } = useMessenger();
   const [visible, setVisible] = useState(true);
-  const [caption, setCaption] = useState('');
   const [sentCount, setSentCount] = useState(0);
 
   const send = useAction(
@@ -40,6 +47,7 @@ export function SendPhotosSheet({ chat, options, photos, onSent, onHidden }: Sen
         setSentCount(index + 1);
       }
       setVisible(false);
+      onCaption('');
       onSent?.();
     },
     { inline: true },
@@ -59,8 +67,7 @@ export function SendPhotosSheet({ chat, options, photos, onSent, onHidden }: Sen
           hint={t('media.stripped')}
           error={send.error}
           value={caption}
-          onChangeText={setCaption}
-          style={send.error ? undefined : { borderColor: hairline }}
+          onChangeText={onCaption}
         />
         <Button
           label={t(options?.anonymous ? 'media.sendAnonymously' : 'conversation.send')}

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -6,8 +5,8 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useMessenger } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
+import { useConfirmLeaving } from '../../hooks/use-confirm-leaving';
 import { formatDuration } from '../../media/waveform';
-import { askToConfirm } from '../../store/prompt';
 import { themedStyles } from '../../theme/theme';
 import { size, space } from '../../theme/tokens';
 import type { ComposerProps } from './composer-props';
@@ -25,7 +24,7 @@ export function VoiceRecorder({
   const styles = useStyles();
   const { media } = useMessenger();
   const { recording, elapsedMs, bars, stopped } = useRecording(onClose);
-  useAskBeforeLeaving();
+  useConfirmLeaving(true, t('media.leaveRecording', { returnObjects: true }));
 
   const send = useAction(async () => {
     if (!recording) return;
@@ -63,20 +62,6 @@ export function VoiceRecorder({
         onPress={send.run}
       />
     </View>
-  );
-}
-
-function useAskBeforeLeaving() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  usePreventRemove(true, ({ data }) =>
-    askToConfirm({
-      title: t('media.leaveRecording.title'),
-      message: t('media.leaveRecording.message'),
-      action: t('media.leaveRecording.action'),
-      destructive: true,
-      onConfirm: () => navigation.dispatch(data.action),
-    }),
   );
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { formatDuration } from '../../media/waveform';
@@ -9,6 +10,7 @@ import type { BodyProps, MessageType } from '../conversation/bodies/message-type
 import { Bubble, tonesOn } from '../conversation/Bubble';
 import { BubbleButton } from './BubbleButton';
 import { Scrubber } from './Scrubber';
+import { useTransfer } from './use-transfer';
 import { useVoiceNote } from './use-voice-note';
 
 const BUBBLE_WIDTH = 264;
@@ -16,6 +18,7 @@ const BUBBLE_WIDTH = 264;
 function VoiceBody({ message, content }: BodyProps<'voice'>) {
   const { t } = useTranslation();
   const { positionMs, playing, loading, toggle, seek } = useVoiceNote(message);
+  const transfer = useTransfer(message);
   const tone = tonesOn(message).text;
   const action = playing ? 'pause' : 'play';
   return (
@@ -34,6 +37,7 @@ function VoiceBody({ message, content }: BodyProps<'voice'>) {
             {formatDuration(positionMs ?? content.durationMs)}
           </Text>
         </View>
+        {transfer && <ProgressBar {...transfer} />}
       </Bubble>
     </View>
   );
