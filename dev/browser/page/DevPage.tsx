@@ -26,9 +26,9 @@ export function DevPage() {
           {scene.isSuccess && 'Two phones on your own server. Every message is sealed.'}
           {scene.isError && `The sample chats stopped: ${scene.error.message} Reload to go on.`}
         </p>
-        <Switches phones={phones} />
-        <SamplePeople />
         <CodeInbox />
+        <SamplePeople />
+        <Switches phones={phones} />
       </aside>
       <main>
         {TEST_LOGINS.map((name) => (
