@@ -10,7 +10,7 @@ const local = (text) => new Date(text).getTime();
 const justAfterMidnight = local('2027-03-12T00:30');
 
 test.each([
-  ['2027-03-12T00:10', /^0?0:10$/, 'Today'],
+  ['2027-03-12T00:10', /^00:10$/, 'Today'],
   ['2027-03-11T23:50', /^Yesterday$/, 'Yesterday'],
   ['2027-03-06T12:00', /^Sat$/, 'Saturday'],
   ['2027-03-05T12:00', /^5 Mar$/, '5 March'],

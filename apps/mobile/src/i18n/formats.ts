@@ -18,9 +18,10 @@ const UNITS = [
 /** Building a formatter takes milliseconds on a phone, too long to repeat for each row. */
 const formattersFor = memoize((locale: string) => {
   const date = (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options);
+  const { hour12 } = date({ hour: 'numeric' }).resolvedOptions();
   return {
     number: new Intl.NumberFormat(locale),
-    time: date({ hour: 'numeric', minute: '2-digit' }),
+    time: date({ hour: hour12 ? 'numeric' : '2-digit', minute: '2-digit' }),
     weekday: { short: date({ weekday: 'short' }), long: date({ weekday: 'long' }) },
     dayOfYear: {
       short: date({ day: 'numeric', month: 'short' }),

@@ -16,12 +16,12 @@ export const useGroup = (groupId: string, enabled = true) =>
 /** A direct chat has none. */
 export const useGroupOf = ({ kind, id }: ConversationRef) => useGroup(id, kind === 'group');
 
-export const useNicknames = (groupId: string, seatIds: string[]) =>
+export const useSeatProfiles = (groupId: string, seatIds: string[]) =>
   useLocalQuery({
-    key: ['nicknames', groupId, seatIds],
+    key: ['seat profiles', groupId, seatIds],
     shelves: [nicknamesOf(groupId)],
     enabled: seatIds.length > 0,
-    read: ({ groups }) => groups.nicknames(groupId, seatIds),
+    read: ({ groups }) => groups.profiles(groupId, seatIds),
   }).data;
 
 export const useInviteLinks = (groupId: string) =>

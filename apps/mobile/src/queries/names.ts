@@ -1,7 +1,7 @@
 import type { Author, ConversationRef } from '@waxwing/client/messaging/channel';
 import { useTranslation } from 'react-i18next';
 import { useContact } from './contacts';
-import { useGroupOf, useNicknames } from './groups';
+import { useGroupOf, useSeatProfiles } from './groups';
 
 // Each name is empty for the moment that it takes to read.
 
@@ -15,9 +15,9 @@ export function useChatName(chat: ConversationRef): string {
 
 export function useSeatNames(groupId: string, seatIds: string[]) {
   const { t } = useTranslation();
-  const nicknames = useNicknames(groupId, seatIds);
+  const profiles = useSeatProfiles(groupId, seatIds);
   return (seatId: string): string =>
-    nicknames ? (nicknames[seatId] ?? t('conversation.unknownPerson')) : '';
+    profiles ? (profiles[seatId]?.nickname ?? t('conversation.unknownPerson')) : '';
 }
 
 /** Also empty for the other person in a direct chat, who needs no naming. */

@@ -5,6 +5,7 @@ import { Avatar } from '../../brand/Avatar';
 import { Icon } from '../../components/Icon';
 import { PersonName } from '../../components/PersonName';
 import { Tappable } from '../../components/Tappable';
+import { useSeatProfiles } from '../../queries/groups';
 import { useAuthorName } from '../../queries/names';
 import { space } from '../../theme/tokens';
 
@@ -14,13 +15,14 @@ export function Sender({ chat, author }: { chat: ConversationRef; author: Author
   const nickname = useAuthorName(chat, author);
   const name = <PersonName person={{ nickname }} variant="strongCaption" />;
   const seatId = author.senderId;
+  const profiles = useSeatProfiles(chat.id, seatId ? [seatId] : []);
   return seatId ? (
     <Tappable
       hitSlop={space.m}
       onPress={() => navigation.navigate('Member', { groupId: chat.id, seatId })}
       style={styles.sender}
     >
-      <Avatar id={seatId} size="tiny" />
+      <Avatar id={seatId} avatarId={profiles?.[seatId]?.avatarId} size="tiny" />
       {name}
     </Tappable>
   ) : (

@@ -100,7 +100,7 @@ const RequestRow = memo(function RequestRow({ groupId, request, now }: RequestRo
   );
   return (
     <ListRow
-      leading={<Avatar id={seatId} />}
+      leading={<Avatar id={seatId} avatarId={request.avatarId} />}
       title={<PersonName person={request} />}
       subtitle={compact([account?.publicId, formats.moment(requestedAt, now)]).join(' · ')}
       busy={answer.busy}

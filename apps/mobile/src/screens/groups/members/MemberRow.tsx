@@ -18,7 +18,7 @@ function useRowContent(member: Member) {
   const { t } = useTranslation();
   const identity = member.mine ? t('common.you') : member.account?.publicId;
   return {
-    leading: <Avatar id={member.seatId} />,
+    leading: <Avatar id={member.seatId} avatarId={member.avatarId} />,
     title: <PersonName person={member} />,
     subtitle: compact([identity, useMemberStatus(member)]).join(' · '),
     value: member.role === 'member' ? undefined : t(`groups.roles.${member.role}`),

@@ -72,7 +72,7 @@ function MemberCard({ groupId, member }: { groupId: string; member: Member }) {
   return (
     <View style={styles.card}>
       <View style={styles.names}>
-        <Avatar id={seatId} size="huge" />
+        <Avatar id={seatId} avatarId={member.avatarId} size="huge" />
         <PersonName person={member} variant="title" />
         {account && (
           <Text tone="quiet" selectable>
