@@ -1,6 +1,8 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { typeScale } from '../theme/tokens';
 import { useToneColor, type Tone } from '../theme/tones';
+
+const variants = StyleSheet.create(typeScale);
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -12,7 +14,7 @@ export function Text({ variant = 'body', tone = 'text', centered, style, ...rest
   const color = useToneColor(tone);
   return (
     <NativeText
-      style={[typeScale[variant], { color }, centered && { textAlign: 'center' }, style]}
+      style={[variants[variant], { color }, centered && { textAlign: 'center' }, style]}
       {...rest}
     />
   );

@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use } from 'react';
+import { useNavigationState } from '@react-navigation/native';
 
-export const useIsTab = () => use(BottomTabBarHeightContext) !== undefined;
+export const useIsTab = () => useNavigationState(({ type }) => type === 'tab');
