@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Mention } from '@waxwing/client/conversations/words';
 import { foldForSearch } from '@waxwing/shared/messages/search-text';
 import { uniq, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
@@ -14,11 +13,11 @@ const useRecentSpeakers = (groupId: string) =>
   useLocalQuery({
     key: ['speakers', groupId],
     shelves: [],
-    async read({ messages, groups }): Promise<Mention[]> {
+    async read({ messages, groups }) {
       const recent = await messages.page(groupId, { limit: RECENT_MESSAGES });
       const seatIds = uniq(recent.flatMap(({ mine, senderId }) => (mine ? [] : (senderId ?? []))));
-      const names = await groups.nicknames(groupId, seatIds);
-      return seatIds.flatMap((seatId) => (names[seatId] ? { seatId, name: names[seatId] } : []));
+      const profiles = await groups.profiles(groupId, seatIds);
+      return seatIds.flatMap((seatId) => (profiles[seatId] ? { seatId, ...profiles[seatId] } : []));
     },
   }).data ?? [];
 
@@ -37,14 +36,14 @@ export function useMentionable(groupId: string, typed: string) {
   const speakers = useRecentSpeakers(groupId);
   const listed = useFirstMembers(groupId, undefined, true);
   const found = useFirstMembers(groupId, asked, asked !== undefined);
-  const members = [...(found?.members ?? []), ...(listed?.members ?? [])]
-    .filter(({ mine }) => !mine)
-    .map(({ seatId, nickname }) => ({ seatId, name: nickname }));
+  const members = [...(found?.members ?? []), ...(listed?.members ?? [])].filter(
+    ({ mine }) => !mine,
+  );
   const wanted = foldForSearch(typed);
   const mayBeOthers = listed?.nextOffset !== undefined && typed !== '' && typed !== asked;
   return {
     candidates: uniqBy([...speakers, ...members], ({ seatId }) => seatId)
-      .filter(({ name }) => foldForSearch(name).includes(wanted))
+      .filter(({ nickname }) => foldForSearch(nickname).includes(wanted))
       .slice(0, MAX_CANDIDATES),
     askServer: mayBeOthers ? () => setAsked(typed) : undefined,
   };

@@ -6,7 +6,7 @@ import type { Origin } from '../messaging/channel';
 import type { ContentSchema } from '../messaging/handlers';
 import type { Shelf } from '../store/shelf';
 import type { Transaction } from '../store/transaction';
-import { framing, isAuthor, wordsOf, type Message, type MessageContent } from './message';
+import { advanced, framing, isAuthor, wordsOf, type Message, type MessageContent } from './message';
 import type { Receipts } from './receipts';
 import { messagesOf } from './shelves';
 import { mentionsIn } from './words';
@@ -27,11 +27,15 @@ async function mentionsMe(tx: Transaction, content: MessageContent, origin: Orig
   return (await tx.get(messagesOf(conversation.id), content.replyTo))?.mine ?? false;
 }
 
-/** A second copy changes nothing, unless the first is one that the app could not yet understand. */
-const completed = (known: Message, copy: Message): Message =>
-  known.content.type === 'unknown' && isAuthor(copy, known)
-    ? { ...known, content: copy.content }
-    : known;
+/** A second copy from its author can only make a message understood, or prove that it was sent. */
+function completed(known: Message, copy: Message): Message {
+  if (!isAuthor(copy, known)) return known;
+  if (known.content.type === 'unknown') return { ...known, content: copy.content };
+  const sent = advanced(known, 'sent');
+  return sent === known
+    ? known
+    : { ...sent, sentAt: copy.sentAt, anonymousAlias: copy.anonymousAlias };
+}
 
 /** Receiving what shows as a bubble, alike in direct chats and groups. */
 export function createArrivals({ store, handlers, history, identity }: Core, receipts: Receipts) {

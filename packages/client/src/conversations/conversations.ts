@@ -4,6 +4,7 @@ import { acquaintances } from '../contacts/shelf';
 import type { Core } from '../core';
 import { groupChat, groupRecords } from '../groups/shelves';
 import type { ConversationRef } from '../messaging/channel';
+import { queueOf } from '../messaging/queue';
 import { createChoices } from './choices';
 import { createClearing } from './clearing';
 import { createDrafts, drafts } from './drafts';
@@ -40,7 +41,10 @@ export function createConversations(core: Core, receipts: Receipts, groups: Grou
   // Read afresh and never copied, so that a preview cannot outlive its message.
   async function lastMessageOf({ id }: Conversation) {
     const [last] = await store.list(messagesOf(id), { descending: true, limit: 1 });
-    return last?.mine ? (await withWaitingChanges(store, id))(last) : last;
+    if (!last?.mine) return last;
+    const [queued] = await store.list(queueOf(id), { descending: true, limit: 1 });
+    const unsent = queued && (await store.get(messagesOf(id), queued.id));
+    return (await withWaitingChanges(store, id))(unsent ?? last);
   }
 
   async function requireContact({ id }: ConversationRef) {

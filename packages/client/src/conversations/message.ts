@@ -19,6 +19,7 @@ export const framing = z.object({
 export type SystemLine =
   | { kind: 'keyChanged' }
   | { kind: 'expired' }
+  | { kind: 'unopened' }
   | { kind: 'wiped'; by: Author }
   | { kind: 'lifetime'; by: Author; lifetimeMs: number }
   | GroupLine;

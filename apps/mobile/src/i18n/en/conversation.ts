@@ -43,6 +43,7 @@ export const conversation = {
     lifetimeFailed: 'Disappearing messages changed on this phone only',
     lifetimeOff: '{{by}} turned off disappearing messages',
     lifetimeOn: '{{by}} set new messages to disappear after {{lifetime}}',
+    unopened: 'A message could not be opened on this phone',
     wiped: 'History deleted by {{by}}',
     wipedFailed: 'History was deleted on this phone only',
     wiping: 'Deleting history for both sides…',

@@ -11,6 +11,7 @@ function SystemWords({ chat, message, content: { line } }: BodyProps<'system'>) 
   switch (line.kind) {
     case 'keyChanged':
     case 'expired':
+    case 'unopened':
       return t(`conversation.lines.${line.kind}`);
     case 'wiped':
     case 'lifetime':

@@ -45,12 +45,12 @@ function Candidates({ groupId, typed, onPick }: CandidatesProps) {
   if (candidates.length === 0 && !askServer) return null;
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
-      {candidates.map((mention) => (
+      {candidates.map(({ seatId, nickname, avatarId }) => (
         <ListRow
-          key={mention.seatId}
-          leading={<Avatar id={mention.seatId} size="small" />}
-          title={<PersonName person={{ nickname: mention.name }} />}
-          onPress={() => onPick(mention)}
+          key={seatId}
+          leading={<Avatar id={seatId} avatarId={avatarId} size="small" />}
+          title={<PersonName person={{ nickname }} />}
+          onPress={() => onPick({ seatId, name: nickname })}
         />
       ))}
       {askServer && (
