@@ -9,21 +9,21 @@ const LONG_NAME = 'Wolfeschlegelsteinha';
 
 async function twoAtContacts() {
   const both = await Promise.all([
-    phones.signUp(LONG_NAME),
-    phones.signUp('Ben', { colorScheme: 'dark', viewport: { width: 320, height: 568 } }),
+    phones.signUp(LONG_NAME, { colorScheme: 'dark' }),
+    phones.signUp('Ben', { viewport: { width: 320, height: 568 } }),
   ]);
   const people = both.map((person) => ({ ...person, ...controlsOf(person) }));
   for (const { openTab } of people) await openTab('Contacts');
   return people;
 }
 
-const photograph = (people, name) =>
-  Promise.all(people.map(({ screenshot }, index) => screenshot(`${name}-${index}`)));
+const reviewBoth = (people, name) =>
+  Promise.all(people.map(({ review }, index) => review(`${name}-${index}`)));
 
 it('finds someone by ID, who declines once and then accepts', async () => {
   const [wolf, ben] = await twoAtContacts();
   await wolf.sees('No contacts yet');
-  await photograph([wolf, ben], 'contacts-empty');
+  await reviewBoth([wolf, ben], 'contacts-empty');
   await wolf.press('Find someone by ID');
   await wolf.field('User ID').fill('nobody_here');
   await wolf.press('Search');
@@ -32,10 +32,10 @@ it('finds someone by ID, who declines once and then accepts', async () => {
   await wolf.field('User ID').fill(` @${ben.publicId.toUpperCase()}`);
   await wolf.press('Search');
   await wolf.sees('Send request');
-  await wolf.screenshot('add-contact');
+  await wolf.review('add-contact');
   await wolf.press('Send request');
   await ben.sees(LONG_NAME);
-  await photograph([wolf, ben], 'contact-request');
+  await reviewBoth([wolf, ben], 'contact-request');
   await ben.press('Decline');
 
   await wolf.press('Send request');
@@ -47,7 +47,7 @@ it('finds someone by ID, who declines once and then accepts', async () => {
   await ben.goOffline();
   await ben.sees('Waiting for a connection');
   await ben.sees(LONG_NAME);
-  await ben.screenshot('contacts-offline');
+  await ben.review('contacts-offline');
 });
 
 it('shows both the same safety code, then blocks, unblocks and removes', async () => {
@@ -55,7 +55,7 @@ it('shows both the same safety code, then blocks, unblocks and removes', async (
   await befriend(wolf, ben);
   await wolf.press(/^Ben/);
   await ben.press(/^Wolf/);
-  await photograph([wolf, ben], 'contact');
+  await reviewBoth([wolf, ben], 'contact');
 
   const codes = [];
   for (const person of [wolf, ben]) {
@@ -63,7 +63,7 @@ it('shows both the same safety code, then blocks, unblocks and removes', async (
     await person.sees(/^\d{5}\s/);
     codes.push((await person.shown(/^\d{5}\s/).allTextContents()).join('').replace(/\s/g, ''));
   }
-  await photograph([wolf, ben], 'safety-code');
+  await reviewBoth([wolf, ben], 'safety-code');
   expect(codes[0]).toMatch(/^\d{60}$/);
   expect(codes[1]).toBe(codes[0]);
 
@@ -77,7 +77,7 @@ it('shows both the same safety code, then blocks, unblocks and removes', async (
   await wolf.press('Settings');
   await wolf.press('Blocked people');
   await wolf.sees(ben.publicId);
-  await wolf.screenshot('blocked');
+  await wolf.review('blocked');
   await wolf.press('Unblock');
   await wolf.sees('Nobody is blocked');
 

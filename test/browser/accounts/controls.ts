@@ -1,15 +1,16 @@
-import type { Page } from 'playwright-core';
-import { expect } from 'vitest';
+import type { Tab } from '../../support/browser/phone';
+import { reviewScreen } from '../access';
+import { button, field, tab } from '../gestures';
 
-/** Finds things as a person would, by their names, on the screen in front. */
-export function controlsOf({ page }: { page: Page }) {
-  const shown = (text: string | RegExp) => page.getByText(text).filter({ visible: true });
+/** The gestures, bound to one phone, for tests that walk through many forms. */
+export function controlsOf(phone: Pick<Tab, 'page' | 'screenshot'>) {
+  const shown = (text: string | RegExp) => phone.page.getByText(text).filter({ visible: true });
   return {
     shown,
-    field: (name: string) => page.getByRole('textbox', { name, exact: true }),
-    press: (name: string | RegExp) => page.getByRole('button', { name, exact: true }).click(),
-    openTab: (name: string) => page.getByRole('tab', { name }).click(),
-    sees: (text: string | RegExp) =>
-      expect.poll(() => shown(text).count(), { message: String(text) }).toBeGreaterThan(0),
+    sees: (text: string | RegExp) => shown(text).first().waitFor(),
+    field: (name: string) => field(phone, name),
+    press: (name: string | RegExp) => button(phone, name).click(),
+    openTab: (name: string) => tab(phone, name).click(),
+    review: (name: string) => reviewScreen(phone, name),
   };
 }

@@ -19,10 +19,10 @@ async function atMe(options) {
 }
 
 it('edits the profile, asking before it changes the ID or drops typed text', async () => {
-  const { field, press, sees, screenshot, clipboard, onServer } = await atMe({
-    colorScheme: 'dark',
+  const { field, press, sees, review, clipboard, onServer } = await atMe({
+    viewport: { width: 320, height: 568 },
   });
-  await screenshot('me-dark');
+  await review('me-light');
   await press(/^Noor/);
   await field('Nickname').fill('Someone');
   await press('Back');
@@ -35,7 +35,7 @@ it('edits the profile, asking before it changes the ID or drops typed text', asy
   await sees('Change your ID to noor_k27?');
   await press('Change ID');
   await sees('Profile saved');
-  await screenshot('profile-dark');
+  await review('profile');
   expect(await field('User ID').isEditable()).toBe(false);
   expect(await onServer()).toMatchObject([{ nickname: 'Noor K', publicId: 'noor_k27' }]);
 
@@ -45,37 +45,37 @@ it('edits the profile, asking before it changes the ID or drops typed text', asy
 });
 
 it('shows the fingerprint, and keeps each setting over a restart', async () => {
-  const me = await atMe();
-  const { page, press, screenshot } = me;
+  const me = await atMe({ colorScheme: 'dark' });
+  const { page, press, review } = me;
   const receipts = page.getByRole('switch', { name: 'Read receipts' });
-  await screenshot('me');
+  await review('me-dark');
   await press('Settings');
   await expect.poll(() => receipts.isChecked()).toBe(true);
-  await screenshot('settings');
+  await review('settings');
   await receipts.click();
 
   await press(/^Who can add me/);
   await page.getByRole('radio', { name: 'Nobody' }).click();
   await expect.poll(me.onServer).toMatchObject([{ whoCanAddMe: 'nobody' }]);
-  await screenshot('who-can-add-me');
+  await review('who-can-add-me');
   await press('Back');
 
   await press('Key fingerprint');
   await press('Copy');
   await expect.poll(me.clipboard).toMatch(/^\d{5}( \d{5}){5}$/);
-  await screenshot('fingerprint');
+  await review('fingerprint');
   await press('Back');
 
   await press(/^Appearance/);
-  await page.getByRole('radio', { name: 'Dark' }).click();
-  await page.getByRole('button', { name: 'Appearance Dark' }).waitFor();
+  await page.getByRole('radio', { name: 'Light' }).click();
+  await page.getByRole('button', { name: 'Appearance Light' }).waitFor();
 
   await me.restart();
   await me.openTab('Me');
   await press('Settings');
   await me.sees('Nobody');
-  await me.sees('Dark');
+  await me.sees('Light');
   await expect.poll(() => receipts.isEnabled()).toBe(true);
   expect(await receipts.isChecked()).toBe(false);
-  await screenshot('settings-dark');
+  await review('settings-light');
 });

@@ -2,6 +2,7 @@ import { sessions } from '@waxwing/api/db/schema/accounts';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { startPhones } from '../../support/browser';
+import { reviewScreen } from '../access';
 import { controlsOf } from './controls';
 
 const phones = await startPhones();
@@ -21,14 +22,14 @@ it('acceptance 1: a new number signs in, sets a nickname and finds no chats', as
   const phone = await phones.install();
   const { field, press, sees } = controlsOf(phone);
   await field('Phone number or e-mail').fill('+44 7400 123456');
-  await phone.screenshot('welcome');
+  await reviewScreen(phone, 'welcome');
   await press('Send code');
   await field('Code').waitFor();
   await field('Code').fill(inbox.codeFor('+447400123456'));
-  await phone.screenshot('code');
+  await reviewScreen(phone, 'code');
   await press('Continue');
   await field('Nickname').fill('Noor');
-  await phone.screenshot('profile-setup');
+  await reviewScreen(phone, 'profile-setup');
   await press('Continue');
   await sees(EMPTY_CHATS);
 
@@ -44,7 +45,7 @@ it('names the fault at each step, and keeps what was typed', async () => {
   await address.fill('07400 654321');
   await press('Send code');
   await sees('Start with + and your country code');
-  await phone.screenshot('welcome-error');
+  await reviewScreen(phone, 'welcome-error');
 
   await address.fill('0044 7400 654321');
   await phone.goOffline();
@@ -58,7 +59,7 @@ it('names the fault at each step, and keeps what was typed', async () => {
   await field('Code').fill(code === '000000' ? '000001' : '000000');
   await press('Continue');
   await sees('That code is wrong');
-  await phone.screenshot('code-error');
+  await reviewScreen(phone, 'code-error');
   await field('Code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
   await press('Continue');
 
@@ -69,7 +70,7 @@ it('names the fault at each step, and keeps what was typed', async () => {
   await field('User ID').fill('mei');
   await press('Continue');
   await sees('An ID has 4 to 20 characters');
-  await phone.screenshot('profile-setup-error');
+  await reviewScreen(phone, 'profile-setup-error');
   await field('User ID').fill('@Mei_Lin');
   await press('Continue');
   await sees(EMPTY_CHATS);
@@ -81,13 +82,13 @@ it('lets a second phone start over, which returns the first to Welcome', async (
   const controls = controlsOf(second);
   await enterCode(controls, first.address);
   await controls.sees('This account is on another device');
-  await second.screenshot('other-device');
+  await reviewScreen(second, 'other-device');
   await controls.press('Start over');
 
   await controls.sees(EMPTY_CHATS);
   expect(await second.account()).toMatchObject({ id: first.userId });
   await controlsOf(first).sees('You were signed out');
-  await first.screenshot('welcome-signed-out');
+  await reviewScreen(first, 'welcome-signed-out');
 });
 
 it('asks before another account erases the phone', async () => {
@@ -97,7 +98,7 @@ it('asks before another account erases the phone', async () => {
   await phone.restart();
   await enterCode(controls, 'someone.else@example.com');
   await controls.sees('Switch to another account?');
-  await phone.screenshot('other-account');
+  await reviewScreen(phone, 'other-account');
   await controls.press('Erase and switch');
   await controls.sees('Set up your profile');
 });

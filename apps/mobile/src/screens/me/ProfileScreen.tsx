@@ -1,27 +1,21 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import { askToConfirm } from '../../store/prompt';
+import { useConfirmLeaving } from '../../hooks/use-confirm-leaving';
 import { showToast } from '../../store/toast';
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './use-profile-form';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const form = useProfileForm(() => showToast(t('me.profileSaved')));
 
-  usePreventRemove(form.isEdited, ({ data }) =>
-    askToConfirm({
-      title: t('me.discardTitle'),
-      message: t('me.discardMessage'),
-      action: t('me.discard'),
-      destructive: true,
-      onConfirm: () => navigation.dispatch(data.action),
-    }),
-  );
+  useConfirmLeaving(form.isEdited, {
+    title: t('me.discardTitle'),
+    message: t('me.discardMessage'),
+    action: t('me.discard'),
+  });
 
   const footer = (
     <Button
