@@ -104,6 +104,7 @@ describe('a modified app', () => {
     const removal = { type: 'remove', seatIds: [await seatOf(ben, groupId)] };
     expect(await write(await app.signEntry(removal))).toBe('ADMINS_ONLY');
     expect(await write(await app.signEntry(removal, await seatOf(ana, groupId)))).toBe('BAD_ENTRY');
+    expect(await write(await app.signEntry({ type: 'vacate' }))).toBe('BAD_ENTRY');
     const wipe = { ...(await app.sealText('gone')), kind: 'wipe' };
     expect(await app.send(wipe)).toMatchObject({ code: 'BAD_FRAME' });
   });
@@ -213,12 +214,28 @@ describe('a dishonest server', () => {
     expect(await anySealServesMallory(refused.seals)).toBe(false);
   });
 
+  it('cannot take a member back to before a removal, by saying that the group is gone', async () => {
+    await groups.remove(groupId, [app.seat.id]);
+    await allSee([ben], groupId, { state: 'active', memberCount: 2 });
+    ben.tap.reset();
+    ben.tap.answer = async ({ path }, honestly) =>
+      path === '/groups' ? { status: 200, body: { memberships: [] } } : honestly();
+    await ben.restart();
+    await allSee([ben], groupId, { state: 'dissolved' });
+
+    ben.tap.reset();
+    await ben.restart(() => post(ana, groupId, 'back again'));
+
+    await allSee([ben], groupId, { state: 'active', memberCount: 2 });
+    expect(ben.tap.asked.filter(({ path }) => path.includes('/checkpoint'))).toEqual([]);
+  });
+
   it('cannot make a member take an entry that its author had no right to', async () => {
     const entries = [
       await app.signEntry({ type: 'wipe' }),
       await app.signEntry({ type: 'dissolve' }, await seatOf(ana, groupId)),
     ];
-    const place = { index: app.roster.index + 1, at: app.roster.at + DAY_MS, names: {} };
+    const place = { index: app.roster.index + 1, at: app.roster.at + DAY_MS, profiles: {} };
     await slipToBen(
       ...entries.map((entry) => ({
         type: 'event',

@@ -1,8 +1,10 @@
+import { users } from '@waxwing/api/db/schema/accounts';
 import { holdMembership } from '@waxwing/api/groups/membership';
-import { forgetMember } from '@waxwing/api/groups/own-groups';
+import { forgetMember } from '@waxwing/api/groups/forget-member';
 import { groupChat } from '@waxwing/client/groups/shelves';
 import { MUTE_RATE } from '@waxwing/shared/groups/limits';
 import { DAY_MS, MINUTE_MS } from '@waxwing/shared/time';
+import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   allSee,
@@ -53,18 +55,23 @@ describe('roles', () => {
     await allSee([cleo], groupId, { myRole: 'owner', memberCount: 3 });
   });
 
-  it('lets an account go only once its groups are left, passed on or dissolved', async () => {
+  it("passes a deleted account's groups to an admin or to its chosen heir, or dissolves them", async () => {
     const eve = await signUp('Eve');
     await befriend(eve, ben);
-    const [shared, lonely] = [await makeGroup(eve, [ben]), await makeGroup(eve)];
-    const forget = () => codeOf(server.context.transact((tx) => forgetMember(tx, eve.userId)));
-    expect(await forget()).toBe('STILL_IN_GROUPS');
+    const handedOver = await makeGroup(eve, [ben]);
+    await eve.messenger.groups.handOverAll();
+    const [withAdmin, without] = [await makeGroup(eve, [ben]), await makeGroup(eve, [ben])];
+    await eve.messenger.groups.appointAdmin(withAdmin, await seatOf(ben, withAdmin));
+    eve.goOffline();
 
-    await eve.messenger.groups.leaveAll();
+    await server.context.transact((tx) => forgetMember(server.context, tx, eve.userId));
 
-    expect(await forget()).toBe('accepted');
-    await allSee([ben], shared, { myRole: 'owner', memberCount: 1, state: 'active' });
-    await allSee([eve], lonely, { state: 'dissolved' });
+    for (const id of [handedOver, withAdmin]) {
+      await allSee([ben], id, { myRole: 'owner', memberCount: 1, state: 'active' });
+    }
+    await allSee([ben], without, { state: 'dissolved' });
+    const deleted = await server.db.delete(users).where(eq(users.id, eve.userId)).returning();
+    expect(deleted).toHaveLength(1);
   });
 
   it('dissolves for everyone, after the last post, and keeps their history', async () => {

@@ -54,6 +54,10 @@ export async function carryOut(
   const { logged, outcome, sealingKey } = accepted;
   const { author, change } = logged.entry;
 
+  if (outcome.roster.dissolved) return disband(context, tx, groupId, logged.at);
+
+  const owner = outcome.changed.find(({ id, role }) => role === 'owner' && id !== author);
+  if (owner) await passOwnership(tx, groupId, owner.id);
   const sponsors = lapsedSponsors(accepted);
   if (sponsors.length > 0) await dropRequests(context, tx, groupId, isSponsoredBy(sponsors));
   if (outcome.joined.length > 0 && before.settings.approveJoins) {
@@ -71,15 +75,11 @@ export async function carryOut(
         .where(isMember(groupId, { seatId: author }));
     case 'settings':
       return checkGroupName(outcome.roster.settings.name);
-    case 'appoint':
-      return change.role === 'owner' && passOwnership(tx, groupId, change.seatId);
     case 'wipe':
       await context.relay.dropPosts(tx, groupId);
       return dropGroupAttachments(tx, groupId);
     case 'checkpoint':
       return keepSnapshot(tx, before, accepted);
-    case 'dissolve':
-      return disband(context, tx, groupId, logged.at);
     default:
       return undefined;
   }

@@ -22,7 +22,7 @@ const ASKED_AT_ONCE = 8;
 
 /** Whoever makes a rekey due gets the first turn at it, unless they may not know the new key. */
 function patienceAfter({ logged, outcome }: Accepted): number | undefined {
-  const hasLeft = logged.entry.change.type === 'leave';
+  const hasLeft = ['leave', 'vacate'].includes(logged.entry.change.type);
   if (!outcome.roster.rekeyDue) return hasLeft ? REKEY_AFTER_LEAVE_MS : undefined;
   return hasLeft || !outcome.changed.every(getsGroupKey) ? 0 : REKEY_TURN_MS;
 }
@@ -35,7 +35,7 @@ export function scheduleRekey(
   accepted: Accepted,
 ): Partial<GroupRow> {
   const { entry, index, at } = accepted.logged;
-  if (entry.change.type === 'rekey' || entry.change.type === 'dissolve') {
+  if (entry.change.type === 'rekey' || accepted.outcome.roster.dissolved) {
     const keyPeriodEndsAt = at + KEY_PERIOD_MS;
     return { rekeyAt: null, rekeyTurnEndsAt: 0, keyUsed: false, keyPeriodEndsAt };
   }

@@ -1,29 +1,13 @@
-import { sealPost, type Voice } from '@waxwing/crypto/groups/post';
-import { loadKeys, storeKeys } from '@waxwing/crypto/stored-keys';
+import { sealPost } from '@waxwing/crypto/groups/post';
 import { fromBase64 } from '@waxwing/shared/bytes';
-import { isRefusal, Refusal } from '@waxwing/shared/errors';
-import type { Channel, Outgoing } from '../messaging/channel';
-import type { Transaction } from '../store/transaction';
+import { isRefusal } from '@waxwing/shared/errors';
+import type { Channel } from '../messaging/channel';
 import type { GroupContext } from './context';
 import { readHolding } from './holding';
+import { anonymousVoice } from './one-use-keys';
 import { readPage } from './receiving';
-import { groupRecords, lastPosts, oneUseKeysOf } from './shelves';
+import { groupRecords, lastPosts } from './shelves';
 import type { Upkeep } from './upkeep';
-
-async function anonymousVoice(
-  { parts, history }: GroupContext,
-  tx: Transaction,
-  { id, conversation, amends }: Outgoing,
-): Promise<Voice> {
-  const shelf = oneUseKeysOf(conversation.id);
-  const held = await tx.get(shelf, amends ?? id);
-  if (held) return { keys: loadKeys(held) };
-  if (amends) throw new Refusal('NOT_FROM_THIS_DEVICE');
-  const keys = storeKeys(await parts.primitives.generateSigningKeys());
-  tx.put(shelf, { ...keys, postId: id });
-  await history.update(tx, conversation, id, (post) => ({ ...post, authorKey: keys.publicKey }));
-  return { keys: loadKeys(keys) };
-}
 
 /**
  * Sending only ever waits for a key, and never makes one: an anonymous post must not be followed

@@ -15,15 +15,17 @@ import mitt from 'mitt';
 import type { Core } from '../core';
 import type { Devices } from '../devices/devices';
 import { addContacts, approve } from './admitting';
+import { enact } from './amend';
 import { createChannel } from './channel';
 import type { GroupContext } from './context';
+import { handOverAll, secureSeats, shareKeys } from './every-group';
 import { createJoining } from './joining';
 import { keepKeys, receiveKeyLetters } from './key-letters';
 import { holdSeatKeys } from './keyring';
-import { leave, leaveAll } from './leaving';
 import { createLinks } from './links';
 import { createMembers } from './members';
 import { createModeration } from './moderation';
+import { eraseOneUseKeysWithPosts } from './one-use-keys';
 import { readProfiles } from './profiles';
 import { Upkeep } from './upkeep';
 import { readGroups, type Group } from './view';
@@ -71,6 +73,7 @@ export function createGroups(core: Core, devices: Devices) {
   };
   const upkeep = new Upkeep(context);
   receiveKeyLetters(context, upkeep.soon);
+  eraseOneUseKeysWithPosts(core);
 
   const groups = {
     get: async (groupId: string): Promise<Group | undefined> =>
@@ -82,14 +85,17 @@ export function createGroups(core: Core, devices: Devices) {
 
     create: (name: string, memberCap = MEMBER_CAP) => found(context, name, memberCap),
     add: (groupId: string, userIds: string[]) => addContacts(context, groupId, userIds),
-    leave: (groupId: string) => leave(context, groupId),
-    leaveAll: () => leaveAll(context),
+    leave: (groupId: string) => enact(context, groupId, { type: 'leave' }),
     ...createModeration(context),
 
     /** The number that my anonymous posts carry today. */
     myAlias: (groupId: string) => core.api.call(drawAlias, { groupId }),
     muteAlias: (groupId: string, post: { alias: number; sentAt: number }, durationMs: number) =>
       core.api.call(muteAlias, { groupId, ...post, durationMs }),
+
+    shareKeys: () => shareKeys(context),
+    secureSeats: () => secureSeats(context),
+    handOverAll: () => handOverAll(context),
 
     members: createMembers(core),
     links: createLinks(context),

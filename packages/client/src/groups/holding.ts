@@ -16,11 +16,11 @@ export interface Holding extends GroupState, Pick<GroupRecord, 'groupKey' | 'des
 }
 
 export const refusalFor = (record?: GroupRecord) =>
-  new Refusal(record?.ending === 'dissolved' ? 'DISSOLVED' : 'NOT_A_MEMBER');
+  new Refusal(record?.ending === 'dissolved' || record?.vanished ? 'DISSOLVED' : 'NOT_A_MEMBER');
 
 export async function readHolding(reader: Reader, groupId: string): Promise<Holding> {
   const record = await reader.get(groupRecords, groupId);
-  if (!record?.seat) throw refusalFor(record);
+  if (!record?.seat || record.vanished) throw refusalFor(record);
   const { roster, seat, groupKey, description } = record;
   const keys = await readKeys(reader, groupId);
   const signing = findKeys(keys.signing, seat.signingKey);

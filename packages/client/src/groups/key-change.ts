@@ -27,12 +27,12 @@ const holderOf = ({ id, signingKey }: Seat) => id + signingKey;
 async function forEachBatch<Fetched>(
   seats: Seat[],
   fetch: (batch: Seat[]) => Promise<Fetched>,
-  use: (batch: Seat[], fetched: Fetched) => Promise<unknown>,
+  work: (batch: Seat[], fetched: Fetched) => Promise<unknown>,
 ) {
   let busy: Promise<unknown> = Promise.resolve();
   for (const batch of chunk(seats, MAX_SEATS_PER_ENTRY)) {
     const [fetched] = await Promise.all([fetch(batch), busy]);
-    busy = use(batch, fetched);
+    busy = work(batch, fetched);
   }
   await busy;
 }

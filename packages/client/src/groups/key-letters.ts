@@ -68,7 +68,7 @@ export async function makeSeatKeys(context: GroupContext, groupId: string): Prom
   return seatKeys;
 }
 
-export function receiveKeyLetters({ handlers, now }: GroupContext, onPassed: () => void) {
+export function receiveKeyLetters({ handlers, outbox, now }: GroupContext, onPassed: () => void) {
   handlers.onContent(invitation, async (tx, { groupId, signing, sealing }, origin) => {
     if (origin.conversation.kind !== 'direct' || origin.author.mine) return;
     if ((await readKeys(tx, groupId)).signing.length >= MAX_SIGNING_KEYS) return;
@@ -79,6 +79,7 @@ export function receiveKeyLetters({ handlers, now }: GroupContext, onPassed: () 
   handlers.onContent(passedKeys, async (tx, { groupId, keys }, origin) => {
     if (origin.conversation.kind !== 'direct' || !origin.author.mine) return;
     await addKeys(tx, groupId, keys);
+    tx.afterCommit(() => outbox.wake(groupId));
     tx.afterCommit(onPassed);
   });
 }

@@ -55,7 +55,8 @@ function movementLines({ entry }: LoggedEntry, outcome: Outcome, mySeatId: strin
   if (roster.size > CHATTY_SIZE && !moved.includes(mySeatId)) {
     return [{ kind: 'turnover', joined: joined.length, left: departed.length }];
   }
-  if (change.type === 'leave') return [{ kind: 'left', seatId: author }];
+  if (change.type === 'leave' || change.type === 'vacate')
+    return [{ kind: 'left', seatId: author }];
   if (change.type !== 'remove') return arrivalLines(joined, mySeatId);
   return [{ kind: 'removed', by: author, ...several(change.seatIds, mySeatId) }];
 }
@@ -63,6 +64,7 @@ function movementLines({ entry }: LoggedEntry, outcome: Outcome, mySeatId: strin
 /** What the conversation says about an entry. */
 export function linesFor(logged: LoggedEntry, outcome: Outcome, mySeatId: string): GroupLine[] {
   const { author: by, change } = logged.entry;
+  if (outcome.roster.dissolved) return [{ kind: 'dissolved', by }];
   switch (change.type) {
     case 'found':
       return [{ kind: 'founded', by }];
@@ -80,8 +82,16 @@ export function linesFor(logged: LoggedEntry, outcome: Outcome, mySeatId: string
     }
     case 'describe':
       return [{ kind: 'described', by }];
-    case 'dissolve':
-      return [{ kind: 'dissolved', by }];
+    case 'vacate':
+      return [
+        ...outcome.changed.map(({ id, role }): GroupLine => ({
+          kind: 'roleChanged',
+          by,
+          seatId: id,
+          role,
+        })),
+        ...movementLines(logged, outcome, mySeatId),
+      ];
     case 'startOver':
       return [
         {

@@ -2,17 +2,17 @@ import { Refusal } from '@waxwing/shared/errors';
 import { followGroup, listMemberships, type Membership } from '@waxwing/shared/groups/endpoints';
 import { KEY_PERIOD_MS } from '@waxwing/shared/groups/limits';
 import { HOUR_MS } from '@waxwing/shared/time';
-import { difference } from 'es-toolkit';
 import { isPassing, reportFault } from '../faults';
 import type { Shelf } from '../store/shelf';
+import type { Transaction } from '../store/transaction';
 import { tend } from './chores';
 import type { GroupContext } from './context';
 import { readHolding } from './holding';
 import { pursueJoin } from './joining';
 import { replaceSealingKey, secureSeat, shareWithNewDevices, startOverIfKeyless } from './own-seat';
-import { closeVanished, pruneKeys } from './pruning';
+import { pruneKeys } from './pruning';
 import { Reading } from './reading';
-import { groupRecords } from './shelves';
+import { groupRecords, type GroupRecord } from './shelves';
 import { breather } from './slices';
 
 /** By now a new seat's keys and first frames have either arrived or never will. */
@@ -64,20 +64,32 @@ async function visit(context: GroupContext, membership: Membership) {
   if (sealingKeyAgeMs >= KEY_PERIOD_MS) await replaceSealingKey(context, groupId);
 }
 
+async function noteVanished(
+  { outbox }: GroupContext,
+  tx: Transaction,
+  seated: GroupRecord[],
+  memberships: Membership[],
+) {
+  const listed = new Set(memberships.map(({ groupId }) => groupId));
+  for (const { roster, vanished: hadVanished = false } of seated) {
+    const vanished = !listed.has(roster.groupId);
+    const record = vanished !== hadVanished && (await tx.get(groupRecords, roster.groupId));
+    if (!record || !record.seat) continue;
+    tx.put(groupRecords, { ...record, vanished });
+    tx.afterCommit(() => outbox.wake(roster.groupId));
+  }
+}
+
 /** Compares each of my groups with the server's list, and mends what the stream cannot. */
 export async function makeRounds(context: GroupContext) {
   const { api, store, parts, signal, choreLock } = context;
+  // Before the server's list, or a group that I join meanwhile would seem to be missing from it.
   const seated = (await store.list(groupRecords)).filter(({ seat }) => seat);
-  const { memberships, draining } = await api.call(listMemberships, {});
-  const vanished = difference(
-    seated.map(({ roster }) => roster.groupId),
-    [...memberships.map(({ groupId }) => groupId), ...draining],
-  );
+  const { memberships } = await api.call(listMemberships, {});
   await store.write(async (tx) => {
-    await closeVanished(tx, vanished);
-    await pruneKeys(tx, { memberships, draining }, context.now());
+    await noteVanished(context, tx, seated, memberships);
+    await pruneKeys(tx, memberships, context.now());
   });
-  for (const groupId of vanished) context.outbox.wake(groupId);
 
   const breathe = breather(parts.clock);
   let unfinished = false;

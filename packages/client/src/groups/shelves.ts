@@ -29,6 +29,11 @@ export interface GroupRecord {
   seatId: string;
   seat?: Seat;
   ending?: Ending;
+  /**
+   * The server no longer lists the group, as happens a week after it is dissolved. That is only its
+   * word, so the roster stays: were it dropped, the server could start me again from an older one.
+   */
+  vanished?: boolean;
   groupKey?: HeldGroupKey;
   description?: Description;
 }
@@ -49,9 +54,12 @@ export const nicknamesOf = (groupId: string): Shelf<SeatProfile & { seatId: stri
 });
 
 /** For each of my anonymous posts, the keys by which I can prove that I wrote it. */
-export const oneUseKeysOf = (groupId: string): Shelf<StoredKeyPair & { postId: string }> => ({
+export const oneUseKeysOf = (
+  groupId: string,
+): Shelf<StoredKeyPair & { postId: string; madeAt: number }> => ({
   name: `one-use-keys/${groupId}`,
   keyOf: ({ postId }) => postId,
+  rankOf: ({ madeAt }) => madeAt,
 });
 
 /** When I last posted in slow mode. */

@@ -33,15 +33,16 @@ export interface Group extends GroupSettings {
   anonymousPostBlock?: PostBlock;
 }
 
-function stateOf({ roster, seat, ending, groupKey }: GroupRecord): Group['state'] {
+function stateOf({ roster, seat, ending, vanished, groupKey }: GroupRecord): Group['state'] {
   if (ending) return ending;
+  if (vanished) return 'dissolved';
   if (seat && !getsGroupKey(seat)) return 'awaiting-admin';
   return !seat || seat.invitedBy || !groupKey || roster.rekeyDue ? 'awaiting-key' : 'active';
 }
 
 function refuse(record: GroupRecord, anonymous: boolean, at: number, lastPostAt = 0) {
   const { roster, seat } = record;
-  if (!seat) return refusalFor(record);
+  if (!seat || record.vanished) return refusalFor(record);
   // A provisional seat is about to be accepted, and its posts wait for that.
   const refusal = refusePost(roster, { ...seat, invitedBy: undefined }, { anonymous }, at);
   const waitMs = slowModeFor(roster.settings, seat, anonymous);

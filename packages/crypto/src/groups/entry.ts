@@ -44,7 +44,7 @@ export const entryHolds = (
   primitives: Primitives,
   groupId: string,
   signingKey: string,
-  { signature, ...body }: RosterEntry,
+  { signature = '', ...body }: RosterEntry,
 ) => statementHolds(primitives, signingKey, entryStatement(groupId, body), signature);
 
 export const chainHash = (primitives: Primitives, before: string | null, logged: LoggedEntry) =>

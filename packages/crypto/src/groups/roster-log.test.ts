@@ -140,6 +140,21 @@ describe('rights', () => {
     }
   });
 
+  it("lets the server pass a deleted owner's place to an admin, and to nobody else", async () => {
+    const vacate = ({ seatId: author }, { seatId: heirId }) =>
+      codeOf(
+        log.append({
+          version: 1,
+          author,
+          previous: log.roster.hash,
+          change: { type: 'vacate', heirId },
+        }),
+      );
+    expect(await vacate(owner, member)).toBe('BAD_ENTRY');
+    expect(await vacate(member, admin)).toBe('BAD_ENTRY');
+    expect(await vacate(owner, admin)).toBe('accepted');
+  });
+
   it('lets a provisional seat do nothing with the keys that its maker knows', async () => {
     const invitee = await log.admit(member);
     const appointment = { type: 'appoint', ...trusted(invitee), role: 'admin' };
@@ -162,6 +177,7 @@ describe('the chain', () => {
       { ...entry, change: { ...change, settings: { name: 'Other' } } },
       await log.sign({ seatId: admin.seatId, keys: member.keys }, change),
       await signEntry(primitives, elsewhere, admin, change),
+      { ...entry, signature: undefined },
     ]) {
       expect(await codeOf(log.append(forged))).toBe('BAD_ENTRY');
     }

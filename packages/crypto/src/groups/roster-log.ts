@@ -3,7 +3,7 @@ import { getsGroupKey, type Roster, type Seat } from '@waxwing/shared/groups/ros
 import type { Primitives } from '../primitives';
 import { chainHash, entryHolds, groupIdOf, isAnchored } from './entry';
 import { changeKey, makerOf, seatFor } from './rules/arrivals';
-import { leave, remove } from './rules/departures';
+import { leave, remove, vacate } from './rules/departures';
 import * as moderation from './rules/moderation';
 import { demand, type Effect, type GroupState, type Scene } from './rules/scene';
 import * as seatKeys from './rules/seat-keys';
@@ -21,10 +21,10 @@ export interface Outcome {
   departed: Seat[];
 }
 
-type Amendment = Exclude<Change['type'], 'found'>;
+type LaterType = Exclude<Change['type'], 'found'>;
 
 const RULES: {
-  [Type in Amendment]: (scene: Scene, change: ChangeOf<Type>) => Effect | Promise<Effect>;
+  [Type in LaterType]: (scene: Scene, change: ChangeOf<Type>) => Effect | Promise<Effect>;
 } = {
   step: changeKey,
   rekey: changeKey,
@@ -45,16 +45,18 @@ const RULES: {
   dissolve: moderation.dissolve,
   remove,
   leave,
+  vacate,
   checkpoint,
 };
 
-const runRule = <Type extends Amendment>(type: Type, scene: Scene, change: ChangeOf<Type>) =>
+const runRule = <Type extends LaterType>(type: Type, scene: Scene, change: ChangeOf<Type>) =>
   RULES[type](scene, change);
 
-const OPEN_TO_PROVISIONAL: Amendment[] = ['accept', 'startOver', 'leave'];
-const OPEN_TO_KEYLESS: Amendment[] = ['replaceKey', 'startOver', 'reclaim', 'confirm', 'leave'];
+const OPEN_TO_ALL: LaterType[] = ['startOver', 'leave', 'vacate'];
+const OPEN_TO_PROVISIONAL: LaterType[] = [...OPEN_TO_ALL, 'accept'];
+const OPEN_TO_KEYLESS: LaterType[] = [...OPEN_TO_ALL, 'replaceKey', 'reclaim', 'confirm'];
 
-export const signaturesIn = ({ change }: RosterEntry): number =>
+const signaturesIn = ({ change }: RosterEntry): number =>
   1 + ('newcomers' in change ? change.newcomers.length : 0);
 
 export async function beginLog(
@@ -112,6 +114,7 @@ function signerOf(author: Seat, change: Change): string | undefined {
 async function authenticate(primitives: Primitives, group: GroupState, entry: RosterEntry) {
   const author = await findAuthor(primitives, group, entry);
   demand(author, 'NOT_A_MEMBER');
+  if (entry.change.type === 'vacate') return author;
   const signer = signerOf(author, entry.change);
   const signed = signer && (await entryHolds(primitives, group.roster.groupId, signer, entry));
   demand(signed, 'BAD_ENTRY');

@@ -80,18 +80,11 @@ const membership = inGroup.extend({
 });
 export type Membership = z.infer<typeof membership>;
 
-const ownGroups = z.object({
-  memberships: z.array(membership),
-  /** Groups that I am no longer in, but whose streams this device has yet to finish. */
-  draining: z.array(uuid),
-});
-export type OwnGroups = z.infer<typeof ownGroups>;
-
 export const listMemberships = defineEndpoint({
   method: 'GET',
   path: '/groups',
   input: nothing,
-  output: ownGroups,
+  output: z.object({ memberships: z.array(membership) }),
   rate: BY_HAND,
 });
 

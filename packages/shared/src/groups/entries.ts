@@ -21,8 +21,8 @@ const signature = base64Of(64);
 export const wrappedKey = base64UpTo(128);
 export const sealedDescription = base64UpTo(MAX_SEALED_DESCRIPTION_BYTES);
 
-/** Only the length, since engines differ on graphemes and all members must judge alike. */
-const loggedName = z.string().min(1).max(1000);
+/** Not counted in graphemes, since engines differ on those and all members must judge alike. */
+const loggedName = z.string().regex(/^[^\p{Cc}\p{Cs}]{1,1000}$/u);
 
 export const groupSettings = z.strictObject({
   name: loggedName,
@@ -82,6 +82,7 @@ const change = z.discriminatedUnion('type', [
   changeOf('mute', { seatId: uuid, durationMs: count.max(MAX_MUTE_MS) }),
   changeOf('remove', { seatIds: z.array(uuid).min(1).max(MAX_SEATS_PER_ENTRY) }),
   changeOf('leave', {}),
+  changeOf('vacate', { heirId: uuid.optional() }),
   changeOf('settings', { settings: groupSettings.partial() }),
   changeOf('links', { add: publicKey.optional(), revoke: z.array(publicKey).max(MAX_LINKS) }),
   changeOf('describe', { text: sealedDescription, key: wrappedKey }),
@@ -99,7 +100,8 @@ export const rosterEntry = z.strictObject({
   /** The hash of the log before this entry. `found`, `accept` and `leave` go without. */
   previous: digest.optional(),
   change,
-  signature,
+  /** Only `vacate`, which the server writes for a deleted account, goes without. */
+  signature: signature.optional(),
 });
 export type RosterEntry = z.infer<typeof rosterEntry>;
 

@@ -12,7 +12,6 @@ export const groupErrors = {
   OWNER_ONLY: [403, 'Only the owner can do this.'],
   OUTRANKED: [403, 'This can only be done to a member of a lower role.'],
   OWNER_MUST_STAY: [409, 'Transfer ownership or dissolve the group first.'],
-  STILL_IN_GROUPS: [409, 'The account must leave its groups first.'],
   PROTECTED: [403, 'Member protection is on in this group.'],
   NOT_FROM_GROUPS: [403, 'This member does not take contact requests from groups.'],
   BAD_GROUP_NAME: [400, 'A group name has 1 to 50 characters.'],

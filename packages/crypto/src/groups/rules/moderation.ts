@@ -68,7 +68,9 @@ export function wipe(scene: Scene): Effect {
   return {};
 }
 
+export const DISSOLUTION: Effect = { roster: { dissolved: true, links: [], rekeyDue: false } };
+
 export function dissolve(scene: Scene): Effect {
   demandOwner(scene);
-  return { roster: { dissolved: true, links: [], rekeyDue: false } };
+  return DISSOLUTION;
 }
