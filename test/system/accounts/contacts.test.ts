@@ -98,8 +98,9 @@ describe('a request', () => {
   it('leaves both lists when it is declined', async () => {
     const [ana, ben] = await strangers('Ana', 'Ben');
     await ana.messenger.contacts.request(ben.publicId);
-    await ben.sees(ana, 'pending_in');
+    await expect.poll(ben.messenger.contacts.countRequests).toBe(1);
     await ben.messenger.contacts.remove(ana.userId);
+    expect(await ben.messenger.contacts.countRequests()).toBe(0);
     expect(await ben.messenger.contacts.list()).toEqual([]);
     await expect.poll(ana.messenger.contacts.list).toEqual([]);
   });

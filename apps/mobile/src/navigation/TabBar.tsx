@@ -7,7 +7,7 @@ import { Icon } from '../components/Icon';
 import type { IconName } from '../components/icon-paths';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
-import { useContacts } from '../queries/contacts';
+import { useRequestCount } from '../queries/contacts';
 import { useUnreadChatCount } from '../queries/conversations';
 import { themedStyles } from '../theme/theme';
 import { MAX_BAR_FONT_SCALE, size, space } from '../theme/tokens';
@@ -16,7 +16,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const unread = useUnreadChatCount();
-  const requests = useContacts('pending_in').data?.length ?? 0;
+  const requests = useRequestCount().data ?? 0;
   const tab = (name: 'Chats' | 'Contacts' | 'Me') => ({
     label: t(`tabs.${name}`),
     selected: state.routeNames[state.index] === name,

@@ -1,4 +1,4 @@
-import { acquaintances } from '@waxwing/client/contacts/shelf';
+import { acquaintances, incomingRequests } from '@waxwing/client/contacts/shelf';
 import { pins } from '@waxwing/client/devices/pins';
 import type { ContactState } from '@waxwing/shared/contacts/contact';
 import { useMessenger } from '../hooks/services';
@@ -16,6 +16,13 @@ export const useContacts = (state?: ContactState) =>
       (await contacts.list())
         .filter((contact) => !state || contact.state === state)
         .sort((a, b) => alphabet.compare(a.nickname, b.nickname)),
+  });
+
+export const useRequestCount = () =>
+  useLocalQuery({
+    key: ['contact-requests'],
+    shelves: [incomingRequests],
+    read: ({ contacts }) => contacts.countRequests(),
   });
 
 /** Also answers for someone who is no longer on my list, but with no state. */

@@ -10,7 +10,7 @@ import {
 } from '@waxwing/shared/contacts/endpoints';
 import type { Core } from '../core';
 import { ContactMirror } from './mirror';
-import { acquaintances, type Acquaintance } from './shelf';
+import { acquaintances, incomingRequests, type Acquaintance } from './shelf';
 
 export type Contacts = ReturnType<typeof createContacts>;
 
@@ -26,6 +26,7 @@ export function createContacts(core: Core) {
 
   return {
     list: async () => (await store.list(acquaintances)).filter(isListed),
+    countRequests: () => store.count(incomingRequests),
     get: (userId: string) => store.get(acquaintances, userId),
     getMany: (userIds: readonly string[]) => store.getMany(acquaintances, userIds),
 

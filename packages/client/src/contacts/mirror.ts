@@ -7,7 +7,7 @@ import { differenceBy, isEqual, omit } from 'es-toolkit';
 import type { Core } from '../core';
 import { slot } from '../store/shelf';
 import type { Transaction } from '../store/transaction';
-import { acquaintances } from './shelf';
+import { acquaintances, incomingRequests } from './shelf';
 
 /** Events keep the list current. They expire unread only in an absence longer than this. */
 const SYNC_EVERY_MS = DAY_MS;
@@ -65,6 +65,9 @@ export class ContactMirror {
     this.revisionOf.set(userId, ++this.revision);
     const before = await tx.get(acquaintances, userId);
     const after = contact ?? (before && omit(before, ['state']));
-    if (after && !isEqual(before, after)) tx.put(acquaintances, after);
+    if (!after || isEqual(before, after)) return;
+    tx.put(acquaintances, after);
+    if (contact?.state === 'pending_in') tx.put(incomingRequests, userId);
+    else if (before?.state === 'pending_in') tx.delete(incomingRequests, userId);
   }
 }

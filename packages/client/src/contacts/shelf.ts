@@ -8,3 +8,6 @@ export interface Acquaintance extends Profile {
 }
 
 export const acquaintances: Shelf<Acquaintance> = { name: 'contacts', keyOf: ({ id }) => id };
+
+/** Ids, so that the tab's badge is a count and opens no record. */
+export const incomingRequests: Shelf<string> = { name: 'contact-requests', keyOf: (id) => id };
