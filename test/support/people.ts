@@ -65,6 +65,25 @@ export class Person extends Phone {
     await this.connected();
   }
 
+  /** On a second phone: goes as far as showing a link code, and answers with it. */
+  async applyForLink() {
+    await this.enterCode();
+    await this.client.applyForLink('Tablet');
+    const { state } = this;
+    if (state.status !== 'applying') throw new Error(`The second phone is ${state.status}`);
+    return state.application.code;
+  }
+
+  async enterLinkCode(code: string, { withHistory = true } = {}) {
+    const { ownDevices } = this.messenger;
+    await ownDevices.link(await ownDevices.findApplicant(code), { withHistory, ownName: 'Phone' });
+  }
+
+  async linked() {
+    await until('the handover is done', () => this.state.status === 'signedIn');
+    await this.connected();
+  }
+
   connected() {
     const isOnline = () => this.messenger.connection.getState().status === 'online';
     return until(`${this.nickname} is connected`, isOnline);
@@ -110,6 +129,17 @@ export function createPeople(server: Server) {
     return person;
   }
 
+  /** Another device of the same account, linked by `owner` and connected. */
+  async function link(
+    owner: Person,
+    { withHistory, ...options }: PhoneOptions & { withHistory?: boolean } = {},
+  ) {
+    const device = await install(owner.nickname, { ...options, address: owner.address });
+    await owner.enterLinkCode(await device.applyForLink(), { withHistory });
+    await device.linked();
+    return device;
+  }
+
   /** Signs all up, and makes the first a contact of each of the others. */
   async function contacts<Names extends string[]>(...nicknames: Names) {
     const people = await Promise.all(nicknames.map((nickname) => signUp(nickname)));
@@ -122,5 +152,5 @@ export function createPeople(server: Server) {
     await Promise.all(everyone.splice(0).map(({ client }) => client.close()));
   }
 
-  return { install, signUp, contacts, close };
+  return { install, signUp, link, contacts, close };
 }

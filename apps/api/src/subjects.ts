@@ -1,5 +1,6 @@
 import { authJobs } from './auth/jobs';
 import type { Context } from './context';
+import { deviceJobs } from './devices/jobs';
 import { groupJobs } from './groups/jobs';
 import type { Job } from './jobs';
 import { mediaJobs } from './media/discard';
@@ -7,6 +8,7 @@ import type { ServerParts } from './parts';
 import { relayJobs } from './relay/discard';
 import { serveAuth } from './routes/auth';
 import { serveContacts } from './routes/contacts';
+import { serveDevices } from './routes/devices';
 import { serveGroups } from './routes/groups';
 import { serveMedia } from './routes/media';
 import { servePrekeys } from './routes/prekeys';
@@ -26,6 +28,7 @@ export interface Wiring {
 export function serveSubjects({ context, parts, router, requests }: Wiring) {
   serveAuth(router, context, parts);
   serveUsers(router, context);
+  serveDevices(router, context);
   serveContacts(router, context);
   servePrekeys(router, context);
   serveSignals(requests, context);
@@ -37,6 +40,7 @@ export function serveSubjects({ context, parts, router, requests }: Wiring) {
 export const jobsOf = (context: Context): Job[] => [
   ...relayJobs(context),
   ...authJobs(context),
+  ...deviceJobs(context),
   ...groupJobs(context),
   ...mediaJobs(context),
 ];

@@ -1,6 +1,10 @@
 import { getAccount, updateAccount, type AccountChanges } from '@waxwing/shared/accounts/endpoints';
 import type { Account } from '@waxwing/shared/accounts/profile';
 import { isRefusal } from '@waxwing/shared/errors';
+import { applyForLink, withdraw } from './account/applying';
+import { followLink } from './account/follow-link';
+import { settleIn } from './account/inheriting';
+import { closeAccount, signOut } from './account/leaving';
 import type { SessionContext } from './account/session';
 import {
   askForCode,
@@ -10,7 +14,7 @@ import {
   withNewKeys,
 } from './account/sign-in';
 import { expire, start, withAccount } from './account/signed-in';
-import { SIGNED_OUT, WITH_SESSION } from './account/state';
+import { SIGNED_OUT, WITH_SESSION, type Attempt, type ClientState } from './account/state';
 import { StateMachine } from './account/state-machine';
 import type { Api } from './api/api';
 import { createHttp } from './api/http';
@@ -28,15 +32,25 @@ export function createClient(parts: ClientParts) {
   const context: SessionContext = {
     parts,
     http: createHttp(parts),
-    onExpired: (session) => void expire(machine, session).catch(reportFault),
+    onExpired: (session) => void expire(context, machine, session).catch(reportFault),
   };
   void start(context, machine);
+  void followLink(context, machine);
 
-  const cancelSignIn = () => machine.from(['otherAccount', 'otherDevice'], () => SIGNED_OUT);
+  const cancelSignIn = () =>
+    machine.from(['otherAccount', 'otherDevice', 'applying'], (state) =>
+      state.status === 'applying' ? withdraw(context, state) : SIGNED_OUT,
+    );
 
   async function cancelIfTooLate(error: unknown) {
     if (isRefusal(error, 'UNAUTHORIZED')) await cancelSignIn();
     throw error;
+  }
+
+  /** Two steps, so that a second try after a lost answer offers the same keys. */
+  async function joinWithNewKeys(join: (attempt: Attempt) => Promise<ClientState>) {
+    await machine.from(['otherDevice'], ({ attempt }) => withNewKeys(context, attempt));
+    await machine.from(['otherDevice'], ({ attempt }) => join(attempt)).catch(cancelIfTooLate);
   }
 
   const takeAccount = (ask: (api: Api) => Promise<Account>) =>
@@ -53,14 +67,14 @@ export function createClient(parts: ClientParts) {
       machine
         .from(['otherAccount'], ({ verified }) => installAndRegister(context, verified))
         .catch(cancelIfTooLate),
-    startOver: async () => {
-      // Two steps, so that a second try after a lost answer offers the same keys.
-      await machine.from(['otherDevice'], ({ attempt }) => withNewKeys(context, attempt));
-      await machine
-        .from(['otherDevice'], ({ attempt }) => register(context, attempt, { startOver: true }))
-        .catch(cancelIfTooLate);
-    },
+    startOver: () => joinWithNewKeys((attempt) => register(context, attempt, { startOver: true })),
+    /** `name` is what my other devices will call this one. */
+    applyForLink: (name: string) =>
+      joinWithNewKeys((attempt) => applyForLink(context, attempt, name)),
+    skipHandover: () => machine.from(['inheriting'], (state) => settleIn(context, state)),
     cancelSignIn,
+    signOut: () => machine.from(['signedIn'], (state) => signOut(context, state)),
+    deleteAccount: () => machine.from(['signedIn'], (state) => closeAccount(context, state)),
     refreshAccount: () => takeAccount((api) => api.call(getAccount, {})),
     updateAccount: (changes: AccountChanges) =>
       takeAccount((api) => api.call(updateAccount, changes)),

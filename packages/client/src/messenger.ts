@@ -6,6 +6,7 @@ import { createReceipts } from './conversations/receipts';
 import { createTyping } from './conversations/typing';
 import { createCore, type Session } from './core';
 import { Devices } from './devices/devices';
+import { createOwnDevices } from './devices/own-devices';
 import { createDirectChannel } from './direct/channel';
 import { createGroups } from './groups/groups';
 import { createMedia } from './media/media';
@@ -26,6 +27,7 @@ export async function createMessenger(session: Session) {
   const conversations = createConversations(core, receipts, groups);
   const typing = createTyping(core, devices, receipts);
   const media = createMedia(core, messages);
+  const ownDevices = createOwnDevices(core, devices, groups);
   showExpiry(core);
 
   const channels = { direct: createDirectChannel(core, devices), group: groupChannel };
@@ -37,6 +39,7 @@ export async function createMessenger(session: Session) {
   return {
     contacts,
     devices,
+    ownDevices,
     conversations,
     messages,
     media,

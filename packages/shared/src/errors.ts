@@ -1,4 +1,5 @@
 import { accountErrors } from './accounts/errors';
+import { deviceErrors } from './devices/errors';
 import { groupErrors } from './groups/errors';
 import { mediaErrors } from './media/errors';
 import { messageErrors } from './messages/errors';
@@ -15,6 +16,7 @@ const ERRORS = {
   INTERNAL: [500, 'The server failed.'],
   UNREACHABLE: [503, 'The server cannot be reached.'],
   ...accountErrors,
+  ...deviceErrors,
   ...relayErrors,
   ...messageErrors,
   ...groupErrors,

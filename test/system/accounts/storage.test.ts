@@ -17,7 +17,7 @@ async function withHistory() {
 async function endSessionOf(person) {
   await server.db.delete(sessions).where(eq(sessions.userId, person.userId));
   person.network.dropSockets();
-  await expect.poll(() => person.state).toEqual({ status: 'signedOut', expired: true });
+  await expect.poll(() => person.state).toEqual({ status: 'signedOut', cause: 'expired' });
 }
 
 it('stores no token, name or ID in the clear', async () => {

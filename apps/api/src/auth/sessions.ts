@@ -22,7 +22,7 @@ export async function startSession(context: Context, userId: string): Promise<Ve
 async function markSeen({ clock }: Context, db: Database, deviceId: string) {
   const lastSeenAt = clock();
   const expiresAt = lastSeenAt + SESSION_IDLE_LIFETIME_MS;
-  await db.update(devices).set({ lastSeenAt }).where(eq(devices.id, deviceId));
+  await db.update(devices).set({ lastSeenAt, signedOut: false }).where(eq(devices.id, deviceId));
   await db.update(sessions).set({ expiresAt }).where(eq(sessions.deviceId, deviceId));
 }
 

@@ -4,6 +4,7 @@ import { chats, picker } from './en/chats';
 import { common, commonErrors, tabs } from './en/common';
 import { contacts } from './en/contacts';
 import { conversation, conversationErrors } from './en/conversation';
+import { deviceErrors, devices } from './en/devices';
 import { groupErrors } from './en/group-errors';
 import { groups } from './en/groups';
 import { me } from './en/me';
@@ -14,6 +15,7 @@ const errors = {
   ...accountErrors,
   ...commonErrors,
   ...conversationErrors,
+  ...deviceErrors,
   ...groupErrors,
   ...mediaErrors,
 } satisfies Record<ErrorCode, string>;
@@ -23,6 +25,7 @@ export const english = {
   common,
   contacts,
   conversation,
+  devices,
   errors,
   groups,
   me,

@@ -64,10 +64,17 @@ export async function loadInstallation(parts: ClientParts): Promise<Installation
   return { identity: await loadIdentity(parts, owner.userId), storageKey, wasUsed: owner.wasUsed };
 }
 
+/** The store goes first, which leaves a fresh install even if the rest is cut short. */
+export async function eraseInstallation({ sql, files, keyStore }: ClientParts) {
+  await eraseStore(sql);
+  await files.remove(ALL_ATTACHMENTS);
+  await keyStore.remove(DEVICE_KEYS);
+  await keyStore.remove(STORAGE_KEY);
+}
+
 /** Erases whatever this device holds, and makes it a new device of the account. */
 export async function installFor(parts: ClientParts, userId: string): Promise<Installation> {
-  await eraseStore(parts.sql);
-  await parts.files.remove(ALL_ATTACHMENTS);
+  await eraseInstallation(parts);
   const storageKey = parts.primitives.randomBytes(KEY_BYTES);
   await parts.keyStore.set(STORAGE_KEY, JSON.stringify({ version: 1, key: toBase64(storageKey) }));
   const identity = await renewIdentity(parts, userId);

@@ -12,6 +12,7 @@ import { toBase64 } from '@waxwing/shared/bytes';
 import { isRefusal } from '@waxwing/shared/errors';
 import { randomId } from './random-id';
 import { installFor, loadInstallation, markUsed, renewIdentity } from './installation';
+import { eraseIfRevoked } from './leaving';
 import { AccountSession, type SessionContext } from './session';
 import { openSession } from './signed-in';
 import type { Attempt, ClientState } from './state';
@@ -34,6 +35,7 @@ export async function checkCode(
   const verified = await http.send(verifyCode, { ...input, attemptId: randomId(parts.primitives) });
 
   if (installation?.identity.userId === verified.userId) {
+    if (await eraseIfRevoked(context, installation)) return installAndRegister(context, verified);
     return register(context, { verified, installation, hasNewKeys: false }, { startOver: false });
   }
   if (installation?.wasUsed) return { status: 'otherAccount', verified };
@@ -56,19 +58,22 @@ export async function withNewKeys(
   return { status: 'otherDevice', attempt: { ...attempt, installation, hasNewKeys: true } };
 }
 
+/** This device's keys, with the proof that whoever holds the session holds them. */
+export async function introduce({ parts }: SessionContext, { verified, installation }: Attempt) {
+  const { keys } = installation.identity;
+  return {
+    list: await signRootList(parts.primitives, keys, verified.userId),
+    proof: toBase64(await proveSession(parts.primitives, keys, verified.sessionId)),
+  };
+}
+
 export async function register(
   context: SessionContext,
   attempt: Attempt,
   { startOver }: { startOver: boolean },
 ): Promise<ClientState> {
-  const { primitives } = context.parts;
   const { userId, sessionId, ...credentials } = attempt.verified;
-  const { keys } = attempt.installation.identity;
-  const registration = {
-    list: await signRootList(primitives, keys, userId),
-    proof: toBase64(await proveSession(primitives, keys, sessionId)),
-    startOver,
-  };
+  const registration = { ...(await introduce(context, attempt)), startOver };
   try {
     const account = await context.http.send(registerDevice, registration, credentials.accessToken);
     const session = new AccountSession(context, attempt.installation, { credentials, account });

@@ -1,8 +1,11 @@
 import type { Account } from '@waxwing/shared/accounts/profile';
 import { delay, noop } from 'es-toolkit';
 import { backoffMs } from '../alarm';
+import { reportFault } from '../faults';
 import { createMessenger } from '../messenger';
 import { loadInstallation, unlockStore } from './installation';
+import { eraseIfRevoked } from './leaving';
+import { applicantApi, applicationSlot, inheritanceSlot } from './link-records';
 import { loadSession } from './saved-session';
 import { AccountSession, type SessionContext } from './session';
 import { SIGNED_OUT, WITH_SESSION, type ClientState, type StateOf } from './state';
@@ -18,17 +21,31 @@ export async function openSession(
   const { account, api, installation } = session;
   if (!account.nickname) return { status: 'settingUp', session, account };
   const store = await unlockStore(parts, installation.storageKey);
+  const inheritance = await store.get(inheritanceSlot);
+  if (inheritance) return { status: 'inheriting', session, store, inheritance, brokenOff: false };
   const messenger = await createMessenger({ parts, identity: installation.identity, api, store });
   return { status: 'signedIn', session, account, messenger };
 }
 
 async function resume(context: SessionContext): Promise<ClientState> {
   const installation = await loadInstallation(context.parts);
-  const saved = installation && (await loadSession(context.parts, installation));
-  return saved
-    ? openSession(context, new AccountSession(context, installation, saved))
-    : SIGNED_OUT;
+  if (!installation) return SIGNED_OUT;
+  const saved = await loadSession(context.parts, installation);
+  if (saved) return openSession(context, new AccountSession(context, installation, saved));
+
+  const store = await unlockStore(context.parts, installation.storageKey);
+  const application = await store.get(applicationSlot);
+  if (application?.deviceId !== installation.identity.deviceId) return SIGNED_OUT;
+  const api = applicantApi(context, store, application);
+  return { status: 'applying', installation, store, api, application };
 }
+
+const checkForRevocation = (context: SessionContext, machine: StateMachine) =>
+  machine.from(['signedOut'], async (state) => {
+    const installation = await loadInstallation(context.parts);
+    const wasErased = installation?.wasUsed && (await eraseIfRevoked(context, installation));
+    return wasErased ? { status: 'signedOut', cause: 'revoked' } : state;
+  });
 
 /** Picks up where the device left off, without the network, however long its storage is locked. */
 export async function start(context: SessionContext, machine: StateMachine) {
@@ -36,6 +53,7 @@ export async function start(context: SessionContext, machine: StateMachine) {
   for (let failures = 1; !signal.aborted; failures++) {
     try {
       await machine.from(['starting'], () => resume(context));
+      await checkForRevocation(context, machine).catch(reportFault);
       return;
     } catch (fault) {
       await machine.from(['starting'], () => ({ status: 'starting', fault }));
@@ -54,11 +72,16 @@ export async function withAccount(
 }
 
 /** Only the tokens go. Nothing that the server says can erase keys or history. */
-export async function expire(machine: StateMachine, session: AccountSession) {
-  await machine.from(WITH_SESSION, async (state) => {
+export async function expire(
+  context: SessionContext,
+  machine: StateMachine,
+  session: AccountSession,
+) {
+  await machine.from([...WITH_SESSION, 'inheriting'], async (state) => {
     if (state.session !== session) return state;
     await session.end();
     if (state.status === 'signedIn') await state.messenger.close();
-    return { status: 'signedOut', expired: true };
+    return { status: 'signedOut', cause: 'expired' };
   });
+  await checkForRevocation(context, machine);
 }

@@ -1,21 +1,25 @@
 import {
   compareChains,
-  signRootList,
+  extendChain,
+  isListed,
+  signDeviceList,
   verifyChain,
   type DeviceChain,
 } from '@waxwing/crypto/devices/chain';
 import { fingerprint, safetyCode } from '@waxwing/crypto/devices/fingerprint';
-import type { PublicDevice } from '@waxwing/crypto/devices/keys';
+import type { PublicDevice, PublicKeys } from '@waxwing/crypto/devices/keys';
+import type { SignedDeviceList } from '@waxwing/shared/accounts/device-list';
 import { getDeviceLists } from '@waxwing/shared/accounts/endpoints';
 import { devicesChanged } from '@waxwing/shared/accounts/events';
-import { Refusal } from '@waxwing/shared/errors';
+import { revokeDevices } from '@waxwing/shared/devices/endpoints';
+import { isRefusal, Refusal } from '@waxwing/shared/errors';
 import { MINUTE_MS } from '@waxwing/shared/time';
 import { Mutex } from 'async-mutex';
 import { memoize } from 'es-toolkit';
 import { acquaintances } from '../contacts/shelf';
 import type { Core } from '../core';
 import type { Transaction } from '../store/transaction';
-import { readFormerDevices, readPin, stalePins, writePin } from './pins';
+import { readFormerDevices, readOwnChain, readPin, stalePins, writePin } from './pins';
 
 /** Our reading of the server's clock may lag the times that it puts on envelopes. */
 const CLOCK_SLACK_MS = MINUTE_MS;
@@ -68,6 +72,36 @@ export class Devices {
     return (await find()) ?? this.turnsOf(userId).runExclusive(askServer);
   }
 
+  /** Signs my account's next list, unless it would change nothing, and pins it once published. */
+  changeOwn(
+    choose: (listed: PublicDevice[]) => PublicKeys[],
+    publish: (list: SignedDeviceList, head: string) => Promise<unknown>,
+  ) {
+    const { primitives } = this.core.parts;
+    const { userId, deviceId, keys } = this.core.identity;
+    return this.turnsOf(userId).runExclusive(async () => {
+      const before = await this.fetch(userId);
+      const devices = choose(before.devices);
+      if (devices.length === before.devices.length) return;
+      const list = await signDeviceList(primitives, keys, {
+        userId,
+        previous: before.head,
+        devices,
+      });
+      const after = await extendChain(primitives, userId, before, list);
+      await publish(list, after.head);
+      if (isListed(after, deviceId))
+        await this.core.store.write((tx) => this.pin(tx, userId, after));
+    });
+  }
+
+  revokeOwn(isRevoked: (deviceId: string) => boolean) {
+    return this.changeOwn(
+      (listed) => listed.filter(({ id }) => !isRevoked(id)),
+      (list) => this.core.api.call(revokeDevices, { list }),
+    );
+  }
+
   async fingerprint() {
     return fingerprint(await this.known(this.core.identity.userId));
   }
@@ -86,33 +120,33 @@ export class Devices {
   }
 
   private async load(userId: string) {
-    const stored = await readPin(this.core.store, userId);
-    const chain = userId === this.core.identity.userId ? await this.ownChain(stored) : stored;
+    const { store, parts, identity } = this.core;
+    const chain =
+      userId === identity.userId
+        ? await readOwnChain(store, parts.primitives, identity)
+        : await readPin(store, userId);
     if (chain) this.pinned.set(userId, chain);
     return chain;
   }
 
-  /** Never taken on first sight, or the server could pass a reader off as another device of mine. */
-  private async ownChain(stored?: DeviceChain) {
-    const { primitives } = this.core.parts;
-    const { userId, deviceId, keys } = this.core.identity;
-    if (stored?.devices.some(({ id }) => id === deviceId)) return stored;
-    return verifyChain(primitives, userId, [await signRootList(primitives, keys, userId)]);
+  private async pin(tx: Transaction, userId: string, chain: DeviceChain) {
+    await writePin(tx, userId, chain, this.core.now());
+    tx.afterCommit(() => this.pinned.set(userId, chain));
   }
 
   private async fetch(userId: string, changedAt?: number) {
-    const { api, parts, identity, store, now } = this.core;
+    const { api, parts, identity, store } = this.core;
     const { lists } = await api.call(getDeviceLists, { userId });
     const offered = await verifyChain(parts.primitives, userId, lists);
     const before = await this.load(userId);
     const change = before && compareChains(before, offered);
-    if (change === 'replaced' && userId === identity.userId) throw new Refusal('BAD_DEVICE_LIST');
-
     const chain = before && change === 'known' ? before : offered;
+    const mayBeMine = change !== 'replaced' && isListed(chain, identity.deviceId);
+    if (userId === identity.userId && !mayBeMine) throw new Refusal('BAD_DEVICE_LIST');
+
     await store.write(async (tx) => {
       if (change === 'replaced') await this.announceChange(tx, userId, changedAt);
-      await writePin(tx, userId, chain, now());
-      tx.afterCommit(() => this.pinned.set(userId, chain));
+      await this.pin(tx, userId, chain);
     });
     return chain;
   }
@@ -136,7 +170,10 @@ export class Devices {
   private async refreshChanged(userId: string, changedAt: number) {
     const { store } = this.core;
     if ((await store.get(acquaintances, userId))?.state === 'blocked') return;
-    await this.refresh(userId, changedAt);
+    await this.refresh(userId, changedAt).catch((error: unknown) => {
+      const isDeleted = isRefusal(error, 'NOT_FOUND');
+      if (!isDeleted) throw error;
+    });
     await store.write(async (tx) => {
       if ((await tx.get(stalePins, userId))?.changedAt === changedAt) tx.delete(stalePins, userId);
     });

@@ -1,8 +1,15 @@
-import type { DeviceChain } from '@waxwing/crypto/devices/chain';
+import {
+  isListed,
+  signRootList,
+  verifyChain,
+  type DeviceChain,
+} from '@waxwing/crypto/devices/chain';
 import type { PublicDevice } from '@waxwing/crypto/devices/keys';
+import type { Primitives } from '@waxwing/crypto/primitives';
 import { fromBase64, toBase64 } from '@waxwing/shared/bytes';
 import { ENVELOPE_LIFETIME_MS } from '@waxwing/shared/relay/limits';
 import { differenceBy } from 'es-toolkit';
+import type { Identity } from '../account/identity';
 import type { Reader, Shelf } from '../store/shelf';
 import type { Transaction } from '../store/transaction';
 
@@ -22,6 +29,13 @@ export const pins: Shelf<Pin> = { name: 'pins', keyOf: ({ userId }) => userId };
 export const stalePins: Shelf<{ userId: string; changedAt: number }> = {
   name: 'stale-pins',
   keyOf: ({ userId }) => userId,
+};
+
+/** Devices that have left any pin, until the sessions with them have been deleted. */
+export const departures: Shelf<{ deviceId: string; noticedAt: number }> = {
+  name: 'departed-devices',
+  keyOf: ({ deviceId }) => deviceId,
+  rankOf: ({ noticedAt }) => noticedAt,
 };
 
 const loadDevice = ({ id, signingKey, agreementKey }: StoredDevice): PublicDevice => ({
@@ -46,6 +60,14 @@ export async function readPin(reader: Reader, userId: string): Promise<DeviceCha
   return { hashes, root, head, devices: devices.map(loadDevice) };
 }
 
+/** Never taken on first sight, or the server could pass a reader off as another device of mine. */
+export async function readOwnChain(reader: Reader, primitives: Primitives, identity: Identity) {
+  const { userId, deviceId, keys } = identity;
+  const stored = await readPin(reader, userId);
+  if (stored && isListed(stored, deviceId)) return stored;
+  return verifyChain(primitives, userId, [await signRootList(primitives, keys, userId)]);
+}
+
 export async function readFormerDevices(reader: Reader, userId: string, now: number) {
   const former = recentlyLeft(await reader.get(pins, userId), now);
   return former.map(({ device, noticedAt }) => ({ device: loadDevice(device), noticedAt }));
@@ -60,4 +82,5 @@ export async function writePin(tx: Transaction, userId: string, chain: DeviceCha
     ...left.map((device) => ({ device, noticedAt: now })),
   ];
   tx.put(pins, { ...chain, userId, devices, former });
+  for (const { id } of left) tx.put(departures, { deviceId: id, noticedAt: now });
 }

@@ -1,4 +1,4 @@
-import type { DeviceChain } from '@waxwing/crypto/devices/chain';
+import { isListed, type DeviceChain } from '@waxwing/crypto/devices/chain';
 import type { PublicDevice } from '@waxwing/crypto/devices/keys';
 import { decode } from '@waxwing/crypto/encoding';
 import { CryptoError } from '@waxwing/crypto/errors';
@@ -44,7 +44,7 @@ async function accept(
   if (!isMine) {
     if (to !== direct.identity.userId) return undefined;
     // A device that has since been replaced names its own chain, and that change is shown already.
-    if (theirs.devices.some(({ id }) => id === device.id)) {
+    if (isListed(theirs, device.id)) {
       await checkList(direct, tx, { chatId: from, ownerId: from }, theirs.hashes, fromList);
     }
     await checkList(direct, tx, { chatId: from, ownerId: to }, mine.hashes, toList);

@@ -14,7 +14,7 @@ export interface Intake {
   handlers: Handlers;
 }
 
-const cursorsOf = (deviceId: string): Shelf<{ stream: string; seq: number }> => ({
+export const cursorsOf = (deviceId: string): Shelf<{ stream: string; seq: number }> => ({
   name: `cursors/${deviceId}`,
   keyOf: ({ stream }) => stream,
 });

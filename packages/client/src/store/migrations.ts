@@ -7,8 +7,13 @@ const STEPS: readonly (readonly string[])[] = [
       shelf TEXT NOT NULL, key TEXT NOT NULL, rank INTEGER NOT NULL, sealed TEXT NOT NULL,
       PRIMARY KEY (shelf, key))`,
     'CREATE INDEX records_in_order ON records (shelf, rank, key)',
+    `CREATE TABLE snapshot (
+      position INTEGER PRIMARY KEY, section INTEGER NOT NULL,
+      shelf TEXT NOT NULL, key TEXT NOT NULL, rank INTEGER NOT NULL, sealed TEXT NOT NULL)`,
   ],
 ];
+
+export const STORE_FORMAT = STEPS.length;
 
 export async function migrate(sql: Sql) {
   await sql.batch([['CREATE TABLE IF NOT EXISTS migrations (step INTEGER PRIMARY KEY)', []]]);

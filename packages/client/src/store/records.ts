@@ -17,9 +17,14 @@ const failAsStorage = (cause: unknown) => {
   throw new StorageError('The local database failed.', { cause });
 };
 
-interface Row {
+export interface Row {
   key: string;
   sealed: string;
+}
+
+export interface PlacedRecord extends Required<Place> {
+  shelf: string;
+  value: unknown;
 }
 
 function bound(operator: '<' | '>', place?: Place): SqlStatement {
@@ -81,7 +86,7 @@ export class Records extends Reader {
 
   protected async save(changes: readonly ShelfChanges[]) {
     const statements = await Promise.all(changes.map((change) => this.statementsFor(change)));
-    await this.sql.batch(statements.flat()).catch(failAsStorage);
+    await this.batch(statements.flat());
   }
 
   private async statementsFor({ shelf, clearedUpTo, put, deleted }: ShelfChanges) {
@@ -95,15 +100,25 @@ export class Records extends Reader {
     for (const key of deleted) {
       statements.push(['DELETE FROM records WHERE shelf = ? AND key = ?', [shelf.name, key]]);
     }
-    for (const values of chunk(put, ROWS_PER_STATEMENT)) {
-      const rows = await Promise.all(values.map((value) => this.seal(shelf, value)));
+    const placed = put.map((value) => ({ shelf: shelf.name, ...placeOf(shelf, value), value }));
+    return [...statements, ...(await this.insertsFor(placed))];
+  }
+
+  protected async insertsFor(records: readonly PlacedRecord[]) {
+    const statements: SqlStatement[] = [];
+    for (const some of chunk(records, ROWS_PER_STATEMENT)) {
+      const rows = await Promise.all(some.map((record) => this.seal(record)));
       const slots = rows.map(() => '(?, ?, ?, ?)').join();
       statements.push([`INSERT OR REPLACE INTO records VALUES ${slots}`, rows.flat()]);
     }
     return statements;
   }
 
-  private query<Found>(...statement: SqlStatement) {
+  protected batch(statements: readonly SqlStatement[]) {
+    return this.sql.batch(statements).catch(failAsStorage);
+  }
+
+  protected query<Found>(...statement: SqlStatement) {
     return this.sql.query<Found>(...statement).catch(failAsStorage);
   }
 
@@ -116,18 +131,17 @@ export class Records extends Reader {
       `SELECT key, sealed FROM records WHERE shelf = ? ${clause}`,
       [shelf.name, ...parameters],
     );
-    return Promise.all(rows.map((row) => this.open(shelf, row))).catch(failAsStorage);
+    return Promise.all(rows.map((row) => this.open<Value>(shelf.name, row))).catch(failAsStorage);
   }
 
-  private async seal(shelf: Shelf<unknown>, value: unknown) {
-    const { key, rank } = placeOf(shelf, value);
+  private async seal({ shelf, key, rank, value }: PlacedRecord) {
     const nonce = this.primitives.randomBytes(NONCE_BYTES);
     const plaintext = toUtf8(JSON.stringify(value));
     const ciphertext = await this.primitives.encrypt(this.inputFor(shelf, key, nonce), plaintext);
-    return [shelf.name, key, rank, toBase64(concatBytes(SEAL_VERSION, nonce, ciphertext))];
+    return [shelf, key, rank, toBase64(concatBytes(SEAL_VERSION, nonce, ciphertext))];
   }
 
-  private async open<Value>(shelf: Shelf<Value>, { key, sealed }: Row) {
+  protected async open<Value>(shelf: string, { key, sealed }: Row) {
     const body = fromBase64(sealed).subarray(SEAL_VERSION.length);
     const input = this.inputFor(shelf, key, body.subarray(0, NONCE_BYTES));
     return JSON.parse(
@@ -135,8 +149,8 @@ export class Records extends Reader {
     ) as Value;
   }
 
-  private inputFor({ name }: Shelf<unknown>, key: string, nonce: Uint8Array) {
-    return { key: this.key, nonce, associatedData: toUtf8(JSON.stringify([name, key])) };
+  private inputFor(shelf: string, key: string, nonce: Uint8Array) {
+    return { key: this.key, nonce, associatedData: toUtf8(JSON.stringify([shelf, key])) };
   }
 }
 

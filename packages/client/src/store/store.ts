@@ -1,11 +1,12 @@
 import { Mutex } from 'async-mutex';
 import type { ClientParts, Sql } from '../parts';
 import { migrate } from './migrations';
-import { Records, StorageError } from './records';
+import { StorageError } from './records';
+import { DROP_SNAPSHOT, PortableRecords } from './snapshot';
 import { Transaction } from './transaction';
 
 /** The local database, which is the truth about everything that the app shows. */
-export class Store extends Records {
+export class Store extends PortableRecords {
   private readonly writer = new Mutex();
   private readonly listeners = new Set<(shelfNames: string[]) => void>();
   private closed = false;
@@ -54,5 +55,5 @@ export async function openStore(
 /** Deletes every record. It needs no key, so it also clears what can no longer be opened. */
 export async function eraseStore(sql: Sql) {
   await migrate(sql);
-  await sql.batch([['DELETE FROM records', []]]);
+  await sql.batch([['DELETE FROM records', []], DROP_SNAPSHOT]);
 }

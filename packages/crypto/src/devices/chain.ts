@@ -23,6 +23,9 @@ export interface DeviceChain {
   devices: PublicDevice[];
 }
 
+export const isListed = ({ devices }: DeviceChain, deviceId: string) =>
+  devices.some(({ id }) => id === deviceId);
+
 interface ListContent {
   userId: string;
   /** The hash of the list before, or null for a root. */
@@ -81,7 +84,7 @@ async function readDevices(primitives: Primitives, userId: string, list: SignedD
   return devices;
 }
 
-async function extendChain(
+export async function extendChain(
   primitives: Primitives,
   userId: string,
   chain: DeviceChain | undefined,

@@ -49,3 +49,13 @@ export const verifySessionProof = (
   sessionId: string,
   proof: Uint8Array,
 ) => verify(primitives, device.signingKey, 'session proof', sessionId, proof);
+
+export const proveDeletion = (primitives: Primitives, keys: DeviceKeys, userId: string) =>
+  sign(primitives, keys.signing, 'account deletion', userId);
+
+export const verifyDeletionProof = (
+  primitives: Primitives,
+  signingKey: Uint8Array,
+  userId: string,
+  proof: Uint8Array,
+) => verify(primitives, signingKey, 'account deletion', userId, proof);

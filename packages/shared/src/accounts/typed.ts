@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Refusal } from '../errors';
 import { cleanName, fitsGraphemes, foldTyped } from '../text';
+import { idInLink } from './id-link';
 import {
   CODE_DIGITS,
   MAX_NICKNAME_GRAPHEMES,
@@ -21,7 +22,7 @@ export function parseCode(typed: string): string {
 }
 
 export function parsePublicId(typed: string): string {
-  const publicId = foldTyped(typed).replace(/^@\s*/, '');
+  const publicId = foldTyped(idInLink(typed) ?? typed).replace(/^@\s*/, '');
   if (!PUBLIC_ID.test(publicId)) throw new Refusal('BAD_ID');
   return publicId;
 }

@@ -20,6 +20,7 @@ export const devices = pgTable('devices', {
   userId: uuid('user_id').notNull(),
   identityKey: text('identity_key').notNull(),
   lastSeenAt: wholeNumber('last_seen_at').notNull(),
+  signedOut: boolean('signed_out').notNull().default(false),
 });
 
 export const deviceLists = pgTable('device_lists', {

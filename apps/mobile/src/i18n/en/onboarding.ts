@@ -3,7 +3,14 @@ export const onboarding = {
   address: 'Phone number or e-mail',
   sendCode: 'Send code',
   promise: 'No address book. No chat history on our servers.',
-  signedOut: 'You were signed out. Sign in again to get back to your chats.',
+  signedOut: {
+    expired: 'You were signed out. Sign in again to get back to your chats.',
+    revoked: 'This device was removed from your account, and its chats were erased.',
+    deleted: 'Your account was deleted.',
+    linkExpired: 'The link code expired. Sign in again for a new one.',
+    linkFailed:
+      'The link could not be verified. Remove this device on your other one, and try again.',
+  },
 
   codeTitle: 'Enter your code',
   codeSent: { email: 'We sent six digits by e-mail to', phone: 'We sent six digits by text to' },

@@ -31,7 +31,7 @@ function AddressForm() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const client = useClient();
-  const wasSignedOut = useClientState((state) => state.status === 'signedOut' && state.expired);
+  const cause = useClientState((state) => (state.status === 'signedOut' ? state.cause : undefined));
   const [typed, setTyped] = useState('');
   const send = useAction(() => client.requestCode(typed), {
     inline: true,
@@ -42,7 +42,7 @@ function AddressForm() {
     <>
       <TextField
         label={t('onboarding.address')}
-        hint={wasSignedOut ? t('onboarding.signedOut') : undefined}
+        hint={cause && t(`onboarding.signedOut.${cause}`)}
         error={send.error}
         value={typed}
         onChangeText={(text) => {

@@ -1,11 +1,9 @@
-import * as nodeCrypto from 'node:crypto';
 import { verifyChain } from '@waxwing/crypto/devices/chain';
 import { verifySessionProof, type PublicDevice } from '@waxwing/crypto/devices/keys';
-import { createNodePrimitives } from '@waxwing/crypto/node-primitives';
 import type { SignedDeviceList } from '@waxwing/shared/accounts/device-list';
 import { devicesChanged } from '@waxwing/shared/accounts/events';
 import type { Account } from '@waxwing/shared/accounts/profile';
-import { toBase64 } from '@waxwing/shared/bytes';
+import { fromBase64, toBase64 } from '@waxwing/shared/bytes';
 import { Refusal } from '@waxwing/shared/errors';
 import { eq } from 'drizzle-orm';
 import type { Session } from '../auth/authenticate';
@@ -13,25 +11,34 @@ import { bindSession } from '../auth/sessions';
 import type { Context } from '../context';
 import { deviceLists, devices } from '../db/schema/accounts';
 import type { Transaction } from '../db/transaction';
+import { primitives } from '../primitives';
 import { closeDevices } from '../relay/discard';
-import { readAccount } from './account';
-import { deviceIdsOf, lockUser, watcherDeviceIds } from './queries';
+import { readAccount } from '../users/account';
+import { deviceIdsOf, lockUser, watcherDeviceIds } from '../users/queries';
 
-const primitives = createNodePrimitives(nodeCrypto);
-
-interface Registration {
+interface Introduction {
   list: SignedDeviceList;
   proof: string;
-  startOver: boolean;
 }
 
-async function provenDevice(session: Session, { list, proof }: Registration) {
+export async function provenDevice(session: Session, { list, proof }: Introduction) {
   const chain = await verifyChain(primitives, session.userId, [list]).catch(() => undefined);
   const device = chain?.devices[0];
-  const signature = Buffer.from(proof, 'base64');
-  if (device && (await verifySessionProof(primitives, device, session.id, signature)))
-    return device;
-  throw new Refusal('BAD_DEVICE_LIST');
+  if (!device || !(await verifySessionProof(primitives, device, session.id, fromBase64(proof)))) {
+    throw new Refusal('BAD_DEVICE_LIST');
+  }
+  return device;
+}
+
+export async function addDevice(
+  { relay, clock }: Context,
+  tx: Transaction,
+  userId: string,
+  { id, signingKey }: PublicDevice,
+) {
+  const identityKey = toBase64(signingKey);
+  await tx.insert(devices).values({ id, userId, identityKey, lastSeenAt: clock() });
+  await relay.openDevice(tx, id);
 }
 
 /** Makes `device` the account's only one, under a new root. */
@@ -44,19 +51,15 @@ async function startChain(
   await tx.delete(devices).where(eq(devices.userId, userId));
   await tx.delete(deviceLists).where(eq(deviceLists.userId, userId));
 
-  const identityKey = toBase64(device.signingKey);
-  await tx
-    .insert(devices)
-    .values({ id: device.id, userId, identityKey, lastSeenAt: context.clock() });
+  await addDevice(context, tx, userId, device);
   await tx.insert(deviceLists).values({ userId, position: 0, list });
-  await context.relay.openDevice(tx, device.id);
   await context.relay.append(tx, await watcherDeviceIds(tx, userId), devicesChanged, { userId });
 }
 
 export async function admitDevice(
   context: Context,
   session: Session,
-  registration: Registration,
+  registration: Introduction & { startOver: boolean },
 ): Promise<Account> {
   const { userId } = session;
   const device = await provenDevice(session, registration);
@@ -65,23 +68,13 @@ export async function admitDevice(
 
   await context.transact(async (tx) => {
     await lockUser(tx, userId);
-    const listed = await deviceIdsOf(tx, [userId]);
-    if (!listed.includes(device.id)) {
-      if (listed.length > 0 && !registration.startOver) throw new Refusal('OTHER_DEVICE');
+    const listed = await tx.select().from(devices).where(eq(devices.userId, userId));
+    if (!listed.some(({ id }) => id === device.id)) {
+      const couldLink = listed.some(({ signedOut }) => !signedOut);
+      if (couldLink && !registration.startOver) throw new Refusal('OTHER_DEVICE');
       await startChain(context, tx, { userId, device, list: registration.list });
     }
     await bindSession(context, tx, session.id, device.id);
   });
   return readAccount(context, userId);
-}
-
-/** Open to all who know the account's id, since a former contact's last messages still need it. */
-export async function readDeviceLists({ db }: Context, userId: string) {
-  const rows = await db
-    .select({ list: deviceLists.list })
-    .from(deviceLists)
-    .where(eq(deviceLists.userId, userId))
-    .orderBy(deviceLists.position);
-  if (rows.length === 0) throw new Refusal('NOT_FOUND');
-  return { lists: rows.map(({ list }) => list) };
 }

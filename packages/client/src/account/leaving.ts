@@ -1,0 +1,65 @@
+import { isListed, verifyChain } from '@waxwing/crypto/devices/chain';
+import { proveDeletion } from '@waxwing/crypto/devices/keys';
+import { toBase64 } from '@waxwing/shared/bytes';
+import { deleteAccount, getRevocation, signOutLastDevice } from '@waxwing/shared/devices/endpoints';
+import { isRefusal } from '@waxwing/shared/errors';
+import { readOwnChain } from '../devices/pins';
+import { reportFault } from '../faults';
+import { eraseInstallation, unlockStore, type Installation } from './installation';
+import type { SessionContext } from './session';
+import { SIGNED_OUT, type ClientState, type StateOf } from './state';
+
+type SignedIn = StateOf<'signedIn'>;
+
+/** A request that ends the session is refused when it is repeated after a lost answer. */
+function ignoreEndedSession(error: unknown) {
+  if (!isRefusal(error, 'UNAUTHORIZED')) throw error;
+}
+
+async function erase({ parts }: SessionContext, { session, messenger }: SignedIn) {
+  await messenger.close();
+  await eraseInstallation(parts);
+  await session.end();
+}
+
+/** It needs the server, or my contacts would go on sealing to a device that is gone. */
+export async function signOut(context: SessionContext, state: SignedIn): Promise<ClientState> {
+  const { api, installation } = state.session;
+  const { userId, deviceId } = installation.identity;
+  const { devices } = state.messenger;
+  const leaveList = async () =>
+    (await devices.refresh(userId)).devices.length > 1
+      ? devices.revokeOwn((id) => id === deviceId)
+      : api.call(signOutLastDevice, {});
+  await leaveList().catch(ignoreEndedSession);
+  await erase(context, state);
+  return SIGNED_OUT;
+}
+
+export async function closeAccount(context: SessionContext, state: SignedIn): Promise<ClientState> {
+  const { session, messenger } = state;
+  const { userId, deviceId, keys } = session.installation.identity;
+  await messenger.groups.leaveAll();
+  // My other devices erase themselves for my signature, and never on the server's word.
+  await messenger.devices.revokeOwn((id) => id !== deviceId);
+  const proof = toBase64(await proveDeletion(context.parts.primitives, keys, userId));
+  await session.api.call(deleteAccount, { proof }).catch(ignoreEndedSession);
+  await erase(context, state);
+  return { status: 'signedOut', cause: 'deleted' };
+}
+
+async function isRevoked({ parts, http }: SessionContext, { identity, storageKey }: Installation) {
+  const { userId, deviceId } = identity;
+  const { lists } = await http.send(getRevocation, { deviceId });
+  const offered = await verifyChain(parts.primitives, userId, lists);
+  const store = await unlockStore(parts, storageKey);
+  const pinned = await readOwnChain(store, parts.primitives, identity);
+  return offered.hashes.includes(pinned.head) && !isListed(offered, deviceId);
+}
+
+/** Says whether it did. Only a chain that goes on from this device's own pin is proof. */
+export async function eraseIfRevoked(context: SessionContext, installation: Installation) {
+  const isProven = (await isRevoked(context, installation).catch(reportFault)) === true;
+  if (isProven) await eraseInstallation(context.parts);
+  return isProven;
+}

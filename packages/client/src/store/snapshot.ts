@@ -1,0 +1,71 @@
+import { takeWhile } from 'es-toolkit';
+import type { SqlStatement } from '../parts';
+import { Records, type PlacedRecord, type Row } from './records';
+
+/** Bounds one read where records are tiny. */
+const MAX_READ_ROWS = 2000;
+
+/** The shelf of that name, and those whose names go on from it with a slash. */
+const IN_FAMILY = 'shelf = ? OR (shelf > ? AND shelf < ?)';
+const boundsOf = (family: string) => [family, `${family}/`, `${family}/~`];
+
+export const DROP_SNAPSHOT: SqlStatement = ['DELETE FROM snapshot', []];
+
+export const familyOf = (shelf: string) => shelf.split('/', 1)[0];
+
+/** Moves whole families of shelves to another device, as they all stood at one moment. */
+export class PortableRecords extends Records {
+  /** Copies each section's families in one batch. Answers with how many records each section has. */
+  async takeSnapshot(sections: readonly (readonly string[])[]) {
+    const copies = sections.flatMap((families, section) =>
+      families.map((family): SqlStatement => [
+        `INSERT INTO snapshot (section, shelf, key, rank, sealed)
+         SELECT ?, shelf, key, rank, sealed FROM records WHERE ${IN_FAMILY}`,
+        [section, ...boundsOf(family)],
+      ]),
+    );
+    await this.batch([DROP_SNAPSHOT, ...copies]);
+    const counts = await this.query<{ section: number; count: number }>(
+      'SELECT section, count(*) AS count FROM snapshot GROUP BY section',
+      [],
+    );
+    return sections.map((_, index) => counts.find(({ section }) => section === index)?.count ?? 0);
+  }
+
+  /** The records after the first `from`, up to `to`, that take about so much room. At least one. */
+  async readSnapshot(from: number, to: number, characters: number): Promise<PlacedRecord[]> {
+    const span = 'FROM snapshot WHERE position > ? AND position <= ? ORDER BY position';
+    const sizes = await this.query<{ size: number }>(`SELECT length(sealed) AS size ${span}`, [
+      from,
+      Math.min(to, from + MAX_READ_ROWS),
+    ]);
+    let room = characters;
+    const count = Math.max(1, takeWhile(sizes, ({ size }) => (room -= size) >= 0).length);
+    const rows = await this.query<Row & { shelf: string; rank: number }>(
+      `SELECT shelf, key, rank, sealed ${span}`,
+      [from, from + count],
+    );
+    return Promise.all(
+      rows.map(async ({ sealed, ...place }) => ({
+        ...place,
+        value: await this.open(place.shelf, { key: place.key, sealed }),
+      })),
+    );
+  }
+
+  dropSnapshot() {
+    return this.batch([DROP_SNAPSHOT]);
+  }
+
+  /** Bypasses the writer and its listeners, so it is only for a store that no messenger has open. */
+  async restore(records: readonly PlacedRecord[]) {
+    await this.batch(await this.insertsFor(records));
+  }
+
+  /** Undoes `restore`, on the same terms. */
+  discardFamilies(families: readonly string[]) {
+    return this.batch(
+      families.map((family) => [`DELETE FROM records WHERE ${IN_FAMILY}`, boundsOf(family)]),
+    );
+  }
+}
