@@ -11,6 +11,8 @@ export type BrowserPhone = Awaited<ReturnType<typeof openPhone>>;
 export const PHONE_DEFAULTS: PhoneOptions = {
   viewport: { width: 390, height: 780 },
   colorScheme: 'light',
+  // Waiting for animations is most of a test's time. A test of motion asks for it.
+  reducedMotion: 'reduce',
   locale: 'en-GB',
   timezoneId: 'UTC',
   permissions: ['clipboard-read', 'clipboard-write'],
