@@ -39,7 +39,7 @@ export async function signOut(context: SessionContext, state: SignedIn): Promise
 export async function closeAccount(context: SessionContext, state: SignedIn): Promise<ClientState> {
   const { session, messenger } = state;
   const { userId, deviceId, keys } = session.installation.identity;
-  await messenger.groups.leaveAll();
+  await messenger.groups.handOverAll();
   // My other devices erase themselves for my signature, and never on the server's word.
   await messenger.devices.revokeOwn((id) => id !== deviceId);
   const proof = toBase64(await proveDeletion(context.parts.primitives, keys, userId));
