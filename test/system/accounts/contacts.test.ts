@@ -15,6 +15,8 @@ const profileOf = ({ userId, publicId, nickname }) => ({
   publicId,
   nickname,
   avatarId: null,
+  tier: 'none',
+  tierExpiresAt: null,
 });
 const refusalOf = (promise) => promise.then(expect.unreachable, (refusal) => refusal.body);
 

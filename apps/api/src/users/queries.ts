@@ -10,7 +10,7 @@ export type User = typeof users.$inferSelect;
 
 /** What others may see of a user: of a row, or of the table as a selection. */
 export const profileOf = <Source extends User | typeof users>(user: Source) =>
-  pick(user, ['id', 'publicId', 'nickname', 'avatarId']);
+  pick(user, ['id', 'publicId', 'nickname', 'avatarId', 'tier', 'tierExpiresAt']);
 
 /** Changes to an account's profile, devices and contacts take turns on its row. */
 export async function lockUser(tx: Transaction, userId: string): Promise<User> {

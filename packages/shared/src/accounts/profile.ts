@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { badge } from '../billing/tiers';
 import { uuid } from '../fields';
 
 /** What others see of an account. */
-export const profile = z.object({
+export const profile = badge.extend({
   id: uuid,
   publicId: z.string(),
   nickname: z.string(),

@@ -1,5 +1,6 @@
 import type { SignedDeviceList } from '@waxwing/shared/accounts/device-list';
 import type { WhoCanAddMe } from '@waxwing/shared/accounts/profile';
+import type { Tier } from '@waxwing/shared/billing/tiers';
 import type { ContactState } from '@waxwing/shared/contacts/contact';
 import { boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { wholeNumber } from './columns';
@@ -12,6 +13,8 @@ export const users = pgTable('users', {
   nickname: text('nickname').notNull().default(''),
   avatarId: uuid('avatar_id'),
   whoCanAddMe: text('who_can_add_me').$type<WhoCanAddMe>().notNull().default('anyone'),
+  tier: text('tier').$type<Tier>().notNull().default('none'),
+  tierExpiresAt: wholeNumber('tier_expires_at'),
   createdAt: wholeNumber('created_at').notNull(),
 });
 
