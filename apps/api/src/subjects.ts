@@ -15,6 +15,8 @@ import { servePrekeys } from './routes/prekeys';
 import type { Router } from './routes/router';
 import { serveSignals } from './routes/signals';
 import { serveUsers } from './routes/users';
+import { serveWallet } from './routes/wallet';
+import { walletJobs } from './wallet/expiry';
 import type { SocketRequests } from './ws/requests';
 
 export interface Wiring {
@@ -34,6 +36,7 @@ export function serveSubjects({ context, parts, router, requests }: Wiring) {
   serveSignals(requests, context);
   serveGroups(router, requests, context);
   serveMedia(router, context);
+  serveWallet(router, requests, context);
 }
 
 /** Everything that it does unasked. */
@@ -43,4 +46,5 @@ export const jobsOf = (context: Context): Job[] => [
   ...deviceJobs(context),
   ...groupJobs(context),
   ...mediaJobs(context),
+  ...walletJobs(context),
 ];

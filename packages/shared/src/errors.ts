@@ -4,6 +4,7 @@ import { groupErrors } from './groups/errors';
 import { mediaErrors } from './media/errors';
 import { messageErrors } from './messages/errors';
 import { relayErrors } from './relay/errors';
+import { walletErrors } from './wallet/errors';
 
 /** Each code with its HTTP status and a line for developers. The app words its own, by code. */
 const ERRORS = {
@@ -21,6 +22,7 @@ const ERRORS = {
   ...messageErrors,
   ...groupErrors,
   ...mediaErrors,
+  ...walletErrors,
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -10,6 +10,7 @@ import { groups } from './en/groups';
 import { me } from './en/me';
 import { media, mediaErrors, permissions } from './en/media';
 import { onboarding } from './en/onboarding';
+import { wallet, walletErrors } from './en/wallet';
 
 const errors = {
   ...accountErrors,
@@ -18,6 +19,7 @@ const errors = {
   ...deviceErrors,
   ...groupErrors,
   ...mediaErrors,
+  ...walletErrors,
 } satisfies Record<ErrorCode, string>;
 
 export const english = {
@@ -34,4 +36,5 @@ export const english = {
   permissions,
   picker,
   tabs,
+  wallet,
 };

@@ -1,0 +1,22 @@
+import { MAX_BAG_COINS, MAX_BAG_SHARES, MAX_NOTE_GRAPHEMES } from '@waxwing/shared/wallet/limits';
+
+export const wallet = {
+  coins: 'Coins',
+} as const;
+
+export const walletErrors = {
+  AMBIGUOUS_NUMBER: 'That mark could be a decimal point. Type the digits alone.',
+  BAD_BAG_COINS: `A bag holds 1 to ${MAX_BAG_COINS.toLocaleString('en')} coins.`,
+  BAD_BAG_SHARES: `A bag has 1 to ${MAX_BAG_SHARES} shares.`,
+  BAG_NOT_FOR_YOU: 'This bag is for those who have been members since it was sent.',
+  FEWER_COINS_THAN_SHARES: 'Each share needs at least 1 coin.',
+  GIFT_RESERVED: 'This gift needs a higher membership.',
+  GIFT_TO_SELF: 'Choose someone other than yourself.',
+  GIFT_UNAVAILABLE: 'This gift or its price has changed. Update Waxwing to send it.',
+  GIFT_UNDELIVERABLE: 'This gift could not be delivered. You were not charged.',
+  MORE_SHARES_THAN_MEMBERS: 'That is more shares than members.',
+  NOT_A_WHOLE_NUMBER: 'Enter a whole number, in digits.',
+  NOT_ENOUGH_COINS: 'You do not have enough coins.',
+  NOT_REVERSIBLE: 'This cannot be reversed.',
+  NOTE_TOO_LONG: `A note holds up to ${MAX_NOTE_GRAPHEMES} characters.`,
+} as const;
