@@ -33,7 +33,6 @@ export const groupErrors = {
   SLOW_MODE: 'Slow mode is on. Wait before you post again.',
   STALE_KEY: 'The group has just changed its key. Try again.',
   STALE_ROSTER: 'The group has just changed. Try again.',
-  STILL_IN_GROUPS: 'Leave your groups first, then try again.',
   TOO_MANY_GROUPS: `An account can be in up to ${MAX_GROUPS_PER_ACCOUNT} groups.`,
   TOO_MANY_LINKS: 'Revoke an invite link before you make another.',
 } as const;
