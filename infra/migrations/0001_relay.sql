@@ -4,6 +4,7 @@ CREATE TABLE streams (
   kind text NOT NULL CHECK (kind IN ('device', 'group')),
   head bigint NOT NULL DEFAULT 0,
   floor bigint NOT NULL DEFAULT 0,
+  message_floor bigint NOT NULL DEFAULT 0,
   last_sent_at bigint NOT NULL DEFAULT 0,
   revision integer NOT NULL DEFAULT 0
 ) WITH (fillfactor = 70);

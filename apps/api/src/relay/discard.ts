@@ -31,8 +31,11 @@ async function discard({ relay }: Context, tx: Transaction, rows: SQL | undefine
       DELETE FROM envelopes WHERE ${rows}
       RETURNING stream_id, seq, kind, id, sender_id, recipient_id, sent_at
     ), raised AS (
-      UPDATE streams SET floor = newest.seq
-      FROM (SELECT stream_id, max(seq) AS seq FROM gone GROUP BY 1) newest
+      UPDATE streams SET floor = newest.seq, message_floor = greatest(message_floor, newest.message)
+      FROM (
+        SELECT stream_id, max(seq) AS seq, max(seq) FILTER (WHERE kind = 'msg') AS message
+        FROM gone GROUP BY 1
+      ) newest
       WHERE streams.id = newest.stream_id
     )
     SELECT stream_id AS "deviceId", sender_id AS "senderId", recipient_id AS "recipientId",

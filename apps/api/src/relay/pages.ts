@@ -10,6 +10,7 @@ const PAGE_BYTES = 256 * 1024;
 interface Found extends Record<string, unknown> {
   head: string;
   floor: string;
+  messageFloor: string;
   seq: string | null;
   frame: string | null;
   lastFor: string[] | null;
@@ -17,7 +18,7 @@ interface Found extends Record<string, unknown> {
 
 async function readPage({ db, clock }: Context, stream: string, after: number) {
   const { rows: found } = await db.execute<Found>(sql`
-    SELECT head, floor, seq, frame, last_for AS "lastFor"
+    SELECT head, floor, message_floor AS "messageFloor", seq, frame, last_for AS "lastFor"
     FROM streams LEFT JOIN LATERAL (
       SELECT seq, frame, last_for,
         sum(octet_length(frame)) OVER (ORDER BY seq) - octet_length(frame) AS bytes_before
@@ -27,13 +28,14 @@ async function readPage({ db, clock }: Context, stream: string, after: number) {
     WHERE streams.id = ${stream} ORDER BY seq`);
 
   const page: Row[] = [];
-  for (const { head, floor, seq, frame, lastFor } of found) {
+  for (const { head, floor, messageFloor, seq, frame, lastFor } of found) {
     const reached = page.at(-1)?.seq ?? after;
     const goneUpTo = frame === null ? Number(head) : Number(seq) - 1;
     if (goneUpTo > reached) {
       const expired = Number(floor) > reached;
+      const lostMessages = Number(messageFloor) > reached;
       const sentAt = clock() - ENVELOPE_LIFETIME_MS;
-      const gap: GapFrame = { type: 'gap', stream, seq: goneUpTo, expired, sentAt };
+      const gap: GapFrame = { type: 'gap', stream, seq: goneUpTo, expired, lostMessages, sentAt };
       page.push({ seq: goneUpTo, frame: JSON.stringify(gap) });
     }
     if (frame !== null) page.push({ seq: Number(seq), frame, lastFor });

@@ -20,8 +20,8 @@ export function showExpiry({ handlers, history }: Core) {
     noteMissed(tx, { kind: 'direct', id: from }, sentAt),
   );
 
-  handlers.onGap = async (tx, { stream, expired, sentAt }) => {
-    const group = expired ? await tx.get(conversations, stream) : undefined;
+  handlers.onGap = async (tx, { stream, lostMessages, sentAt }) => {
+    const group = lostMessages ? await tx.get(conversations, stream) : undefined;
     if (group) await noteMissed(tx, group, sentAt);
   };
 

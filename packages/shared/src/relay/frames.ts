@@ -69,6 +69,8 @@ const gapFrame = z.object({
   type: z.literal('gap'),
   ...position,
   expired: z.boolean(),
+  /** What expired included messages, and not only events. */
+  lostMessages: z.boolean(),
   sentAt: timestamp,
 });
 export type GapFrame = z.infer<typeof gapFrame>;

@@ -9,6 +9,8 @@ export const streams = pgTable('streams', {
   head: wholeNumber('head').notNull().default(0),
   /** The newest row that expired. */
   floor: wholeNumber('floor').notNull().default(0),
+  /** The newest message that expired. Events can be had again, so only this is a loss. */
+  messageFloor: wholeNumber('message_floor').notNull().default(0),
   lastSentAt: wholeNumber('last_sent_at').notNull().default(0),
   /** Rises when a device follows another stream, so that its socket notices without a wake-up. */
   revision: integer('revision').notNull().default(0),
