@@ -83,6 +83,9 @@ it('lets a second phone start over, which returns the first to Welcome', async (
   await enterCode(controls, first.address);
   await controls.sees('This account is on another device');
   await reviewScreen(second, 'other-device');
+  await controls.press('I no longer have it');
+  await controls.sees('Start over with new keys?');
+  await reviewScreen(second, 'start-over');
   await controls.press('Start over');
 
   await controls.sees(EMPTY_CHATS);

@@ -4,7 +4,9 @@ import { useClientState } from '../hooks/services';
 import { chatRoutes } from '../screens/chats/routes';
 import { contactRoutes } from '../screens/contacts/routes';
 import { conversationRoutes } from '../screens/conversation/routes';
+import { applyingRoutes, deviceRoutes, inheritingRoutes } from '../screens/devices/routes';
 import { groupRoutes } from '../screens/groups/routes';
+import { idLinkRoutes } from '../screens/id-link/routes';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { mediaRoutes } from '../screens/media/routes';
 import { meRoutes } from '../screens/me/routes';
@@ -33,6 +35,8 @@ export const rootStack = createNativeStackNavigator({
     signedOut: { if: whileClientIs('signedOut'), screens: signInRoutes },
     otherAccount: { if: whileClientIs('otherAccount'), screens: otherAccountRoutes },
     otherDevice: { if: whileClientIs('otherDevice'), screens: otherDeviceRoutes },
+    applying: { if: whileClientIs('applying'), screens: applyingRoutes },
+    inheriting: { if: whileClientIs('inheriting'), screens: inheritingRoutes },
     settingUp: { if: whileClientIs('settingUp'), screens: profileSetupRoutes },
     signedIn: {
       if: whileClientIs('signedIn'),
@@ -41,7 +45,9 @@ export const rootStack = createNativeStackNavigator({
         ...chatRoutes,
         ...contactRoutes,
         ...conversationRoutes,
+        ...deviceRoutes,
         ...groupRoutes,
+        ...idLinkRoutes,
         ...mediaRoutes,
         ...meRoutes,
       },

@@ -54,7 +54,7 @@ export const devices = {
       files: 'Some older photos and voice notes will not open on this device.',
     },
     brokenOffTitle: 'The transfer broke off',
-    tryAgain: 'To try again, sign out here and link this device once more.',
+    brokenOff: '{{loss}} To try again, sign out here and link this device once more.',
   },
 
   account: 'Account',
@@ -75,21 +75,12 @@ export const devices = {
     groups:
       'You leave every group. One that you own passes to an admin or another member, or is dissolved if nobody can take it.',
     coins: 'Your coins, gifts and membership are lost.',
+    billingTitle: 'Store billing continues',
     billing:
       'A subscription does not end with your account. Cancel it in the App Store or Google Play, or the store will keep charging you.',
     confirmTitle: 'Delete the account {{publicId}}?',
     confirmMessage: 'Nobody can bring it back, and someone else may take its ID.',
     confirm: 'Delete for good',
-  },
-
-  myId: {
-    title: 'My QR code',
-    qrCode: 'QR code of my ID',
-    how: 'Friends can scan this with their camera to add you.',
-    closed: 'Nobody can add you with this until you change “Who can add me” in Settings.',
-    invitation: 'Add me on Waxwing',
-    share: 'Share link',
-    copy: 'Copy link',
   },
 } as const;
 

@@ -14,6 +14,16 @@ export const me = {
   discardMessage: 'Your profile stays as it was.',
   discard: 'Discard',
 
+  myId: {
+    title: 'My QR code',
+    qrCode: 'QR code of my ID',
+    how: 'Friends can scan this with their camera to add you.',
+    closed: 'Nobody can add you with this until you change “Who can add me” in Settings.',
+    invitation: 'Add me on Waxwing',
+    share: 'Share link',
+    copy: 'Copy link',
+  },
+
   settings: 'Settings',
   privacy: 'Privacy',
   whoCanAddMe: 'Who can add me',
@@ -28,7 +38,7 @@ export const me = {
   security: 'Security',
   fingerprint: 'Key fingerprint',
   fingerprintMessage:
-    'These digits stand for the keys on this phone. They make up half of the safety code that you share with each contact.',
+    'These digits stand for the keys on your devices. They make up half of the safety code that you share with each contact.',
   fingerprintChanges: 'They change only if you start over with new keys.',
   display: 'Display',
   appearance: 'Appearance',

@@ -20,11 +20,20 @@ export const onboarding = {
   resent: 'A new code is on its way',
 
   otherDeviceTitle: 'This account is on another device',
-  otherDeviceMessage:
-    'Its keys never leave that device. If you lost it or reinstalled Waxwing, start over here with new keys.',
-  startOverKeeps: 'You keep your ID and your contacts.',
-  startOverHistory: 'Messages on the other device do not come along.',
-  startOverSignsOut: 'The other device is signed out.',
+  otherDeviceMessage: 'Your chats and keys are there, and not on our servers.',
+  ifAtHand:
+    'If you have it at hand, link this one. Both then get your messages, and your history can come along.',
+  ifLost: 'If you lost it or reinstalled Waxwing, you can start over here with new keys.',
+  link: 'Link this device',
+  lost: 'I no longer have it',
+
+  startOverTitle: 'Start over with new keys?',
+  startOverMessage: 'Do this only if you cannot use any of your other devices.',
+  startOverKeeps: 'You keep your ID, contacts, groups, coins and membership.',
+  startOverHistory: 'Messages on your other devices do not come along.',
+  startOverSignsOut: 'Your other devices are signed out.',
+  startOverRoles:
+    'In groups that you run, your role returns when another admin confirms it, or after 48 hours.',
   startOverTells: 'Your contacts see that your security key changed.',
   startOver: 'Start over',
 

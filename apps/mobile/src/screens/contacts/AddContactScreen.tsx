@@ -8,12 +8,7 @@ import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useAccount, useMessenger } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
-import { useContact } from '../../queries/contacts';
-import { PersonCard } from './PersonCard';
-
-function FoundPerson({ person }: { person: Profile }) {
-  return <PersonCard person={person} state={useContact(person.id).data?.state} />;
-}
+import { FoundPerson } from './FoundPerson';
 
 export function AddContactScreen() {
   const { t } = useTranslation();

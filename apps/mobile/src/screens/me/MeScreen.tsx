@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../brand/Avatar';
 import { AppBar } from '../../components/AppBar';
 import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { PersonName } from '../../components/PersonName';
 import { Screen } from '../../components/Screen';
@@ -20,8 +21,15 @@ export function MeScreen() {
   const copy = useCopy();
   useAccountRefresh();
 
+  const showCode = (
+    <IconButton
+      icon="qrCode"
+      label={t('me.myId.title')}
+      onPress={() => navigation.navigate('MyId')}
+    />
+  );
   return (
-    <Screen header={<AppBar title={t('tabs.Me')} />}>
+    <Screen header={<AppBar title={t('tabs.Me')} actions={showCode} />}>
       <ListRow
         leading={<Avatar id={account.id} avatarId={account.avatarId} size="large" />}
         title={

@@ -9,6 +9,7 @@ import { useAccount, usePreferences } from '../../hooks/services';
 import { useReadReceipts } from '../../queries/account';
 import { APPEARANCES } from '../../store/preferences';
 import { showMenu } from '../../store/prompt';
+import { AccountRows } from '../devices/AccountRows';
 
 function ReadReceiptsRow() {
   const { t } = useTranslation();
@@ -68,11 +69,17 @@ export function SettingsScreen() {
       <SectionLabel>{t('me.security')}</SectionLabel>
       <ListRow
         drillDown
+        title={t('devices.title')}
+        onPress={() => navigation.navigate('Devices')}
+      />
+      <ListRow
+        drillDown
         title={t('me.fingerprint')}
         onPress={() => navigation.navigate('Fingerprint')}
       />
       <SectionLabel>{t('me.display')}</SectionLabel>
       <AppearanceRow />
+      <AccountRows />
     </Screen>
   );
 }

@@ -1,22 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useClient } from '../../hooks/services';
+import { useClient, usePlatform } from '../../hooks/services';
 import { Decision } from './Decision';
 
 export function OtherDeviceScreen() {
   const { t } = useTranslation();
-  const { startOver } = useClient();
+  const navigation = useNavigation();
+  const { applyForLink } = useClient();
+  const { deviceInfo } = usePlatform();
   return (
     <Decision
       title={t('onboarding.otherDeviceTitle')}
       message={t('onboarding.otherDeviceMessage')}
       consequences={[
-        { icon: 'people', text: t('onboarding.startOverKeeps') },
-        { icon: 'chat', text: t('onboarding.startOverHistory') },
-        { icon: 'device', text: t('onboarding.startOverSignsOut') },
-        { icon: 'key', text: t('onboarding.startOverTells') },
+        { icon: 'link', text: t('onboarding.ifAtHand') },
+        { icon: 'key', text: t('onboarding.ifLost') },
       ]}
-      action={{ label: t('onboarding.startOver') }}
-      onProceed={startOver}
+      action={{ label: t('onboarding.link') }}
+      onProceed={() => applyForLink(deviceInfo.model)}
+      alternative={{
+        variant: 'secondary',
+        label: t('onboarding.lost'),
+        onPress: () => navigation.navigate('StartOver'),
+      }}
     />
   );
 }
