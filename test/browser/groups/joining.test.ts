@@ -121,6 +121,14 @@ test('with Approve joins, a newcomer waits, also over a restart, and hears when 
   await expect.poll(() => words(ben, 'Not let in').count()).toBe(0);
 });
 
+test('an admin declines all requests at once', async () => {
+  for (const person of [dev, eli]) await person.messenger.groups.joining.join(link);
+  await act(ana, 'Decline all', 'Decline');
+  for (const { messenger } of [dev, eli]) {
+    await expect.poll(messenger.groups.joining.pending).toMatchObject([{ state: 'declined' }]);
+  }
+});
+
 test('an admin approves one request, and then all the others', async () => {
   await openLink(ben, link);
   await button(ben, 'Ask to join').click();

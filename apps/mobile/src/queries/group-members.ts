@@ -4,6 +4,7 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryClient,
 } from '@tanstack/react-query';
 import type { Member } from '@waxwing/client/groups/members';
 import { seatShelvesOf } from '@waxwing/client/groups/shelves';
@@ -19,6 +20,12 @@ import { useRefetchAt } from '../hooks/use-refetch-at';
 /** For each request that a refresh takes. It keeps a list at half of the rate that the server allows. */
 const PAUSE_MS = 400;
 
+async function markOutdated(queryClient: QueryClient, queryKey: string[]) {
+  // An answer under way may predate the change, and its arrival would clear the mark.
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
+  await queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+}
+
 function useOutdatedBySeats(name: string, groupId: string) {
   const { watch } = useMessenger();
   const queryClient = useQueryClient();
@@ -26,7 +33,7 @@ function useOutdatedBySeats(name: string, groupId: string) {
     () =>
       watch((shelfNames) => {
         if (!shelfNames.includes(seatShelvesOf(groupId).name)) return;
-        void queryClient.invalidateQueries({ queryKey: [name, groupId], refetchType: 'none' });
+        void markOutdated(queryClient, [name, groupId]);
       }),
     [watch, queryClient, name, groupId],
   );
@@ -73,14 +80,7 @@ export function useJoinRequests(groupId: string) {
   const { groups } = useMessenger();
   const queryClient = useQueryClient();
   useEffect(
-    () =>
-      groups.requests.watch((changedId) => {
-        const queryKey = ['join requests', changedId];
-        // An answer under way may predate the change, and its arrival would clear the mark.
-        void queryClient
-          .refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false })
-          .then(() => queryClient.invalidateQueries({ queryKey, refetchType: 'none' }));
-      }),
+    () => groups.requests.watch((id) => void markOutdated(queryClient, ['join requests', id])),
     [groups, queryClient],
   );
   return useQuery({

@@ -32,6 +32,11 @@ const questions = {
     message: 'They all become members, and can read what is posted from then on.',
     action: 'Approve all',
   },
+  declineAll: {
+    title: 'Decline {{name}}?',
+    message: 'They are told, and can ask again for as long as their link works.',
+    action: 'Decline',
+  },
   revokeLink: {
     title: 'Revoke this link?',
     message: 'The link and its QR code stop working. Those who have joined with it stay.',

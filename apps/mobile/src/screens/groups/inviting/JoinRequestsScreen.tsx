@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Avatar } from '../../../brand/Avatar';
 import { AppBar } from '../../../components/AppBar';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
@@ -20,7 +19,7 @@ import { useNow } from '../../../hooks/use-now';
 import { useFormats } from '../../../i18n/formats';
 import { useJoinRequests } from '../../../queries/group-members';
 import { GroupGate, type GroupScreenProps } from '../GroupGate';
-import { useConfirmed } from '../use-confirmed';
+import { AnswerAll } from './AnswerAll';
 
 export function JoinRequestsScreen({ route }: GroupScreenProps) {
   const { t } = useTranslation();
@@ -33,16 +32,13 @@ export function JoinRequestsScreen({ route }: GroupScreenProps) {
 
 function JoinRequests({ group: { id, approveJoins } }: { group: Group }) {
   const { t } = useTranslation();
-  const { groups } = useMessenger();
   const now = useNow();
   const query = useJoinRequests(id);
   const count = query.data?.total ?? 0;
-  const waiting = t('groups.requests.count', { count });
-  const approveAll = useConfirmed('approveAll', () => groups.requests.approveAll(id), waiting);
   return (
     <Screen
       header={<AppBar title={t('groups.requests.title')} />}
-      footer={count > 1 && <Button label={t('groups.requests.approveAll')} {...approveAll} />}
+      footer={query.data && count > 1 && <AnswerAll groupId={id} {...query.data} />}
       scroll={false}
     >
       <Loaded query={query}>
@@ -57,9 +53,13 @@ function JoinRequests({ group: { id, approveJoins } }: { group: Group }) {
             <FlatList
               data={requests}
               keyExtractor={({ seatId }) => seatId}
-              renderItem={({ item }) => <RequestRow groupId={id} request={item} now={now} />}
+              renderItem={({ item }) => (
+                <RequestRow groupId={id} request={item} now={now} onAnswered={query.refetch} />
+              )}
               windowSize={5}
-              ListHeaderComponent={<SectionLabel>{waiting}</SectionLabel>}
+              ListHeaderComponent={
+                <SectionLabel>{t('groups.requests.count', { count })}</SectionLabel>
+              }
             />
           )
         }
@@ -72,15 +72,22 @@ interface RequestRowProps {
   groupId: string;
   request: JoinRequest;
   now: number;
+  onAnswered: () => Promise<unknown>;
 }
 
-const RequestRow = memo(function RequestRow({ groupId, request, now }: RequestRowProps) {
+const RequestRow = memo(function RequestRow({
+  groupId,
+  request,
+  now,
+  onAnswered,
+}: RequestRowProps) {
   const { t } = useTranslation();
   const { groups } = useMessenger();
   const formats = useFormats();
   const { seatId, nickname: name, account, requestedAt } = request;
   const answer = useAction(async (verdict: 'approve' | 'decline') => {
     await groups.requests[verdict](groupId, [seatId]);
+    await onAnswered();
   });
   const buttons = (
     <>
