@@ -48,9 +48,12 @@ async function load(audio: Audio, { id, open }: PlayableNote) {
 export const playOrPause = (audio: Audio, note: PlayableNote) =>
   turns.runExclusive(async () => {
     const { loaded, playing } = getState();
-    if (loaded?.id !== note.id) return void (await load(audio, note));
-    await (playing ? loaded.playback.pause() : loaded.playback.resume());
-    setState({ playing: !playing });
+    if (loaded?.id === note.id) {
+      await (playing ? loaded.playback.pause() : loaded.playback.resume());
+      setState({ playing: !playing });
+    } else {
+      await load(audio, note);
+    }
   });
 
 export const seekTo = (audio: Audio, note: PlayableNote, positionMs: number) =>

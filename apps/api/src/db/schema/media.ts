@@ -1,7 +1,5 @@
-import { customType, integer, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { wholeNumber } from './columns';
-
-const bytea = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+import { integer, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { bytea, wholeNumber } from './columns';
 
 export const attachments = pgTable('attachments', {
   id: uuid('id').primaryKey(),
