@@ -34,7 +34,7 @@ export const me = {
     nobody: 'My ID cannot be found. I can still add others',
   },
   readReceipts: 'Read receipts',
-  readReceiptsHint: 'When off, I neither send nor see them',
+  readReceiptsHint: 'When off, I neither send nor see them, or who is typing',
   security: 'Security',
   fingerprint: 'Key fingerprint',
   fingerprintMessage:
