@@ -6,10 +6,9 @@ import type { Context } from '../context';
 import { isAnyOf } from '../db/many';
 import { groupAliases, groupMembers, groups } from '../db/schema/groups';
 import type { Transaction } from '../db/transaction';
-import { seatAvatarId } from '../media/seat-avatars';
 import type { Admission, Gate, Judge, Submission } from '../relay/gate';
-import type { Settings } from '../settings';
 import { aliasFor, dayOf } from './aliases';
+import { profileOf } from './seat-profile';
 import { notePosts, readSenders, type Sender, type SenderId } from './senders';
 
 type SenderOf = (submission: Submission) => Sender | undefined;
@@ -40,13 +39,8 @@ function refuseOffTheLog(sender: Sender, header: PostHeader, now: number): Refus
   return waitMs > 0 && now < until ? new Refusal('SLOW_MODE', { until }) : undefined;
 }
 
-const profileOf = (settings: Settings, { groupId, seat, nickname, avatarId }: Sender) => ({
-  nickname,
-  avatarId: seatAvatarId(settings, { groupId, seatId: seat.id, avatarId }),
-});
-
 function admission(
-  settings: Settings,
+  context: Context,
   { envelope }: Submission,
   header: PostHeader,
   sender: Sender,
@@ -55,12 +49,12 @@ function admission(
   const { anonymous, amendment } = header;
   const from = anonymous ? undefined : sender.seat.id;
   const alias = anonymous && !amendment ? (sender.alias ?? undefined) : undefined;
-  const post = { ...header, profile: anonymous ? undefined : profileOf(settings, sender) };
+  const post = { ...header, profile: anonymous ? undefined : profileOf(context, sender) };
   const frame = { type: 'envelope', id, kind, to, from, alias, post, ciphertext, nonce } as const;
   return { deliveries: [{ stream: to, frame }], alias };
 }
 
-function judge(settings: Settings, tx: Transaction, senderOf: SenderOf, now: number): Judge {
+function judge(context: Context, tx: Transaction, senderOf: SenderOf, now: number): Judge {
   const pacedByName: Sender[] = [];
   const pacedByAlias: Sender[] = [];
   const firstUses = new Set<string>();
@@ -80,7 +74,7 @@ function judge(settings: Settings, tx: Transaction, senderOf: SenderOf, now: num
         (header.anonymous ? pacedByAlias : pacedByName).push(sender);
       }
       if (!sender.keyUsed) firstUses.add(sender.groupId);
-      return admission(settings, submission, header, sender);
+      return admission(context, submission, header, sender);
     },
     async finish() {
       await notePosts(tx, groupMembers, pacedByName, now);
@@ -92,9 +86,9 @@ function judge(settings: Settings, tx: Transaction, senderOf: SenderOf, now: num
   };
 }
 
-export function groupGate({ clock, settings }: Context): Gate {
+export function groupGate(context: Context): Gate {
   return async (tx, submissions) => {
-    const now = clock();
+    const now = context.clock();
     const day = dayOf(now);
     const senders = keyBy(await readSenders(tx, uniqBy(submissions.map(idOf), keyOf), day), keyOf);
     const senderOf: SenderOf = (submission) => senders[keyOf(idOf(submission))];
@@ -102,6 +96,6 @@ export function groupGate({ clock, settings }: Context): Gate {
       const sender = submission.envelope.post?.anonymous && senderOf(submission);
       if (sender) sender.alias ??= await aliasFor(tx, { ...sender, day });
     }
-    return judge(settings, tx, senderOf, now);
+    return judge(context, tx, senderOf, now);
   };
 }

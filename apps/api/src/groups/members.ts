@@ -1,11 +1,10 @@
 import { Refusal } from '@waxwing/shared/errors';
 import type { MemberProfile } from '@waxwing/shared/groups/endpoints';
 import { MEMBER_PAGE_SIZE } from '@waxwing/shared/groups/limits';
-import { seatProfile } from '@waxwing/shared/groups/post-header';
 import { seesAccounts } from '@waxwing/shared/groups/roster';
 import { cleanName, foldTyped } from '@waxwing/shared/text';
 import { and, desc, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
-import { keyBy, mapValues } from 'es-toolkit';
+import { keyBy, mapValues, omit } from 'es-toolkit';
 import { changeContact } from '../contacts/change';
 import { request } from '../contacts/pair';
 import type { Caller, Context } from '../context';
@@ -13,16 +12,12 @@ import type { Database } from '../db/connection';
 import { isAnyOf } from '../db/many';
 import { users } from '../db/schema/accounts';
 import { groupMembers } from '../db/schema/groups';
-import { seatAvatarId } from '../media/seat-avatars';
-import type { Settings } from '../settings';
 import { findStanding, isIn, requireMember } from './membership';
+import { occupantColumns, profileOf } from './seat-profile';
 
 export const profileColumns = {
-  groupId: groupMembers.groupId,
-  seatId: groupMembers.seatId,
+  ...occupantColumns,
   state: groupMembers.state,
-  nickname: users.nickname,
-  avatarId: users.avatarId,
   account: { id: users.id, publicId: users.publicId },
 };
 
@@ -32,11 +27,11 @@ const selectProfiles = (db: Database) =>
 type ProfileRow = Awaited<ReturnType<typeof selectProfiles>>[number];
 
 /** The one place that decides what a member learns of the account in another seat. */
-export function disclose(settings: Settings, row: ProfileRow, withAccount: boolean): MemberProfile {
+export function disclose(context: Context, row: ProfileRow, withAccount: boolean): MemberProfile {
   const { seatId, nickname } = row;
   if (row.state === 'removed') return { seatId, nickname };
   const account = withAccount ? row.account : undefined;
-  return { seatId, nickname, avatarId: seatAvatarId(settings, row), account };
+  return { seatId, ...profileOf(context, row), account };
 }
 
 const profilesOf = (db: Database, groupId: string, seatIds: string[]) =>
@@ -50,27 +45,28 @@ const profilesOf = (db: Database, groupId: string, seatIds: string[]) =>
 
 /** By seat, and fit for every member to see. */
 export async function seatProfiles(
-  { settings }: Context,
+  context: Context,
   db: Database,
   groupId: string,
   seatIds: string[],
 ) {
   const rows = keyBy(await profilesOf(db, groupId, seatIds), ({ seatId }) => seatId);
-  return mapValues(rows, (row) => seatProfile.parse(disclose(settings, row, false)));
+  return mapValues(rows, (row) => omit(disclose(context, row, false), ['seatId']));
 }
 
 /** A former member may ask too, to put names to the history that they keep. */
 export async function findMembers(
-  { db, settings }: Context,
+  context: Context,
   caller: Caller,
   { groupId, seatIds }: { groupId: string; seatIds: string[] },
 ) {
+  const { db } = context;
   const standing = await findStanding(db, groupId, caller);
   const active = standing?.member.state === 'active';
   if (!active && !standing?.member.leftAt) throw new Refusal('NOT_A_MEMBER');
   const withAccounts = active && seesAccounts(standing.roster, standing.member.seat);
   const rows = await profilesOf(db, groupId, seatIds);
-  return { members: rows.map((row) => disclose(settings, row, withAccounts)) };
+  return { members: rows.map((row) => disclose(context, row, withAccounts)) };
 }
 
 /** Under protection an ID finds nobody, or searching would tell whether its holder is a member. */
@@ -85,10 +81,11 @@ function matches(search: string, withAccounts: boolean) {
 
 /** The owner, the admins, those whose new key awaits an admin, and then the rest by name. */
 export async function listMembers(
-  { db, settings }: Context,
+  context: Context,
   caller: Caller,
   { groupId, search, offset }: { groupId: string; search: string; offset: number },
 ) {
+  const { db } = context;
   const { member, roster } = await requireMember(db, groupId, caller);
   const withAccounts = seesAccounts(roster, member.seat);
   const rows = await selectProfiles(db)
@@ -103,7 +100,7 @@ export async function listMembers(
     .limit(MEMBER_PAGE_SIZE + 1)
     .offset(offset);
   return {
-    members: rows.slice(0, MEMBER_PAGE_SIZE).map((row) => disclose(settings, row, withAccounts)),
+    members: rows.slice(0, MEMBER_PAGE_SIZE).map((row) => disclose(context, row, withAccounts)),
     nextOffset: rows.length > MEMBER_PAGE_SIZE ? offset + MEMBER_PAGE_SIZE : undefined,
   };
 }

@@ -67,8 +67,8 @@ export async function declineRequests(
   await context.transact((tx) => dropRequests(context, tx, groupId, which));
 }
 
-async function oldestRequests({ db, settings }: Context, groupId: string, which?: SQL) {
-  const rows = await db
+async function oldestRequests(context: Context, groupId: string, which?: SQL) {
+  const rows = await context.db
     .select({
       ...profileColumns,
       newcomer: groupMembers.newcomer,
@@ -80,7 +80,7 @@ async function oldestRequests({ db, settings }: Context, groupId: string, which?
     .orderBy(groupMembers.joinedAt)
     .limit(MAX_SEATS_PER_ENTRY);
   return rows.flatMap(({ newcomer, requestedAt, ...row }) =>
-    newcomer ? { ...disclose(settings, row, true), newcomer, requestedAt } : [],
+    newcomer ? { ...disclose(context, row, true), newcomer, requestedAt } : [],
   );
 }
 

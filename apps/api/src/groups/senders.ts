@@ -4,6 +4,7 @@ import { given } from '../db/many';
 import { users } from '../db/schema/accounts';
 import { groupAliases, groupMembers, groups } from '../db/schema/groups';
 import type { Transaction } from '../db/transaction';
+import { occupantColumns, type Occupant } from './seat-profile';
 
 export interface SenderId {
   groupId: string;
@@ -11,9 +12,7 @@ export interface SenderId {
 }
 
 /** All that decides whether a member's posts are taken. */
-export interface Sender extends SenderId {
-  nickname: string;
-  avatarId: string | null;
+export interface Sender extends SenderId, Occupant {
   seat: Seat;
   roster: Omit<Roster, 'links' | 'description'>;
   keyUsed: boolean;
@@ -44,10 +43,8 @@ export async function readSenders(
   const roster = sql<Sender['roster']>`${groups.roster} - 'links' - 'description'`;
   const sender = tx
     .select({
-      groupId,
+      ...occupantColumns,
       userId,
-      nickname: users.nickname,
-      avatarId: users.avatarId,
       seat,
       roster: roster.as('roster'),
       keyUsed: groups.keyUsed,

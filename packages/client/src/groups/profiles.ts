@@ -1,14 +1,16 @@
 import { findMembers } from '@waxwing/shared/groups/endpoints';
 import { MAX_SEATS_PER_ENTRY } from '@waxwing/shared/groups/limits';
-import type { SeatProfile } from '@waxwing/shared/groups/post-header';
+import { seatProfile, type SeatProfile } from '@waxwing/shared/groups/post-header';
 import { cleanName } from '@waxwing/shared/text';
-import { uniq } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
 import type { Core } from '../core';
 import type { Transaction } from '../store/transaction';
 import { nicknamesOf } from './shelves';
 
 /** Kept for a seat that the server no longer knows, so that it is not asked again. */
 const UNKNOWN: SeatProfile = { nickname: '' };
+
+const FIELDS = seatProfile.keyof().options;
 
 export async function keepProfiles(
   tx: Transaction,
@@ -17,10 +19,10 @@ export async function keepProfiles(
 ) {
   const shelf = nicknamesOf(groupId);
   const kept = await tx.getMany(shelf, [...heard.keys()]);
-  for (const [seatId, { nickname, avatarId }] of heard) {
+  for (const [seatId, profile] of heard) {
     const known = kept.get(seatId);
-    if (known?.nickname === nickname && known.avatarId === avatarId) continue;
-    tx.put(shelf, { seatId, nickname: cleanName(nickname), avatarId });
+    if (known && FIELDS.every((field) => known[field] === profile[field])) continue;
+    tx.put(shelf, { ...pick(profile, FIELDS), seatId, nickname: cleanName(profile.nickname) });
   }
 }
 
@@ -39,7 +41,10 @@ export async function readProfiles(
 ): Promise<Record<string, SeatProfile>> {
   const asked = uniq(seatIds);
   const known = await core.store.getMany(nicknamesOf(groupId), asked);
-  const missing = asked.filter((seatId) => !known.has(seatId)).slice(0, MAX_SEATS_PER_ENTRY);
+  const isStale = (kept?: SeatProfile) => !kept || (kept.tierExpiresAt ?? Infinity) <= core.now();
+  const missing = asked
+    .filter((seatId) => isStale(known.get(seatId)))
+    .slice(0, MAX_SEATS_PER_ENTRY);
   if (missing.length > 0) core.inBackground(fetchProfiles(core, groupId, missing));
   return Object.fromEntries([...known].filter(([, { nickname }]) => nickname !== UNKNOWN.nickname));
 }

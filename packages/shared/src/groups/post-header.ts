@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { badge } from '../billing/tiers';
 import { base64Of } from '../fields';
 
 /** How the person in a seat appears. The avatar's id is the seat's own, not the account's. */
-export const seatProfile = z.object({ nickname: z.string(), avatarId: z.string().optional() });
+export const seatProfile = badge.extend({ nickname: z.string(), avatarId: z.string().optional() });
 export type SeatProfile = z.infer<typeof seatProfile>;
 
 /** What the server reads of a post in order to admit it. */
