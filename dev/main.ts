@@ -1,24 +1,13 @@
 import { join } from 'node:path';
 import { BadSettings } from '@waxwing/api/settings';
 import { once } from 'es-toolkit';
-import { z } from 'zod';
 import { databaseUrl } from './database';
+import { readPort } from './port';
 import { Resources } from './resources';
 import { SAMPLE_PEOPLE } from './samples/cast';
 import { SetupError } from './setup-error';
 import { serveSource } from './site/site';
 import { startDev } from './start';
-
-function readPort() {
-  const port = z.coerce
-    .number()
-    .int()
-    .min(0)
-    .max(65_535)
-    .safeParse(process.env.DEV_PORT || 5173);
-  if (!port.success) throw new SetupError('DEV_PORT must be a port number, such as 5173.');
-  return port.data;
-}
 
 const resources = new Resources();
 

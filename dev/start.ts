@@ -1,5 +1,7 @@
 import { join } from 'node:path';
 import { startApi } from './api';
+import { gatherCrowd } from './crowd/gather';
+import type { CrowdOrder } from './crowd/order';
 import { prepareDatabase, readDatabaseId } from './database';
 import { Inbox } from './inbox/inbox';
 import type { Listener } from './loopback';
@@ -22,8 +24,10 @@ export async function startDev(resources: Resources, options: DevOptions): Promi
   await prepareDatabase(databaseUrl);
   const databaseId = await readDatabaseId(databaseUrl);
   const inbox = new Inbox();
-  const { url: apiUrl } = await startApi(resources, databaseUrl, inbox);
-  const site = resources.own(await serveSite({ apiUrl, port, inbox, databaseId }));
+  const server = await startApi(resources, databaseUrl, inbox);
+  const { url: apiUrl } = server;
+  const gather = (order: CrowdOrder) => gatherCrowd(server, order);
+  const site = resources.own(await serveSite({ apiUrl, port, inbox, databaseId, gather }));
 
   for (const person of SAMPLE_PEOPLE) {
     const directory = join(dataDirectory, databaseId, person.publicId);

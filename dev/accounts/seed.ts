@@ -28,7 +28,11 @@ async function insertEach<Item, Table extends PgTable>(
 }
 
 /** Signed-in accounts of one device each, written straight into the tables. They have no keys. */
-export async function seedAccounts(context: Context, count: number, nameOf = (userId: string) => userId.slice(0, 8)): Promise<SeededAccount[]> {
+export async function seedAccounts(
+  context: Context,
+  count: number,
+  nameOf = (userId: string) => userId.slice(0, 8),
+): Promise<SeededAccount[]> {
   const now = context.clock();
   const logins = range(count).map(() => ({
     id: randomUUID(),

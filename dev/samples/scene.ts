@@ -1,9 +1,10 @@
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import { befriend } from '../accounts/befriend';
 import type { SignedIn } from '../accounts/sign-up';
+import { orderCrowd } from '../crowd/order';
 import { until } from '../until';
 import { SAMPLE_PEOPLE, TEST_LOGINS, type TestLogin } from './cast';
-import { DIRECT_CHAT, GROUP_CHAT, GROUP_NAME, type Line } from './script';
+import { CROWD, DIRECT_CHAT, GROUP_CHAT, GROUP_NAME, type Line } from './script';
 
 type Players = Record<TestLogin, SignedIn>;
 
@@ -46,5 +47,14 @@ async function chatInGroup(players: Players) {
   await perform(players, { Noor: group, Mei: group }, GROUP_CHAT);
 }
 
+async function drawCrowd({ Noor, Mei }: Players) {
+  const { groups } = Noor.messenger;
+  const groupId = await groups.create(CROWD.name);
+  await groups.describe(groupId, CROWD.description);
+  await groups.changeSettings(groupId, { anonymousAllowed: true });
+  await groups.add(groupId, [Mei.account.id]);
+  await orderCrowd('', { link: await groups.links.create(groupId), size: CROWD.size });
+}
+
 /** The sample chats, as steps that the two test logins take through the real protocol. */
-export const SCENE = [meet, chatInGroup, chatDirectly];
+export const SCENE = [meet, drawCrowd, chatInGroup, chatDirectly];

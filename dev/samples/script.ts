@@ -34,3 +34,27 @@ export const GROUP_CHAT: Line[] = [
     answer: { by: 'tomas', text: 'The dumpling stall is back, second row on the left' },
   },
 ];
+
+export const CROWD = {
+  name: 'Winter birdwatch',
+  description: 'Sightings from all over town. Say where and when, and never give away a nest.',
+  size: 300,
+};
+
+/** What the newcomers to a filled group say. Equal numbers are the same speaker. */
+export const CROWD_CHAT: { speaker: number; text: string; anonymous?: true }[] = [
+  { speaker: 0, text: 'Waxwings! About sixty, in the rowans behind the library' },
+  { speaker: 1, text: 'Still there? I can be there in ten minutes' },
+  { speaker: 0, text: 'Still here, and eating as if the shop were closing' },
+  { speaker: 2, text: 'Two goldcrests by the canal this morning, for anyone who likes them small' },
+  {
+    speaker: 3,
+    text: 'Three years of this, and I cannot tell a rook from a crow',
+    anonymous: true,
+  },
+  { speaker: 4, text: 'Bare grey face and baggy trousers: that is your rook' },
+  { speaker: 3, text: 'Baggy trousers. I will never forget it now', anonymous: true },
+  { speaker: 5, text: 'The path to the north hide is flooded, so bring boots' },
+  { speaker: 1, text: 'Got them! My first ever 🎉' },
+  { speaker: 6, text: 'Sunday count starts at eight by the boathouse. Beginners are very welcome' },
+];

@@ -1,11 +1,15 @@
+import { parseOrRefuse } from '@waxwing/api/refusals';
 import { Refusal } from '@waxwing/shared/errors';
 import type { Connect, Plugin } from 'vite';
+import { crowdOrder, type CrowdOrder } from '../crowd/order';
 import type { Inbox } from '../inbox/inbox';
 
 export interface DevFacts {
   inbox: Inbox;
   /** Phones name their storage after it, so a new database meets only fresh installs. */
   databaseId: string;
+  /** Fills a group, and says how it went. */
+  gather?: (order: CrowdOrder) => Promise<string>;
 }
 
 function readInbox(inbox: Inbox, to: string | null) {
@@ -16,10 +20,11 @@ function readInbox(inbox: Inbox, to: string | null) {
   return { code };
 }
 
-function answer({ inbox, databaseId }: DevFacts, { pathname, searchParams }: URL) {
+async function answer({ inbox, databaseId, gather }: DevFacts, { pathname, searchParams }: URL) {
   if (pathname === '/inbox') return readInbox(inbox, searchParams.get('to'));
   if (pathname === '/database') return { id: databaseId };
-  throw new Refusal('NOT_FOUND');
+  if (pathname !== '/crowd' || !gather) throw new Refusal('NOT_FOUND');
+  return { message: await gather(parseOrRefuse(crowdOrder, Object.fromEntries(searchParams))) };
 }
 
 export function devRoutes(facts: DevFacts): Plugin {
@@ -29,12 +34,13 @@ export function devRoutes(facts: DevFacts): Plugin {
         response
           .writeHead(status, { 'content-type': 'application/json', 'cache-control': 'no-store' })
           .end(JSON.stringify(body));
-      try {
-        send(200, answer(facts, new URL(request.url ?? '/', 'http://localhost')));
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        send(error.status, error.body);
-      }
+      answer(facts, new URL(request.url ?? '/', 'http://localhost')).then(
+        (body) => send(200, body),
+        (error: unknown) =>
+          error instanceof Refusal
+            ? send(error.status, error.body)
+            : send(500, { message: String(error) }),
+      );
     });
   };
   return { name: 'dev-routes', configureServer: mount, configurePreviewServer: mount };

@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 import { envelopeTo, openRawSocket } from '../../support/raw-socket';
-import { seedAccounts, seedContacts } from '../../support/seed';
+import { seedAccounts, seedContacts } from '@waxwing/dev/accounts/seed';
 import { startTestServer } from '../../support/server';
 import { startRelay } from './setup';
 

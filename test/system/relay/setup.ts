@@ -1,6 +1,11 @@
 import { afterAll } from 'vitest';
 import { openRawSocket } from '../../support/raw-socket';
-import { seedAccounts, seedContacts, type Pair, type SeededAccount } from '../../support/seed';
+import {
+  seedAccounts,
+  seedContacts,
+  type Pair,
+  type SeededAccount,
+} from '@waxwing/dev/accounts/seed';
 import { startTestServer } from '../../support/server';
 
 /** A server for one test file, with keyless accounts that speak raw frames to it. */
