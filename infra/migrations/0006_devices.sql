@@ -6,6 +6,7 @@ CREATE TABLE device_links (
   device_id uuid PRIMARY KEY,
   session_id uuid NOT NULL UNIQUE REFERENCES sessions ON DELETE CASCADE,
   sealed_offer text NOT NULL,
+  prekeys jsonb NOT NULL,
   sealed_grant text,
   -- Null until the grant, and again once no more pieces can come.
   giver_id uuid REFERENCES devices ON DELETE SET NULL,

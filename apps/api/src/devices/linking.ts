@@ -1,7 +1,7 @@
 import type { DeviceGrant, DeviceOffer } from '@waxwing/shared/devices/endpoints';
 import { deviceLinked } from '@waxwing/shared/devices/events';
 import { Refusal } from '@waxwing/shared/errors';
-import { and, eq, gt, isNull, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNull, ne } from 'drizzle-orm';
 import type { Session } from '../auth/authenticate';
 import { bindSession } from '../auth/sessions';
 import type { Caller, Context } from '../context';
@@ -10,34 +10,37 @@ import { sessions } from '../db/schema/accounts';
 import { deviceLinks } from '../db/schema/devices';
 import { cursors } from '../db/schema/relay';
 import type { Transaction } from '../db/transaction';
+import { addToStock } from '../prekeys/stock';
 import { announceDevices, appendList } from './chain';
 import { addDevice, provenDevice } from './registration';
+
+const isLinkOf = (session: Session) => eq(deviceLinks.sessionId, session.id);
 
 export async function saveOffer({ db, clock }: Context, session: Session, input: DeviceOffer) {
   if (session.deviceId) throw new Refusal('FORBIDDEN');
   const { id: deviceId } = await provenDevice(session, input);
-  const offered = { deviceId, offer: input.offer, movedAt: clock() };
+  const { offer, prekeys } = input;
+  await db.delete(deviceLinks).where(and(isLinkOf(session), isNull(deviceLinks.grant)));
   await db
     .insert(deviceLinks)
-    .values({ sessionId: session.id, ...offered })
-    .onConflictDoUpdate({
-      target: deviceLinks.sessionId,
-      set: offered,
-      setWhere: isNull(deviceLinks.grant),
-    });
+    .values({ deviceId, sessionId: session.id, offer, prekeys, movedAt: clock() })
+    .onConflictDoNothing();
 }
 
 export async function readGrant({ db }: Context, session: Session) {
-  const [link] = await db.select().from(deviceLinks).where(eq(deviceLinks.sessionId, session.id));
+  const [link] = await db
+    .select({ grant: deviceLinks.grant })
+    .from(deviceLinks)
+    .where(isLinkOf(session));
   return { grant: link?.grant ?? null };
 }
 
 export const closeLink = ({ db }: Context, session: Session) =>
-  db.delete(deviceLinks).where(eq(deviceLinks.sessionId, session.id));
+  db.delete(deviceLinks).where(isLinkOf(session));
 
 const openLinks = ({ clock }: Context, db: Database, userId: string) =>
   db
-    .select({ deviceId: deviceLinks.deviceId, sessionId: sessions.id, offer: deviceLinks.offer })
+    .select(getTableColumns(deviceLinks))
     .from(deviceLinks)
     .innerJoin(sessions, eq(sessions.id, deviceLinks.sessionId))
     .where(
@@ -73,6 +76,7 @@ export function grantLink(context: Context, caller: Caller, { list, grant }: Dev
     if (!link) throw new Refusal('WRONG_LINK_CODE');
 
     await addDevice(context, tx, userId, device);
+    await addToStock(tx, { userId, deviceId: device.id }, link.prekeys);
     await bindSession(context, tx, link.sessionId, device.id);
     await tx
       .update(deviceLinks)

@@ -6,6 +6,8 @@ import type { Router } from './router';
 
 export function servePrekeys(router: Router, context: Context) {
   router.device(getPrekeyStock, (_, caller) => readStock(context, caller));
-  router.device(uploadPrekeys, (input, caller) => addToStock(context, caller, input));
+  router.device(uploadPrekeys, (input, caller) =>
+    context.transact((tx) => addToStock(tx, caller, input)),
+  );
   router.device(claimPrekeys, (input, caller) => claimBundle(context, caller, input));
 }

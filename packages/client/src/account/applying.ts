@@ -12,6 +12,7 @@ import { isRefusal, Refusal } from '@waxwing/shared/errors';
 import { NOT_BEGUN } from '../devices/cargo';
 import { asDeviceName } from '../devices/names';
 import { writePin } from '../devices/pins';
+import { makeFirstPrekeys } from '../direct/prekeys';
 import { reportFault } from '../faults';
 import { STORE_FORMAT } from '../store/migrations';
 import { markUsed, renewIdentity, unlockStore } from './installation';
@@ -29,9 +30,11 @@ export async function applyForLink(
   attempt: Attempt,
   name: string,
 ): Promise<ClientState> {
-  const { primitives } = context.parts;
+  const { parts, http } = context;
+  const { primitives } = parts;
   const { installation, verified } = attempt;
-  const { userId, deviceId, keys } = installation.identity;
+  const { identity } = installation;
+  const { userId, deviceId, keys } = identity;
   const code = primitives.randomBytes(LINK_CODE_BYTES);
   const oneUse = await primitives.generateAgreementKeys();
   const offer = await linkOffer.seal(
@@ -53,9 +56,10 @@ export async function applyForLink(
     oneUseKeys: storeKeys(oneUse),
     credentials: { accessToken, refreshToken },
   };
+  const store = await unlockStore(parts, installation.storageKey);
+  const prekeys = await makeFirstPrekeys({ parts, identity, store });
   const introduction = await introduce(context, attempt);
-  await context.http.send(offerDevice, { ...introduction, offer: toBase64(offer) }, accessToken);
-  const store = await unlockStore(context.parts, installation.storageKey);
+  await http.send(offerDevice, { ...introduction, prekeys, offer: toBase64(offer) }, accessToken);
   await store.write((tx) => tx.put(applicationSlot, application));
   const api = applicantApi(context, store, application);
   return { status: 'applying', installation, store, api, application };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { signedDeviceList } from '../accounts/device-list';
 import { getDeviceLists, registerDevice } from '../accounts/endpoints';
 import { defineEndpoint, type Rate } from '../contracts';
+import { uploadPrekeys } from '../direct/endpoints';
 import { base64Of, base64UpTo, bytesUpTo, count, nothing, timestamp, uuid } from '../fields';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { MAX_PIECE_BYTES } from './limits';
@@ -22,9 +23,14 @@ const sealedPiece = bytesUpTo(MAX_PIECE_BYTES);
 export const offerDevice = defineEndpoint({
   method: 'PUT',
   path: '/link/offer',
-  input: registerDevice.input.pick({ list: true, proof: true }).extend({ offer: sealedUnderCode }),
+  input: registerDevice.input.pick({ list: true, proof: true }).extend({
+    offer: sealedUnderCode,
+    /** Published with the link, so that contacts can seal to the device from its first moment. */
+    prekeys: uploadPrekeys.input,
+  }),
   output: nothing,
   rate: CHANGES,
+  maxBodyBytes: uploadPrekeys.maxBodyBytes,
 });
 export type DeviceOffer = z.infer<typeof offerDevice.input>;
 

@@ -1,4 +1,5 @@
 import type { SignedDeviceList } from '@waxwing/shared/accounts/device-list';
+import type { PrekeyUpload } from '@waxwing/shared/direct/endpoints';
 import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { bytea, wholeNumber } from './columns';
 
@@ -6,6 +7,7 @@ export const deviceLinks = pgTable('device_links', {
   deviceId: uuid('device_id').primaryKey(),
   sessionId: uuid('session_id').notNull(),
   offer: text('sealed_offer').notNull(),
+  prekeys: jsonb('prekeys').$type<PrekeyUpload>().notNull(),
   grant: text('sealed_grant'),
   giverId: uuid('giver_id'),
   nextPosition: integer('next_position').notNull().default(0),
