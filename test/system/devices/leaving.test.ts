@@ -1,0 +1,106 @@
+import { eraseAccount } from '@waxwing/api/users/deletion';
+import { deleteAccount } from '@waxwing/shared/devices/endpoints';
+import { randomBytes } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { allSee, makeGroup } from '../../support/groups';
+import { sideOf } from '../conversations/setup';
+import { chatOf } from '../direct/chat';
+import { expectErased, photo, reaches, startDeviceTests } from './setup';
+
+const { server, people, friends, pair, drained, secondPhoneOf } = await startDeviceTests();
+
+describe('signing out', () => {
+  it('erases this device and takes it off my list, and my other one carries on', async () => {
+    const { ana, atAna, atBen } = await pair();
+    const tablet = await people.link(ana);
+    await tablet.client.signOut();
+
+    expect(tablet.state).toEqual({ status: 'signedOut' });
+    await expectErased(tablet);
+    await expect.poll(ana.messenger.ownDevices.list).toMatchObject([{ isThis: true }]);
+    await atBen.say('hi');
+    await atAna.shows('hi');
+  });
+
+  it('of my only device lets the next sign-in bring contacts and groups back unasked', async () => {
+    const { ana, ben, group, withBen } = await friends();
+    await sideOf(ana, withBen).say('before');
+    await chatOf(ben, ana).shows('before');
+    await ana.client.signOut();
+    await expectErased(ana);
+
+    await ana.enterCode();
+    await ana.sees(ben, 'accepted');
+    await allSee([ana], group.id, { state: 'active' });
+    await sideOf(ana, group).say('back');
+    await sideOf(ben, group).shows('back');
+    await chatOf(ben, ana).shows('before', '(keyChanged)');
+  });
+
+  it('offline says so, and erases nothing', async () => {
+    const { ana, atAna } = await pair();
+    await atAna.say('keep me');
+    ana.goOffline();
+    await expect(ana.client.signOut()).rejects.toMatchObject({ code: 'UNREACHABLE' });
+    await atAna.shows('keep me');
+  });
+});
+
+it('starting over signs all my devices out, and brings contacts and groups back', async () => {
+  const { ana, ben, group } = await friends();
+  const tablet = await people.link(ana);
+  const newPhone = await secondPhoneOf(ana);
+  await newPhone.signIn();
+
+  for (const lost of [ana, tablet]) await reaches(lost, { status: 'signedOut', cause: 'expired' });
+  await newPhone.sees(ben, 'accepted');
+  await allSee([newPhone], group.id, { state: 'active' });
+  await sideOf(ben, group).say('welcome back');
+  await sideOf(newPhone, group).shows('welcome back');
+});
+
+describe('deleting my account', () => {
+  it('erases it from the server and all my devices, and passes my groups on', async () => {
+    const { ana, ben, group, withAna, withBen } = await friends();
+    const { userId, publicId, address } = ana;
+    await makeGroup(ana, [], 'Only me');
+    await ana.client.updateAccount({ nickname: 'Anastasia Q' });
+    await ana.messenger.media.sendImage(withBen, photo(1000));
+    await sideOf(ben, withAna).shows('(image)');
+    const tablet = await people.link(ana);
+    await ana.client.deleteAccount();
+
+    await reaches(ana, { status: 'signedOut', cause: 'deleted' });
+    await reaches(tablet, { status: 'signedOut', cause: 'revoked' });
+    for (const device of [ana, tablet]) await expectErased(device);
+    await expect.poll(ben.messenger.contacts.list).toEqual([]);
+    await allSee([ben], group.id, { myRole: 'owner', memberCount: 1 });
+    await sideOf(ben, group).has(await sideOf(ben, group).say('mine now'), { status: 'sent' });
+    await sideOf(ben, withAna).shows('(image)');
+
+    await drained(ben);
+    const traces = async () => {
+      await server.skip(0);
+      const dump = await server.dump();
+      return [userId, publicId, address, 'Anastasia Q'].filter((trace) => dump.includes(trace));
+    };
+    await expect.poll(traces, { interval: 500 }).toEqual([]);
+    await ana.signIn();
+    expect(ana.userId).not.toBe(userId);
+  });
+
+  it('needs no device, and then dissolves a group that has no other admin', async () => {
+    const { ana, ben, group } = await friends();
+    await eraseAccount(server.context, ana.userId);
+    await allSee([ben], group.id, { state: 'dissolved' });
+    await reaches(ana, { status: 'signedOut' });
+  });
+
+  it('takes more than a stolen token', async () => {
+    const ana = await people.signUp('Ana');
+    const proof = randomBytes(64).toString('base64');
+    await expect(ana.api.call(deleteAccount, { proof })).rejects.toMatchObject({
+      code: 'FORBIDDEN',
+    });
+  });
+});
