@@ -27,6 +27,8 @@ CREATE TABLE coin_purchases (
   store text NOT NULL CHECK (store IN ('app_store', 'play')),
   transaction_id text NOT NULL,
   user_id uuid REFERENCES users ON DELETE SET NULL,
+  -- Whether any account has had the coins. One bought outside the app waits for its phone.
+  claimed boolean NOT NULL,
   quantity integer NOT NULL CHECK (quantity > 0),
   coins integer NOT NULL CHECK (coins > 0),
   refunded_coins integer NOT NULL CHECK (refunded_coins BETWEEN 0 AND coins),

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { smtpMail } from './auth/mail';
 import { gatewaySms } from './auth/sms';
+import { realStores } from './billing/stores';
 import { migrate } from './db/migrate';
 import { createLog } from './log';
 import { startServer } from './server';
@@ -17,6 +18,7 @@ try {
     log,
     mail: smtpMail(settings),
     sms: gatewaySms(settings),
+    ...realStores(settings),
   });
   log.info({ url: server.url }, 'listening');
   for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void server.close());

@@ -1,9 +1,10 @@
 import type { Clock } from '@waxwing/shared/time';
 import type { Logger } from 'pino';
 import type { Couriers } from './auth/delivery';
+import type { Stores } from './billing/stores';
 
 /** What reaches outside the server. An entry point hands these in. */
-export interface ServerParts extends Couriers {
+export interface ServerParts extends Couriers, Stores {
   clock: Clock;
   log: Logger;
 }

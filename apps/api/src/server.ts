@@ -58,7 +58,7 @@ export async function startServer(settings: Settings, parts: ServerParts) {
     commit,
     authenticate: identify,
   });
-  const jobs = jobsOf(context);
+  const jobs = jobsOf(context, parts);
   const schedules = jobs.map((job) => schedule(context, job));
 
   return {

@@ -1,6 +1,7 @@
 import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 import { authSettings } from './auth/settings';
+import { billingSettings } from './billing/settings';
 
 const positive = z.coerce.number().int().positive();
 
@@ -24,6 +25,7 @@ const schema = z.object({
   /** Carriers put many people behind one address, so limits by address are this many times wider. */
   PEOPLE_PER_ADDRESS: positive.default(5),
   ...authSettings,
+  ...billingSettings,
 });
 
 export type Settings = z.infer<typeof schema>;

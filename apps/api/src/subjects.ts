@@ -1,4 +1,5 @@
 import { authJobs } from './auth/jobs';
+import { billingJobs } from './billing/jobs';
 import type { Context } from './context';
 import { deviceJobs } from './devices/jobs';
 import { groupJobs } from './groups/jobs';
@@ -7,6 +8,7 @@ import { mediaJobs } from './media/discard';
 import type { ServerParts } from './parts';
 import { relayJobs } from './relay/discard';
 import { serveAuth } from './routes/auth';
+import { serveBilling } from './routes/billing';
 import { serveContacts } from './routes/contacts';
 import { serveDevices } from './routes/devices';
 import { serveGroups } from './routes/groups';
@@ -37,14 +39,16 @@ export function serveSubjects({ context, parts, router, requests }: Wiring) {
   serveGroups(router, requests, context);
   serveMedia(router, context);
   serveWallet(router, requests, context);
+  serveBilling(router, context, parts);
 }
 
 /** Everything that it does unasked. */
-export const jobsOf = (context: Context): Job[] => [
+export const jobsOf = (context: Context, parts: ServerParts): Job[] => [
   ...relayJobs(context),
   ...authJobs(context),
   ...deviceJobs(context),
   ...groupJobs(context),
   ...mediaJobs(context),
   ...walletJobs(context),
+  ...billingJobs(context, parts),
 ];

@@ -1,5 +1,6 @@
 import type { Primitives } from '@waxwing/crypto/primitives';
 import type { Clock } from '@waxwing/shared/time';
+import type { Billing } from './billing/billing';
 import type { Files } from './media/files';
 
 /** No null and no bytes: Android's driver would turn either into text. */
@@ -43,6 +44,8 @@ export interface ClientParts {
   settingsStore: TextStore;
   primitives: Primitives;
   network: Network;
+  /** Without a store, a client still shows what was bought elsewhere. */
+  billing?: Billing;
   openSocket: (url: string) => RawSocket;
   /** The device's own clock, which may be wrong by any amount. */
   clock: Clock;

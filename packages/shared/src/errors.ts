@@ -1,4 +1,5 @@
 import { accountErrors } from './accounts/errors';
+import { billingErrors } from './billing/errors';
 import { deviceErrors } from './devices/errors';
 import { groupErrors } from './groups/errors';
 import { mediaErrors } from './media/errors';
@@ -23,6 +24,7 @@ const ERRORS = {
   ...groupErrors,
   ...mediaErrors,
   ...walletErrors,
+  ...billingErrors,
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof ERRORS;

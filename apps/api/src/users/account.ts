@@ -36,21 +36,25 @@ function refuseTakenId(error: unknown): never {
 export const changeAccount = (context: Context, { userId }: Caller, changes: AccountChanges) =>
   reviseUser(context, userId, (user) => revise(user, changes));
 
-/** Changes an account, and tells those who list it if they can see the change. */
-export function reviseUser(
-  { transact, relay }: Context,
-  userId: string,
-  revisionOf: (user: User, tx: Transaction) => Partial<User> | Promise<Partial<User>>,
-): Promise<Account> {
-  return transact(async (tx) => {
-    const before = await lockUser(tx, userId);
-    const revision = await revisionOf(before, tx);
-    await tx.update(users).set(revision).where(eq(users.id, userId)).catch(refuseTakenId);
+type Revise = (user: User, tx: Transaction) => Partial<User> | Promise<Partial<User>>;
 
-    const after = { ...before, ...revision };
-    if (!isEqual(profileOf(before), profileOf(after))) {
-      await relay.append(tx, await watcherDeviceIds(tx, userId), profileChanged, profileOf(after));
-    }
-    return account.parse(after);
-  });
+export const reviseUser = (context: Context, userId: string, revisionOf: Revise) =>
+  context.transact((tx) => reviseUserWithin(context, tx, userId, revisionOf));
+
+/** Changes an account, and tells those who list it if they can see the change. */
+export async function reviseUserWithin(
+  { relay }: Context,
+  tx: Transaction,
+  userId: string,
+  revisionOf: Revise,
+): Promise<Account> {
+  const before = await lockUser(tx, userId);
+  const revision = await revisionOf(before, tx);
+  await tx.update(users).set(revision).where(eq(users.id, userId)).catch(refuseTakenId);
+
+  const after = { ...before, ...revision };
+  if (!isEqual(profileOf(before), profileOf(after))) {
+    await relay.append(tx, await watcherDeviceIds(tx, userId), profileChanged, profileOf(after));
+  }
+  return account.parse(after);
 }

@@ -1,18 +1,24 @@
+import type { Badge } from '@waxwing/shared/billing/tiers';
 import { StyleSheet, View } from 'react-native';
+import { TierBadge } from '../brand/TierBadge';
+import { useTier } from '../hooks/use-tier';
 import { space } from '../theme/tokens';
 import { Text, type TextProps } from './Text';
 
 interface PersonNameProps extends Omit<TextProps, 'children' | 'style'> {
-  person: { nickname: string };
+  person: Badge & { nickname: string };
 }
 
-/** A person's name, wherever it stands alone. It keeps to one line and to the start of it. */
+/** A name that stands alone, with a member's colour and badge. It keeps to the start of one line. */
 export function PersonName({ person, variant = 'strong', ...text }: PersonNameProps) {
+  const tier = useTier(person);
+  const paidTier = tier === 'none' ? undefined : tier;
   return (
     <View style={styles.line}>
-      <Text variant={variant} numberOfLines={1} style={styles.name} {...text}>
+      <Text variant={variant} tone={paidTier} numberOfLines={1} style={styles.name} {...text}>
         {person.nickname}
       </Text>
+      {paidTier && <TierBadge tier={paidTier} />}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { groups } from './en/groups';
 import { me } from './en/me';
 import { media, mediaErrors, permissions } from './en/media';
 import { onboarding } from './en/onboarding';
+import { shop, shopErrors } from './en/shop';
 import { wallet, walletErrors } from './en/wallet';
 
 const errors = {
@@ -19,6 +20,7 @@ const errors = {
   ...deviceErrors,
   ...groupErrors,
   ...mediaErrors,
+  ...shopErrors,
   ...walletErrors,
 } satisfies Record<ErrorCode, string>;
 
@@ -35,6 +37,7 @@ export const english = {
   onboarding,
   permissions,
   picker,
+  shop,
   tabs,
   wallet,
 };

@@ -50,6 +50,7 @@ export function createFormats(t: TFunction, locale: string) {
     number: (value: number) => formatters.number.format(value),
     time,
     day,
+    fullDate: (at: number) => formatters.date.format(at),
     /** The shortest way to say when: the time if it was today, otherwise the day. */
     moment: (at: number, now: number) =>
       differenceInCalendarDays(now, at) === 0 ? time(at) : day(at, now, 'short'),

@@ -11,7 +11,11 @@ export const fills = {
   jade: '#6FB7A6',
 } as const;
 
-export interface Theme {
+/** The colours of members' names. */
+const tiersOnDark = { vip: fills.jade, svip: fills.accent, blackgold: fills.gold };
+const tiersOnLight = { vip: '#1F6B5A', svip: '#A03F14', blackgold: '#7A5A00' };
+
+export interface Theme extends Record<keyof typeof tiersOnDark, string> {
   isDark: boolean;
   canvas: string;
   surface: string;
@@ -26,6 +30,7 @@ export interface Theme {
 
 export const themes = {
   stage: {
+    ...tiersOnDark,
     isDark: true,
     canvas: fills.ink,
     surface: fills.pine,
@@ -37,6 +42,7 @@ export const themes = {
     danger: '#FF8578',
   },
   dark: {
+    ...tiersOnDark,
     isDark: true,
     canvas: '#0E1111',
     surface: '#171B1B',
@@ -48,6 +54,7 @@ export const themes = {
     danger: '#FF8578',
   },
   light: {
+    ...tiersOnLight,
     isDark: false,
     canvas: '#F8F2E6',
     surface: '#EDE5D3',

@@ -23,6 +23,7 @@ export const coinPurchases = pgTable('coin_purchases', {
   store: text('store').$type<Store>().notNull(),
   transactionId: text('transaction_id').notNull(),
   userId: uuid('user_id'),
+  claimed: boolean('claimed').notNull(),
   quantity: integer('quantity').notNull(),
   coins: integer('coins').notNull(),
   refundedCoins: integer('refunded_coins').notNull(),

@@ -1,6 +1,7 @@
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import { PersonName } from '../../components/PersonName';
 import type { TextProps } from '../../components/Text';
+import { useContact } from '../../queries/contacts';
 import { useChatName } from '../../queries/names';
 
 type ChatNameProps = { chat: ConversationRef } & Pick<
@@ -10,5 +11,6 @@ type ChatNameProps = { chat: ConversationRef } & Pick<
 
 /** The other person's name, or the group's in the same style. */
 export function ChatName({ chat, ...text }: ChatNameProps) {
-  return <PersonName person={{ nickname: useChatName(chat) }} {...text} />;
+  const contact = useContact(chat.id).data;
+  return <PersonName person={{ ...contact, nickname: useChatName(chat) }} {...text} />;
 }
