@@ -10,6 +10,7 @@ import { createOwnDevices } from './devices/own-devices';
 import { createDirectChannel } from './direct/channel';
 import { createGroups } from './groups/groups';
 import { createMedia } from './media/media';
+import { createWallet } from './wallet/wallet';
 
 export type Messenger = Awaited<ReturnType<typeof createMessenger>>;
 
@@ -28,6 +29,7 @@ export async function createMessenger(session: Session) {
   const typing = createTyping(core, devices, receipts);
   const media = createMedia(core, messages);
   const ownDevices = createOwnDevices(core, devices, groups);
+  const wallet = createWallet(core);
   showExpiry(core);
 
   const channels = { direct: createDirectChannel(core, devices), group: groupChannel };
@@ -46,6 +48,7 @@ export async function createMessenger(session: Session) {
     receipts,
     typing,
     groups,
+    wallet,
     connection: socket.connection,
     now: core.now,
     /** Calls back with the names of the shelves that each write changed. */

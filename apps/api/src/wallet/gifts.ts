@@ -1,6 +1,7 @@
 import { Refusal } from '@waxwing/shared/errors';
 import type { GiftOrder } from '@waxwing/shared/wallet/endpoints';
-import { findGiftItem } from '@waxwing/shared/wallet/gift-items';
+import { findGiftItem, maySend } from '@waxwing/shared/wallet/gift-items';
+import { tierOf } from '../billing/badges';
 import { contactStateOf } from '../contacts/queries';
 import type { Caller, Context } from '../context';
 import { giftTransfers } from '../db/schema/wallet';
@@ -38,6 +39,7 @@ async function giveGift(context: Context, sale: Sale, userId: string, order: Gif
   const { orderId, groupId, to, giftItemId, coins } = order;
   const item = findGiftItem(giftItemId);
   if (item?.coinCost !== coins) throw new Refusal('GIFT_UNAVAILABLE');
+  if (!maySend(await tierOf(tx, userId, context.clock()), item)) throw new Refusal('GIFT_RESERVED');
   const { giver, recipient, blocked } = await findParties(context, tx, userId, order);
   const toId = recipient.userId;
   if (toId === userId) throw new Refusal('GIFT_TO_SELF');

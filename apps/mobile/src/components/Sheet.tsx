@@ -11,7 +11,11 @@ import { Text } from './Text';
 interface SheetProps {
   visible: boolean;
   title: string;
+  /** Shown in place of the title. */
+  header?: ReactNode;
   children: ReactNode;
+  /** Stays in sight while the content scrolls. */
+  footer?: ReactNode;
   /** The person asked to leave: by the backdrop, the back button or the screen reader's gesture. */
   onClose: () => void;
   onHidden?: () => void;
@@ -24,7 +28,7 @@ const INSTANT_MS = 1;
 const DARK_SHEET = { ...themes.dark, canvas: themes.dark.surface, surface: themes.dark.canvas };
 
 /** For a plain menu or a confirmation, call `showMenu` or `askToConfirm` instead. */
-export function Sheet({ visible, title, children, onClose, onHidden }: SheetProps) {
+export function Sheet({ visible, title, header, children, footer, onClose, onHidden }: SheetProps) {
   const theme = useTheme().isDark ? DARK_SHEET : themes.light;
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
@@ -53,12 +57,17 @@ export function Sheet({ visible, title, children, onClose, onHidden }: SheetProp
         onAccessibilityEscape={onClose}
         style={[styles.sheet, { backgroundColor: theme.canvas }]}
       >
-        <Text role="heading" variant="subtitle" numberOfLines={3} style={styles.title}>
-          {title}
-        </Text>
-        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-          <ThemeContext value={theme}>{children}</ThemeContext>
-        </ScrollView>
+        <ThemeContext value={theme}>
+          {header ?? (
+            <Text role="heading" variant="subtitle" numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+          )}
+          <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+          {footer}
+        </ThemeContext>
         <View style={{ height: insets.bottom }} />
       </KeyboardAvoidingView>
     </Modal>

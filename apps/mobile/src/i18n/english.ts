@@ -5,6 +5,7 @@ import { common, commonErrors, tabs } from './en/common';
 import { contacts } from './en/contacts';
 import { conversation, conversationErrors } from './en/conversation';
 import { deviceErrors, devices } from './en/devices';
+import { bags, gifts } from './en/gifts';
 import { groupErrors } from './en/group-errors';
 import { groups } from './en/groups';
 import { me } from './en/me';
@@ -25,12 +26,14 @@ const errors = {
 } satisfies Record<ErrorCode, string>;
 
 export const english = {
+  bags,
   chats,
   common,
   contacts,
   conversation,
   devices,
   errors,
+  gifts,
   groups,
   me,
   media,

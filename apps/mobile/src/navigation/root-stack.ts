@@ -5,6 +5,7 @@ import { chatRoutes } from '../screens/chats/routes';
 import { contactRoutes } from '../screens/contacts/routes';
 import { conversationRoutes } from '../screens/conversation/routes';
 import { applyingRoutes, deviceRoutes, inheritingRoutes } from '../screens/devices/routes';
+import { giftRoutes } from '../screens/gifts/routes';
 import { groupRoutes } from '../screens/groups/routes';
 import { idLinkRoutes } from '../screens/id-link/routes';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
@@ -16,6 +17,7 @@ import {
   profileSetupRoutes,
   signInRoutes,
 } from '../screens/onboarding/routes';
+import { walletRoutes } from '../screens/wallet/routes';
 import { guardScreen } from './guard-screen';
 import { tabs } from './tabs';
 
@@ -46,10 +48,12 @@ export const rootStack = createNativeStackNavigator({
         ...contactRoutes,
         ...conversationRoutes,
         ...deviceRoutes,
+        ...giftRoutes,
         ...groupRoutes,
         ...idLinkRoutes,
         ...mediaRoutes,
         ...meRoutes,
+        ...walletRoutes,
       },
     },
   },

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { GroupLine } from '../groups/lines';
 import type { MediaContent } from '../media/content';
 import type { Author, Content } from '../messaging/channel';
+import { isPresent, type PresentContent } from '../wallet/content';
 import { words, type Words } from './words';
 
 export const textContent = words.extend({ type: z.literal('text') });
@@ -31,6 +32,7 @@ export type MessageContent = BareContent & z.infer<typeof framing>;
 type BareContent =
   | z.infer<typeof textContent>
   | MediaContent
+  | PresentContent
   | { type: 'system'; line: SystemLine }
   | { type: 'retracted'; by: Retractor }
   /** From a newer app, and kept whole until this one can show it. */
@@ -91,5 +93,7 @@ export function wordsOf(content: MessageContent): Words | undefined {
 export function retracted(message: Message, by: Retractor): Message {
   if (!isBubble(message)) return message;
   const { content, editedAt, reactions, mentionsMe, ...rest } = message;
+  // What was paid for stays, and only its note goes.
+  if (isPresent(content)) return { ...rest, content: { ...content, body: '' } };
   return { ...rest, content: { type: 'retracted', by, lifetimeMs: content.lifetimeMs } };
 }

@@ -1,9 +1,11 @@
+import { reachesTier, type PaidTier, type Tier } from '../billing/tiers';
+
 export interface GiftItem {
   /** Also the key of its name, its art and its animation in the app. */
   id: GiftItemId;
   coinCost: number;
   /** The lowest tier of membership that may send it. */
-  tier?: 'vip' | 'svip' | 'blackgold';
+  tier?: PaidTier;
 }
 
 const ON_SALE = [
@@ -31,5 +33,7 @@ export type GiftItemId = (typeof ON_SALE)[number]['id'];
 
 /** In the order of the picker. */
 export const GIFT_ITEMS: readonly GiftItem[] = ON_SALE;
+
+export const maySend = (held: Tier, { tier }: GiftItem) => reachesTier(held, tier ?? 'none');
 
 export const findGiftItem = (id: string) => GIFT_ITEMS.find((item) => item.id === id);

@@ -1,7 +1,35 @@
 import { MAX_BAG_COINS, MAX_BAG_SHARES, MAX_NOTE_GRAPHEMES } from '@waxwing/shared/wallet/limits';
 
 export const wallet = {
-  coins: 'Coins',
+  coins_one: '{{count, number}} coin',
+  coins_other: '{{count, number}} coins',
+  accounts: {
+    coins: {
+      name: 'Coins',
+      history: 'Coin history',
+      about: 'Coins buy gifts and lucky bags. They cannot be cashed out.',
+      empty: 'No coins have come or gone yet',
+    },
+    gifts: {
+      name: 'Gifts received',
+      history: 'Gifts received',
+      about: 'What your gifts are worth. It is for show, and cannot be spent or cashed out.',
+      empty: 'Gifts that people send you gather here',
+    },
+  },
+  inDebt:
+    'The store refunded coins that you had spent. You can spend again once this is above zero.',
+  entries: {
+    purchase: 'Coins bought',
+    refund: 'Refunded by the store',
+    giftTo: '{{gift}} for {{name}}',
+    giftFrom: '{{gift}} from {{name}}',
+    bag: 'Lucky bag sent',
+    claim: 'Won from a lucky bag',
+    bag_refund: 'Unclaimed coins returned',
+    reversal: 'Corrected by support',
+    deletedAccount: 'a deleted account',
+  },
 } as const;
 
 export const walletErrors = {

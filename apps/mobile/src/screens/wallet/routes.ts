@@ -1,0 +1,3 @@
+import { CoinHistoryScreen, GiftsReceivedScreen } from './StatementScreen';
+
+export const walletRoutes = { CoinHistory: CoinHistoryScreen, GiftsReceived: GiftsReceivedScreen };
