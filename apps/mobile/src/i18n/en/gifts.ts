@@ -27,6 +27,11 @@ export const gifts = {
   sentYou: 'Sent you {{gift}}',
   sentTo: 'Sent {{name}} {{gift}}',
   skip: 'Skip the effect',
+  deleteNote: {
+    label: 'Delete note for everyone',
+    title: 'Delete this note for everyone?',
+    message: 'Only the note goes. What was paid for stays in the chat.',
+  },
   items: {
     berries: { name: 'Berries', phrase: 'Berries' },
     cake: { name: 'Cake', phrase: 'a Cake' },
