@@ -8,8 +8,9 @@ import { startMailCatcher } from './inbox/mail-catcher';
 import { startSmsGateway } from './inbox/sms-gateway';
 import { LOOPBACK } from './loopback';
 import type { Resources } from './resources';
+import { createLocalAppStore, serveCounter } from './stores/local-app-store';
 
-/** The real server with its real mail and SMS senders, whose messages end in the inbox. */
+/** The real server. Its mail and texts end in the inbox, and it believes the local store. */
 export async function startApi({ own }: Resources, databaseUrl: string, inbox: Inbox) {
   const settings = readSettings({
     DATABASE_URL: databaseUrl,
@@ -22,11 +23,15 @@ export async function startApi({ own }: Resources, databaseUrl: string, inbox: I
     SMTP_URL: own(await startMailCatcher(inbox)).url,
     SMS_GATEWAY_URL: own(await startSmsGateway(inbox)).url,
   });
+  const store = await createLocalAppStore();
   const parts = {
     clock: Date.now,
     log: createLog(settings.LOG_LEVEL),
     mail: smtpMail(settings),
     sms: gatewaySms(settings),
+    appStore: store.verifier,
   };
-  return own(await startServer(settings, parts));
+  const server = own(await startServer(settings, parts));
+  const counter = own(await serveCounter(store.counterFor(server.url, parts.clock)));
+  return { ...server, storeUrl: counter.url };
 }

@@ -25,9 +25,11 @@ export async function startDev(resources: Resources, options: DevOptions): Promi
   const databaseId = await readDatabaseId(databaseUrl);
   const inbox = new Inbox();
   const server = await startApi(resources, databaseUrl, inbox);
-  const { url: apiUrl } = server;
+  const { url: apiUrl, storeUrl } = server;
   const gather = (order: CrowdOrder) => gatherCrowd(server, order);
-  const site = resources.own(await serveSite({ apiUrl, port, inbox, databaseId, gather }));
+  const site = resources.own(
+    await serveSite({ apiUrl, storeUrl, port, inbox, databaseId, gather }),
+  );
 
   for (const person of SAMPLE_PEOPLE) {
     const directory = join(dataDirectory, databaseId, person.publicId);

@@ -7,13 +7,16 @@ import { devRoutes, type DevFacts } from './routes';
 
 export interface SiteOptions extends DevFacts {
   apiUrl: string;
+  /** Without the local store, phones list its products and can buy none. */
+  storeUrl?: string;
   port: number;
 }
 
-function servingConfig({ apiUrl, port, ...facts }: SiteOptions): InlineConfig {
+function servingConfig({ apiUrl, storeUrl, port, ...facts }: SiteOptions): InlineConfig {
   // The API serves phones and so has no CORS. A browser reaches it through the page's own origin.
   const api = { target: apiUrl, ws: true, rewrite: (path: string) => path.slice('/api'.length) };
-  const serving = { host: LOOPBACK, port, strictPort: true, proxy: { '/api/': api } };
+  const proxy = { '/api/': api, ...(storeUrl && { '/store/': storeUrl }) };
+  const serving = { host: LOOPBACK, port, strictPort: true, proxy };
   return { plugins: [devRoutes(facts)], server: serving, preview: serving };
 }
 

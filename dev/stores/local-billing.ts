@@ -22,6 +22,8 @@ const PRICES: Record<ProductId, string> = {
 
 const STORAGE_NAME = 'local-billing';
 
+export type StoreSwitch = 'cancel' | 'pending' | 'expired';
+
 interface Holdings {
   plan?: Sale;
   unfinished: Sale[];
@@ -31,7 +33,11 @@ interface Holdings {
 export class LocalBilling implements Billing {
   readonly store = 'app_store';
   /** With none on, a purchase completes at once. */
-  readonly switches = createStore(() => ({ cancel: false, pending: false, expired: false }));
+  readonly switches = createStore<Record<StoreSwitch, boolean>>(() => ({
+    cancel: false,
+    pending: false,
+    expired: false,
+  }));
   private readonly listeners = new Set<(purchase: Purchase) => void>();
   private readonly awaitingApproval: Order[] = [];
   private readonly inTurn = new Mutex();

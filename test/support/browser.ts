@@ -1,4 +1,5 @@
 import { serveBuild } from '@waxwing/dev/site/site';
+import { createLocalAppStore, serveCounter } from '@waxwing/dev/stores/local-app-store';
 import { afterAll, beforeEach, expect, inject } from 'vitest';
 import { launchChromium } from './browser/chromium';
 import { signUpThroughClient, signUpThroughScreens } from './browser/people';
@@ -21,13 +22,17 @@ function superviseTabs(tabs: Tab[]) {
 }
 
 /** Await at the top of a test file: a server and a Chromium that last as long as its tests. */
-export async function startPhones(...serverOptions: Parameters<typeof startTestServer>) {
+export async function startPhones({ settings, parts }: Parameters<typeof startTestServer>[0] = {}) {
+  const store = await createLocalAppStore();
   const [server, chromium] = await Promise.all([
-    startTestServer(...serverOptions),
+    startTestServer({ settings, parts: { appStore: store.verifier, ...parts } }),
     launchChromium(),
   ]);
+  const appStore = store.counterFor(server.url, server.clock);
+  const counter = await serveCounter(appStore);
   const site = await serveBuild(inject('siteDirectory'), {
     apiUrl: server.url,
+    storeUrl: counter.url,
     inbox: server.inbox,
     databaseId: 'test',
     port: 0,
@@ -35,7 +40,7 @@ export async function startPhones(...serverOptions: Parameters<typeof startTestS
   const tabs: Tab[] = [];
   superviseTabs(tabs);
   afterAll(async () => {
-    for (const part of [chromium, site, server]) await part.close();
+    for (const part of [chromium, site, counter, server]) await part.close();
   });
 
   async function newTab(options?: PhoneOptions) {
@@ -48,6 +53,7 @@ export async function startPhones(...serverOptions: Parameters<typeof startTestS
 
   return {
     server,
+    appStore,
     siteUrl: site.url,
     newTab,
     /** A fresh install, at the Welcome screen. */

@@ -1,4 +1,5 @@
 import type { Permission } from '@waxwing/mobile/media/parts';
+import type { LocalBilling, StoreSwitch } from '../../stores/local-billing';
 import type { BrowserPlatform } from '../phone/handle';
 
 export interface PhoneSwitch {
@@ -13,6 +14,14 @@ const denial = (permission: Permission): PhoneSwitch => ({
     permissions.denied.subscribe((denied) => listener(denied[permission])),
 });
 
+const inStore = (
+  name: StoreSwitch,
+  turn: (billing: LocalBilling, on: boolean) => unknown,
+): PhoneSwitch => ({
+  set: ({ billing }, on) => void turn(billing, on),
+  watch: ({ billing }, listener) => billing.switches.subscribe((all) => listener(all[name])),
+});
+
 export const SWITCHES: Record<string, PhoneSwitch> = {
   Offline: {
     set: ({ network }, on) => network.setOnline(!on),
@@ -20,4 +29,7 @@ export const SWITCHES: Record<string, PhoneSwitch> = {
   },
   'Camera denied': denial('camera'),
   'Microphone denied': denial('microphone'),
+  'Purchase cancelled': inStore('cancel', ({ switches }, cancel) => switches.setState({ cancel })),
+  'Purchase pending': inStore('pending', (billing, on) => billing.setPending(on)),
+  'Plan expired': inStore('expired', (billing, on) => billing.setExpired(on)),
 };

@@ -3,12 +3,14 @@ import type { Platform } from '@waxwing/mobile/platform';
 import type { Login, SignedIn } from '../../accounts/sign-up';
 import type { filesIn } from '../../stand-ins/memory-files';
 import type { SwitchableNetwork } from '../../stand-ins/switchable-network';
+import type { LocalBilling } from '../../stores/local-billing';
 import type { SwitchablePermissions } from '../parts/permissions';
 
 export interface BrowserPlatform extends Platform {
   network: SwitchableNetwork;
   files: ReturnType<typeof filesIn>;
   permissions: SwitchablePermissions;
+  billing: LocalBilling;
   /** Everything that this device has stored, as one text. */
   dumpStorage: () => Promise<string>;
 }

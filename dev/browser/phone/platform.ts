@@ -1,6 +1,8 @@
 import { version } from '@waxwing/mobile/package.json';
 import { dumpSql } from '../../stand-ins/dump-sql';
 import { switchableNetwork } from '../../stand-ins/switchable-network';
+import { remoteCounter } from '../../stores/counter';
+import { LocalBilling } from '../../stores/local-billing';
 import { fetchDatabaseId } from '../dev-api';
 import { audio } from '../parts/audio';
 import { clipboard } from '../parts/clipboard';
@@ -39,6 +41,7 @@ export async function browserPlatform(device: string): Promise<BrowserPlatform> 
     links,
     haptics,
     permissions: switchablePermissions(),
+    billing: new LocalBilling(remoteCounter('/store'), indexedStore(`${storageName}/store`)),
     imagePicker,
     audio,
     deviceInfo: { appVersion: version, model: `Browser (${device})` },
