@@ -8,6 +8,7 @@ import { startMailCatcher } from './inbox/mail-catcher';
 import { startSmsGateway } from './inbox/sms-gateway';
 import { LOOPBACK } from './loopback';
 import type { Resources } from './resources';
+import { TEST_OPERATOR } from './samples/operator';
 import { createLocalAppStore, serveCounter } from './stores/local-app-store';
 
 /** The real server. Its mail and texts end in the inbox, and it believes the local store. */
@@ -20,6 +21,8 @@ export async function startApi({ own }: Resources, databaseUrl: string, inbox: I
     // Fixed, so that a restart signs no phone out.
     AUTH_SECRET: 'for development on loopback, and nothing else',
     MAIL_FROM: 'codes@waxwing.test',
+    CONTACT_EMAIL: 'hello@waxwing.test',
+    OPERATOR_EMAILS: TEST_OPERATOR,
     SMTP_URL: own(await startMailCatcher(inbox)).url,
     SMS_GATEWAY_URL: own(await startSmsGateway(inbox)).url,
   });

@@ -45,6 +45,7 @@ export async function startTestServer({ settings = {}, parts }: Options = {}) {
       AUTH_SECRET,
       SMTP_URL: 'smtp://unused.invalid',
       MAIL_FROM: 'codes@waxwing.test',
+      CONTACT_EMAIL: 'hello@waxwing.test',
       ...settings,
     }),
     { clock, log: createLog('debug', { write }), mail: courier, sms: courier, ...parts },

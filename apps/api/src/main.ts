@@ -8,6 +8,7 @@ import { startServer } from './server';
 import { BadSettings, readSettings } from './settings';
 
 const MIGRATIONS = fileURLToPath(new URL('../../../infra/migrations', import.meta.url));
+const PAGES = fileURLToPath(new URL('../../backoffice/dist', import.meta.url));
 
 try {
   const settings = readSettings(process.env);
@@ -18,6 +19,7 @@ try {
     log,
     mail: smtpMail(settings),
     sms: gatewaySms(settings),
+    pagesDirectory: PAGES,
     ...realStores(settings),
   });
   log.info({ url: server.url }, 'listening');

@@ -7,4 +7,6 @@ import type { Stores } from './billing/stores';
 export interface ServerParts extends Couriers, Stores {
   clock: Clock;
   log: Logger;
+  /** A build of apps/backoffice. Without one, the server has no web pages. */
+  pagesDirectory?: string;
 }

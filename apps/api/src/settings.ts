@@ -2,6 +2,7 @@ import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 import { authSettings } from './auth/settings';
 import { billingSettings } from './billing/settings';
+import { supportSettings } from './support/settings';
 
 const positive = z.coerce.number().int().positive();
 
@@ -25,6 +26,7 @@ const schema = z.object({
   /** Carriers put many people behind one address, so limits by address are this many times wider. */
   PEOPLE_PER_ADDRESS: positive.default(5),
   ...authSettings,
+  ...supportSettings,
   ...billingSettings,
 });
 

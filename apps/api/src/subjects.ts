@@ -13,11 +13,15 @@ import { serveContacts } from './routes/contacts';
 import { serveDevices } from './routes/devices';
 import { serveGroups } from './routes/groups';
 import { serveMedia } from './routes/media';
+import { serveOperators } from './routes/operator';
+import { servePages } from './routes/pages';
 import { servePrekeys } from './routes/prekeys';
 import type { Router } from './routes/router';
 import { serveSignals } from './routes/signals';
+import { serveSupport } from './routes/support';
 import { serveUsers } from './routes/users';
 import { serveWallet } from './routes/wallet';
+import { supportJobs } from './support/jobs';
 import { walletJobs } from './wallet/expiry';
 import type { SocketRequests } from './ws/requests';
 
@@ -40,6 +44,9 @@ export function serveSubjects({ context, parts, router, requests }: Wiring) {
   serveMedia(router, context);
   serveWallet(router, requests, context);
   serveBilling(router, context, parts);
+  serveSupport(router, context, parts);
+  serveOperators(router, context, parts);
+  if (parts.pagesDirectory) servePages(router, context, parts.pagesDirectory);
 }
 
 /** Everything that it does unasked. */
@@ -51,4 +58,5 @@ export const jobsOf = (context: Context, parts: ServerParts): Job[] => [
   ...mediaJobs(context),
   ...walletJobs(context),
   ...billingJobs(context, parts),
+  ...supportJobs(context),
 ];

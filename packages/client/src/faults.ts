@@ -5,7 +5,7 @@ import { StorageError } from './store/records';
 /** Whether the same work may well succeed later. */
 export const isPassing = (error: unknown) =>
   error instanceof StorageError ||
-  isRefusal(error, 'UNREACHABLE', 'INTERNAL', 'RATE_LIMITED', 'UNAUTHORIZED');
+  isRefusal(error, 'UNREACHABLE', 'INTERNAL', 'RATE_LIMITED', 'UNAUTHORIZED', 'ACCOUNT_SUSPENDED');
 
 /** For a failure that nobody is waiting on. The network and other people's bytes are no news. */
 export function reportFault(error: unknown) {

@@ -10,6 +10,7 @@ import { createOwnDevices } from './devices/own-devices';
 import { createDirectChannel } from './direct/channel';
 import { createGroups } from './groups/groups';
 import { createMedia } from './media/media';
+import { createSupport } from './support/support';
 import { createWallet } from './wallet/wallet';
 
 export type Messenger = Awaited<ReturnType<typeof createMessenger>>;
@@ -49,6 +50,7 @@ export async function createMessenger(session: Session) {
     typing,
     groups,
     wallet,
+    support: createSupport(core),
     connection: socket.connection,
     now: core.now,
     /** Calls back with the names of the shelves that each write changed. */

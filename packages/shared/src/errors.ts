@@ -5,6 +5,7 @@ import { groupErrors } from './groups/errors';
 import { mediaErrors } from './media/errors';
 import { messageErrors } from './messages/errors';
 import { relayErrors } from './relay/errors';
+import { supportErrors } from './support/errors';
 import { walletErrors } from './wallet/errors';
 
 /** Each code with its HTTP status and a line for developers. The app words its own, by code. */
@@ -25,6 +26,7 @@ const ERRORS = {
   ...mediaErrors,
   ...walletErrors,
   ...billingErrors,
+  ...supportErrors,
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof ERRORS;

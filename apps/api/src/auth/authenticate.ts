@@ -2,6 +2,7 @@ import { Refusal } from '@waxwing/shared/errors';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Caller, Context } from '../context';
 import { sessions } from '../db/schema/accounts';
+import { suspensions } from '../db/schema/support';
 import { readToken } from './tokens';
 
 export interface Session {
@@ -11,15 +12,18 @@ export interface Session {
   deviceId: string | null;
 }
 
-/** Reads the session's row every time, so that a sign-out holds at once in every process. */
+/** Asks the database every time, so that a sign-out or suspension holds at once in every process. */
 export async function findSession(context: Context, accessToken: string): Promise<Session> {
   const { sessionId } = await readToken(context, 'access', accessToken);
-  const [session] = await context.db
-    .select({ id: sessions.id, userId: sessions.userId, deviceId: sessions.deviceId })
+  const { id, userId, deviceId } = sessions;
+  const [found] = await context.db
+    .select({ session: { id, userId, deviceId }, suspendedSince: suspensions.since })
     .from(sessions)
+    .leftJoin(suspensions, eq(suspensions.userId, userId))
     .where(and(eq(sessions.id, sessionId), gt(sessions.expiresAt, context.clock())));
-  if (!session) throw new Refusal('UNAUTHORIZED');
-  return session;
+  if (!found) throw new Refusal('UNAUTHORIZED');
+  if (found.suspendedSince !== null) throw new Refusal('ACCOUNT_SUSPENDED');
+  return found.session;
 }
 
 export async function authenticate(context: Context, accessToken: string): Promise<Caller> {

@@ -12,12 +12,15 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { signInCodes } from '../db/schema/accounts';
 
+/** A code opens only what it was asked for, so that one given away for less cannot do more. */
+export type CodePurpose = 'sign-in' | 'back office' | 'deletion';
+
 /** Keyed, because a plain hash of six digits or of a phone number is undone by trying them all. */
 const digest = ({ settings }: Context, ...parts: string[]) =>
   createHmac('sha256', settings.AUTH_SECRET).update(JSON.stringify(parts)).digest('base64');
 
-/** Makes a code that replaces any earlier one for the address. */
-export async function issueCode(context: Context, address: Address): Promise<string> {
+/** Makes a code that replaces any earlier one for the address and purpose. */
+export async function issueCode(context: Context, purpose: CodePurpose, address: Address) {
   const addressHash = digest(context, 'address', address.value);
   await context.limiter.spend('hourly codes', addressHash, HOURLY_CODES_PER_ADDRESS);
   await context.limiter.spend('daily codes', addressHash, DAILY_CODES_PER_ADDRESS);
@@ -31,18 +34,19 @@ export async function issueCode(context: Context, address: Address): Promise<str
   };
   await context.db
     .insert(signInCodes)
-    .values({ addressHash, ...fresh })
+    .values({ addressHash: digest(context, purpose, address.value), ...fresh })
     .onConflictDoUpdate({ target: signInCodes.addressHash, set: fresh });
   return code;
 }
 
 export async function spendCode(
   context: Context,
+  purpose: CodePurpose,
   address: Address,
   code: string,
   attemptId: string,
 ) {
-  const ofAddress = eq(signInCodes.addressHash, digest(context, 'address', address.value));
+  const ofAddress = eq(signInCodes.addressHash, digest(context, purpose, address.value));
 
   // The fault is thrown after the commit, or a wrong guess would be rolled back uncounted.
   const fault = await context.transact(async (tx): Promise<ErrorCode | undefined> => {

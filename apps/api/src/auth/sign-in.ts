@@ -3,17 +3,30 @@ import { parseAddress } from '@waxwing/shared/accounts/address';
 import type { Verified } from '@waxwing/shared/accounts/endpoints';
 import { parseCode } from '@waxwing/shared/accounts/typed';
 import { Refusal } from '@waxwing/shared/errors';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import { suspensions } from '../db/schema/support';
 import { findOrCreateUser } from '../users/sign-up';
-import { issueCode, spendCode } from './codes';
+import { issueCode, spendCode, type CodePurpose } from './codes';
 import { courierFor, type Couriers } from './delivery';
 import { startSession } from './sessions';
 
+interface CodeAttempt {
+  address: string;
+  code: string;
+  attemptId?: string;
+}
+
 /** Never reads the accounts, so neither its answer nor its timing tells who has one. */
-export async function sendCode(context: Context, couriers: Couriers, typedAddress: string) {
+export async function sendCode(
+  context: Context,
+  couriers: Couriers,
+  purpose: CodePurpose,
+  typedAddress: string,
+) {
   const address = parseAddress(typedAddress);
-  const deliver = courierFor(couriers, address);
-  const code = await issueCode(context, address);
+  const deliver = courierFor(couriers, purpose, address);
+  const code = await issueCode(context, purpose, address);
   try {
     await deliver(code);
   } catch (error) {
@@ -24,11 +37,18 @@ export async function sendCode(context: Context, couriers: Couriers, typedAddres
   }
 }
 
-export async function signIn(
-  context: Context,
-  input: { address: string; code: string; attemptId?: string },
-): Promise<Verified> {
-  const address = parseAddress(input.address);
-  await spendCode(context, address, parseCode(input.code), input.attemptId ?? randomUUID());
-  return startSession(context, await findOrCreateUser(context, address));
+/** Spends the code, and answers with the address that it shows the caller to hold. */
+export async function proveAddress(context: Context, purpose: CodePurpose, attempt: CodeAttempt) {
+  const { code, attemptId = randomUUID() } = attempt;
+  const address = parseAddress(attempt.address);
+  await spendCode(context, purpose, address, parseCode(code), attemptId);
+  return address;
+}
+
+export async function signIn(context: Context, attempt: CodeAttempt): Promise<Verified> {
+  const userId = await findOrCreateUser(context, await proveAddress(context, 'sign-in', attempt));
+  if ((await context.db.$count(suspensions, eq(suspensions.userId, userId))) > 0) {
+    throw new Refusal('ACCOUNT_SUSPENDED');
+  }
+  return startSession(context, userId);
 }

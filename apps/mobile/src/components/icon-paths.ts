@@ -45,6 +45,7 @@ export const ICON_PATHS = {
   microphone: MICROPHONE,
   microphoneOff: MICROPHONE + STRIKE,
   more: dot(12, 5.5) + dot(12, 12) + dot(12, 18.5),
+  outward: 'M6 18L18 6M8.5 6H18v9.5',
   pause: 'M8.5 5v14M15.5 5v14',
   people: `${SHOULDERS}M15.5 5a3.2 3.2 0 0 1 0 6M18.5 14.4a5 5 0 0 1 3 4.6v1`,
   person: `${circle(12, 7.5, 3.5)}M5 20.5v-1a5 5 0 0 1 5-5h4a5 5 0 0 1 5 5v1`,
@@ -74,4 +75,10 @@ export const ICON_PATHS = {
 export type IconName = keyof typeof ICON_PATHS;
 
 /** These point along the line of text, so they turn round with it. */
-export const DIRECTIONAL_ICONS = new Set<IconName>(['back', 'forward', 'leave', 'reply']);
+export const DIRECTIONAL_ICONS = new Set<IconName>([
+  'back',
+  'forward',
+  'leave',
+  'outward',
+  'reply',
+]);

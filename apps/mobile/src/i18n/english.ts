@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@waxwing/shared/errors';
+import { about, supportErrors } from './en/about';
 import { accountErrors } from './en/account-errors';
 import { chats, picker } from './en/chats';
 import { common, commonErrors, tabs } from './en/common';
@@ -21,11 +22,13 @@ const errors = {
   ...deviceErrors,
   ...groupErrors,
   ...mediaErrors,
+  ...supportErrors,
   ...shopErrors,
   ...walletErrors,
 } satisfies Record<ErrorCode, string>;
 
 export const english = {
+  about,
   bags,
   chats,
   common,

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ClientState } from '@waxwing/client/account/state';
 import { useClientState } from '../hooks/services';
+import { aboutRoutes } from '../screens/about/routes';
 import { chatRoutes } from '../screens/chats/routes';
 import { contactRoutes } from '../screens/contacts/routes';
 import { conversationRoutes } from '../screens/conversation/routes';
@@ -44,6 +45,7 @@ export const rootStack = createNativeStackNavigator({
       if: whileClientIs('signedIn'),
       screens: {
         Tabs: tabs,
+        ...aboutRoutes,
         ...chatRoutes,
         ...contactRoutes,
         ...conversationRoutes,

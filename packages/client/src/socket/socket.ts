@@ -15,6 +15,8 @@ export interface Connection {
   /** `connecting` is a first try, which is not yet worth a banner. */
   status: 'connecting' | 'online' | 'offline';
   hasNetwork: boolean;
+  /** From when the server turns the account away until it lets it in again. */
+  suspended: boolean;
 }
 
 type SocketEvents = {
@@ -26,7 +28,11 @@ type SocketEvents = {
 
 /** The device's line to the server, opened again whenever it ends. */
 export class Socket {
-  readonly connection = createStore<Connection>(() => ({ status: 'connecting', hasNetwork: true }));
+  readonly connection = createStore<Connection>(() => ({
+    status: 'connecting',
+    hasNetwork: true,
+    suspended: false,
+  }));
   readonly events = mitt<SocketEvents>();
   private readonly alarm = new Alarm();
   private line: Line | undefined;
@@ -108,6 +114,7 @@ export class Socket {
     } catch (error) {
       reportFault(error);
     }
+    if (complaint?.code === 'ACCOUNT_SUSPENDED') this.connection.setState({ suspended: true });
     const isFirstFailure = ++this.failures === 1;
     this.connection.setState(({ status }) => ({
       status: isFirstFailure && status !== 'offline' ? 'connecting' : 'offline',
@@ -121,7 +128,7 @@ export class Socket {
       case 'ready':
         this.failures = 0;
         this.events.emit('serverTime', frame.now);
-        this.connection.setState({ status: 'online' });
+        this.connection.setState({ status: 'online', suspended: false });
         this.events.emit('ready', frame);
         break;
       case 'pong':

@@ -11,6 +11,7 @@ import { useContact, useContactChange } from '../../queries/contacts';
 import { askToConfirm } from '../../store/prompt';
 import { themedStyles } from '../../theme/theme';
 import { size, space } from '../../theme/tokens';
+import { ReportRow } from '../about/ReportRow';
 import { PersonCard } from './PersonCard';
 
 function PartingRow({ person, act }: { person: Acquaintance; act: 'remove' | 'block' }) {
@@ -48,6 +49,7 @@ function ContactDetails({ person }: { person: Acquaintance }) {
         </>
       )}
       {person.state !== 'blocked' && <PartingRow person={person} act="block" />}
+      <ReportRow target={{ kind: 'contact', userId: person.id }} name={person.nickname} />
     </>
   );
 }

@@ -47,6 +47,7 @@ export function MeScreen() {
         onPress={() => copy(account.publicId)}
       />
       <ListRow title={t('me.settings')} drillDown onPress={() => navigation.navigate('Settings')} />
+      <ListRow title={t('about.title')} drillDown onPress={() => navigation.navigate('About')} />
     </Screen>
   );
 }

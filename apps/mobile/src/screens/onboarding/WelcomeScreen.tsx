@@ -11,6 +11,7 @@ import { TextField } from '../../components/TextField';
 import { useClient, useClientState } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
 import { space } from '../../theme/tokens';
+import { Consent } from '../about/Consent';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
@@ -60,11 +61,12 @@ function AddressForm() {
       <Text variant="caption" tone="quiet" centered style={styles.promise}>
         {t('onboarding.promise')}
       </Text>
+      <Consent />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.s },
-  promise: { paddingVertical: space.s },
+  promise: { paddingTop: space.s },
 });
