@@ -8,8 +8,9 @@ export async function createThrowawayDatabase() {
   const name = `waxwing_test_${randomBytes(6).toString('hex')}`;
   const url = siblingUrl(databaseUrl(), name);
   await prepareDatabase(url);
-  const drop = () => runSql(siblingUrl(url, 'postgres'), `DROP DATABASE ${name} WITH (FORCE)`);
-  return { url, drop };
+  const drop = (how = '') => runSql(siblingUrl(url, 'postgres'), `DROP DATABASE ${name} ${how}`);
+  // Force ends a killed server's connections, but fails on autovacuum, which a plain drop stops.
+  return { url, drop: () => drop().catch(() => drop('WITH (FORCE)')) };
 }
 
 /** Every row of every table, as text to search. */
