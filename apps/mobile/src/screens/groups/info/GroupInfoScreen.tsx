@@ -11,6 +11,7 @@ import { Text } from '../../../components/Text';
 import { useFormats } from '../../../i18n/formats';
 import { useJoinRequests } from '../../../queries/group-members';
 import { space } from '../../../theme/tokens';
+import { ReportRow } from '../../about/ReportRow';
 import { GroupGate, type GroupScreenProps } from '../GroupGate';
 import { GroupHeading } from '../GroupHeading';
 import { OwnKeyClaim } from '../members/KeyClaims';
@@ -57,6 +58,7 @@ function GroupInfo({ group }: { group: Group }) {
       {group.claim && <OwnKeyClaim claim={group.claim} />}
       <PeopleRows group={group} />
       <GroupControls group={group} />
+      {group.myRole !== 'owner' && <ReportRow target={{ kind: 'group', groupId }} name={name} />}
       <ExitRows group={group} />
     </Screen>
   );

@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
 import { Loaded } from '../../../components/Loaded';
-import { LoadingState } from '../../../components/LoadingState';
+import { pagedBy } from '../../../components/paging';
 import { useMembers } from '../../../queries/group-members';
 import { MemberCheckbox, MemberRow, type Selection } from './MemberRow';
 
@@ -20,12 +19,13 @@ interface MemberListProps {
   search: string;
   /** Given, the rows are checkboxes. It outlasts a search, so that several can add to it. */
   selection?: Selection;
+  /** Given, a row picks another member instead of opening their card. */
+  onPick?: (member: Member) => void;
 }
 
-export function MemberList({ group, search, selection }: MemberListProps) {
+export function MemberList({ group, search, selection, onPick }: MemberListProps) {
   const { t } = useTranslation();
   const query = useMembers(group, search);
-  const { error, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = query;
   const selected = new Set(selection?.seatIds);
   const mayRemove = ({ role }: Member) => outranks(group.myRole, role);
 
@@ -38,10 +38,8 @@ export function MemberList({ group, search, selection }: MemberListProps) {
         change={selection.change}
       />
     ) : (
-      <MemberRow groupId={group.id} member={member} />
+      <MemberRow groupId={group.id} member={member} onPick={onPick} />
     );
-  const retry = () => void (query.isFetchNextPageError ? fetchNextPage() : refetch());
-  const more = hasNextPage ? <LoadingState /> : undefined;
 
   return (
     <Loaded query={query}>
@@ -52,7 +50,7 @@ export function MemberList({ group, search, selection }: MemberListProps) {
           keyExtractor={({ seatId }) => seatId}
           renderItem={renderItem}
           windowSize={DRAWN_SCREENS}
-          onEndReached={hasNextPage && !isFetchingNextPage ? () => void fetchNextPage() : undefined}
+          {...pagedBy(query)}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.list}
@@ -60,7 +58,6 @@ export function MemberList({ group, search, selection }: MemberListProps) {
             selection && <SelectAll of={members.filter(mayRemove)} {...selection} />
           }
           ListEmptyComponent={<EmptyState icon="search" title={t('groups.members.noMatch')} />}
-          ListFooterComponent={error ? <ErrorState error={error} onRetry={retry} /> : more}
         />
       )}
     </Loaded>

@@ -25,13 +25,20 @@ function useRowContent(member: Member) {
   };
 }
 
-export const MemberRow = memo(function MemberRow(props: { groupId: string; member: Member }) {
-  const { groupId, member } = props;
+interface MemberRowProps {
+  groupId: string;
+  member: Member;
+  onPick?: (member: Member) => void;
+}
+
+export const MemberRow = memo(function MemberRow({ groupId, member, onPick }: MemberRowProps) {
   const navigation = useNavigation();
+  const openCard = () => navigation.navigate('Member', { groupId, seatId: member.seatId });
   return (
     <ListRow
       {...useRowContent(member)}
-      onPress={() => navigation.navigate('Member', { groupId, seatId: member.seatId })}
+      disabled={onPick && member.mine}
+      onPress={onPick ? () => onPick(member) : openCard}
     />
   );
 });

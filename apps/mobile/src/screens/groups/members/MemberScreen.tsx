@@ -18,6 +18,7 @@ import { useAction } from '../../../hooks/use-action';
 import { useContact } from '../../../queries/contacts';
 import { useMember } from '../../../queries/group-members';
 import { space } from '../../../theme/tokens';
+import { ReportRow } from '../../about/ReportRow';
 import { NextStep } from '../../contacts/NextStep';
 import { GroupGate } from '../GroupGate';
 import { KeyClaimReview } from './KeyClaims';
@@ -54,6 +55,12 @@ function MemberDetails({ group, seatId }: { group: Group; seatId: string }) {
             )}
             {outranks(group.myRole, member.role) && (
               <MemberControls group={group} member={member} />
+            )}
+            {!member.mine && (
+              <ReportRow
+                target={{ kind: 'member', groupId: group.id, seatId }}
+                name={member.nickname}
+              />
             )}
           </>
         ) : (
