@@ -1,6 +1,6 @@
 export const link = {
   title: 'Invite link',
-  none: 'Invite people with a link or a QR code',
+  none: 'Invite by link or QR code',
   create: 'Create link',
   withApproval: 'Anyone who has it can ask to join. An admin lets them in.',
   withoutApproval: 'Anyone who has it can join, so share it with people you trust.',

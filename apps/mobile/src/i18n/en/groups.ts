@@ -133,8 +133,7 @@ export const groups = {
   edit: {
     title: 'Edit group',
     description: 'Description',
-    descriptionHint:
-      'Up to {{limit, number}} characters. It is encrypted, so only members can read it.',
+    descriptionHint: 'Up to {{limit, number}} characters. Only members can read it.',
     discard: {
       title: 'Discard your changes?',
       message: 'The group stays as it was.',
