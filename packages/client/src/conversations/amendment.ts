@@ -2,6 +2,7 @@ import { uuid } from '@waxwing/shared/fields';
 import { EDIT_WINDOW_MS } from '@waxwing/shared/messages/limits';
 import { z } from 'zod';
 import type { Outgoing } from '../messaging/channel';
+import { awaitsNote } from '../wallet/content';
 import { isBubble, retracted, wordsOf, type Message } from './message';
 import { tallied, type reactionContent } from './reactions';
 import { words, type Words } from './words';
@@ -23,9 +24,12 @@ export const isEditable = ({ content, sentAt }: Message, at: number) =>
   wordsOf(content) !== undefined && at - sentAt <= EDIT_WINDOW_MS;
 
 export function edited(message: Message, { body, mentions }: Words, at: number): Message {
-  if (!isEditable(message, at) || at <= (message.editedAt ?? 0)) return message;
   const change = { body, mentions };
-  return { ...message, content: { ...message.content, ...change }, editedAt: at };
+  const reworded = { ...message, content: { ...message.content, ...change } };
+  // A gift's note travels as its first edit.
+  if (awaitsNote(message.content)) return reworded;
+  const isInTime = isEditable(message, at) && at > (message.editedAt ?? 0);
+  return isInTime ? { ...reworded, editedAt: at } : message;
 }
 
 /** The message as it will be once the server has taken an amendment of mine. */

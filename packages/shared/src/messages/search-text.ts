@@ -1,4 +1,4 @@
-import { deburr, minBy, uniq } from 'es-toolkit';
+import { deburr, memoize, minBy, uniq } from 'es-toolkit';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { toAsciiDigits } from '../text';
 
@@ -29,7 +29,7 @@ export const holdsAll = (folded: string, terms: string[]): boolean =>
 /** Cuts a text, as it was written, around its first match. */
 export function excerpt(text: string, typed: string) {
   const written = [...splitGraphemes(text.replace(/\s+/g, ' '))];
-  const folded = written.map(foldForSearch);
+  const folded = written.map(memoize(foldForSearch));
   const sourceOf = folded.flatMap(({ length }, index) => Array<number>(length).fill(index));
   const whole = folded.join('');
   const matches = searchTerms(typed)

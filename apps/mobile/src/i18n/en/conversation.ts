@@ -110,8 +110,7 @@ export const conversation = {
   unsend: {
     label: 'Delete for everyone',
     title: 'Delete this message for everyone?',
-    asAuthor: 'Everyone in this chat sees that a message was deleted.',
-    asAdmin: 'Every member sees that an admin deleted a message.',
+    message: 'Everyone in this chat sees that a message was deleted.',
     action: 'Delete',
   },
   updateToSee: 'Update Waxwing to see this message',

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useFormats } from '../../i18n/formats';
 import { themedStyles } from '../../theme/theme';
 import { fills, radius, space } from '../../theme/tokens';
+import type { Tone } from '../../theme/tones';
 import { StatusMark } from './StatusMark';
 
 /** The tones that can be read on a message's bubble. */
@@ -15,22 +16,29 @@ export const tonesOn = ({ mine }: Message) =>
     ? ({ text: 'ink', quiet: 'quietInk' } as const)
     : ({ text: 'text', quiet: 'quiet' } as const);
 
+export function Stamp({ message, tone }: { message: Message; tone: Tone }) {
+  const { t } = useTranslation();
+  const time = useFormats().time(message.sentAt);
+  return (
+    <>
+      {message.content.lifetimeMs !== undefined && (
+        <Icon name="timer" size={12} tone={tone} label={t('conversation.disappears')} />
+      )}
+      <Text variant="small" tone={tone}>
+        {message.editedAt ? t('conversation.editedStamp', { time }) : time}
+      </Text>
+    </>
+  );
+}
+
 /** The time shares a short message's line, and wraps below a long one. */
 export function Bubble({ message, children }: PropsWithChildren<{ message: Message }>) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const time = useFormats().time(message.sentAt);
-  const tone = tonesOn(message).quiet;
   return (
     <View style={[styles.bubble, message.mine && styles.mine]}>
       <View style={styles.content}>{children}</View>
       <View style={styles.stamp}>
-        {message.content.lifetimeMs !== undefined && (
-          <Icon name="timer" size={12} tone={tone} label={t('conversation.disappears')} />
-        )}
-        <Text variant="small" tone={tone}>
-          {message.editedAt ? t('conversation.editedStamp', { time }) : time}
-        </Text>
+        <Stamp message={message} tone={tonesOn(message).quiet} />
         {message.mine && <StatusMark status={message.status} />}
       </View>
     </View>

@@ -9,6 +9,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useLongPressMenu } from '../../hooks/use-long-press-menu';
 import { closeMenuAbout } from '../../store/prompt';
+import { useReportAliasChoice } from '../about/use-report-alias-choice';
 import type { MessageProps } from './bodies/message-type';
 import { messageType } from './bodies/message-types';
 import { MessageMenu } from './MessageMenu';
@@ -24,11 +25,14 @@ export function MessageActions({ children, chat, message }: PropsWithChildren<Me
   const { id, content } = message;
   const { textToCopy, hasControls } = messageType(content.type);
   const text = textToCopy?.(content);
+  const report = useReportAliasChoice(message);
   const menu = useLongPressMenu({
     about: id,
     // The sheet may cover the message, so its title repeats it.
     title: text ?? t('conversation.thisMessage'),
-    content: <MessageMenu chat={chat} message={message} text={text} visit={visit} />,
+    content: (
+      <MessageMenu chat={chat} message={message} text={text} report={report} visit={visit} />
+    ),
   });
   useEffect(() => () => closeMenuAbout(id), [id, content.type]);
 

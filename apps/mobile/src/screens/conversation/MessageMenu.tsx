@@ -1,4 +1,5 @@
 import { isEditable, isShared } from '@waxwing/client/conversations/amendment';
+import { isPresent } from '@waxwing/client/wallet/content';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { MenuChoices } from '../../components/PromptHost';
@@ -15,10 +16,12 @@ import type { Visit } from './visit';
 
 interface MessageMenuProps extends MessageProps {
   text: string | undefined;
+  /** Made by the row, since a sheet is outside the navigator. */
+  report: MenuChoice | undefined;
   visit: Pick<Visit, 'startReply' | 'startEdit'>;
 }
 
-export function MessageMenu({ chat, message, text, visit }: MessageMenuProps) {
+export function MessageMenu({ chat, message, text, report, visit }: MessageMenuProps) {
   const { t } = useTranslation();
   const { messages, now } = useMessenger();
   const copy = useCopy();
@@ -40,6 +43,7 @@ export function MessageMenu({ chat, message, text, visit }: MessageMenuProps) {
       onPress: () => visit.startEdit(message),
     },
     mayAnswer && muteAlias,
+    report,
     {
       label: t('conversation.deleteForMe'),
       icon: 'trash',
@@ -59,7 +63,7 @@ export function MessageMenu({ chat, message, text, visit }: MessageMenuProps) {
 /** For its author, and for a group's admins. */
 function useDeleteForEveryone({
   chat,
-  message: { id, mine },
+  message: { id, mine, content },
 }: MessageProps): MenuChoice | undefined {
   const { t } = useTranslation();
   const { messages, groups } = useMessenger();
@@ -68,11 +72,13 @@ function useDeleteForEveryone({
     mine ? messages.unsend(chat, id) : groups.deletePost(chat.id, id),
   );
   if (!mine && role === 'member') return undefined;
-  const label = t('conversation.unsend.label');
+  if (isPresent(content) && !content.body) return undefined;
+  const words = isPresent(content) ? 'gifts.deleteNote' : 'conversation.unsend';
+  const label = t(`${words}.label`);
   const onPress = () =>
     askToConfirm({
-      title: t('conversation.unsend.title'),
-      message: t(mine ? 'conversation.unsend.asAuthor' : 'conversation.unsend.asAdmin'),
+      title: t(`${words}.title`),
+      message: t(`${words}.message`),
       action: t('conversation.unsend.action'),
       destructive: true,
       onConfirm: remove.run,

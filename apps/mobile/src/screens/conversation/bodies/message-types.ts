@@ -1,3 +1,5 @@
+import { bagMessage } from '../../gifts/cards/bag-message';
+import { giftMessage } from '../../gifts/cards/gift-message';
 import { imageMessage } from '../../media/image-message';
 import { voiceMessage } from '../../media/voice-message';
 import type { MessageType, TypeName } from './message-type';
@@ -7,7 +9,9 @@ import { textMessage } from './text';
 import { unknownMessage } from './unknown';
 
 const MESSAGE_TYPES: { [Name in TypeName]: MessageType<Name> } = {
+  gift: giftMessage,
   image: imageMessage,
+  luckybag: bagMessage,
   retracted: retractedMessage,
   system: systemMessage,
   text: textMessage,
