@@ -1,3 +1,4 @@
+import type { Billing } from '@waxwing/client/billing/billing';
 import type { ClientParts } from '@waxwing/client/parts';
 import type { MediaParts } from './media/parts';
 
@@ -25,6 +26,7 @@ export interface DeviceInfo {
 
 /** Everything that differs between a phone and a browser. An entry point hands it to the app. */
 export interface Platform extends ClientParts, MediaParts {
+  billing: Billing;
   clipboard: Clipboard;
   links: Links;
   haptics: Haptics;

@@ -1,3 +1,4 @@
+import { createShop } from './billing/shop';
 import { createContacts } from './contacts/contacts';
 import { createConversations } from './conversations/conversations';
 import { showExpiry } from './conversations/expiry';
@@ -31,6 +32,7 @@ export async function createMessenger(session: Session) {
   const media = createMedia(core, messages);
   const ownDevices = createOwnDevices(core, devices, groups);
   const wallet = createWallet(core);
+  const shop = createShop(core);
   showExpiry(core);
 
   const channels = { direct: createDirectChannel(core, devices), group: groupChannel };
@@ -51,6 +53,7 @@ export async function createMessenger(session: Session) {
     groups,
     wallet,
     support: createSupport(core),
+    shop,
     connection: socket.connection,
     now: core.now,
     /** Calls back with the names of the shelves that each write changed. */

@@ -1,12 +1,13 @@
 import * as FileSystem from '@dr.pogodin/react-native-fs';
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, Platform as System } from 'react-native';
 import * as Picker from 'react-native-image-picker';
 import * as Keychain from 'react-native-keychain';
 import { createSound } from 'react-native-nitro-sound';
 import SQLite from 'react-native-sqlite-storage';
 import type { Platform } from '../platform';
 import { createAudio } from './audio';
+import { createBilling } from './billing';
 import { clipboard } from './clipboard';
 import { deviceInfo } from './device-info';
 import { createFiles } from './files';
@@ -19,6 +20,7 @@ import { permissions } from './permissions';
 import { primitives } from './primitives';
 import { createScratch } from './scratch';
 import { settingsStore } from './settings-store';
+import { nativeBilling } from './specs/NativeBilling';
 import { createSql } from './sql';
 
 export function createPhonePlatform(serverUrl: string): Platform {
@@ -38,6 +40,7 @@ export function createPhonePlatform(serverUrl: string): Platform {
     haptics,
     deviceInfo,
     permissions,
+    billing: createBilling(nativeBilling, System.OS === 'ios' ? 'app_store' : 'play', AppState),
     imagePicker: createImagePicker(Picker, scratch),
     audio: createAudio(createSound, scratch),
   };

@@ -18,6 +18,7 @@ import {
   profileSetupRoutes,
   signInRoutes,
 } from '../screens/onboarding/routes';
+import { shopRoutes } from '../screens/shop/routes';
 import { walletRoutes } from '../screens/wallet/routes';
 import { guardScreen } from './guard-screen';
 import { tabs } from './tabs';
@@ -55,6 +56,7 @@ export const rootStack = createNativeStackNavigator({
         ...idLinkRoutes,
         ...mediaRoutes,
         ...meRoutes,
+        ...shopRoutes,
         ...walletRoutes,
       },
     },

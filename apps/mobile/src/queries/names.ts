@@ -1,5 +1,7 @@
 import type { Author, ConversationRef } from '@waxwing/client/messaging/channel';
+import type { Badge } from '@waxwing/shared/billing/tiers';
 import { useTranslation } from 'react-i18next';
+import { useMyBadge } from './billing';
 import { useContact } from './contacts';
 import { useGroupOf, useSeatProfiles } from './groups';
 
@@ -37,4 +39,18 @@ export function useAuthorName(
 export function useSpeakerName(chat: ConversationRef, author: Author): string {
   const chatName = useChatName(chat);
   return useAuthorName(chat, author) || (chat.kind === 'direct' ? chatName : '');
+}
+
+/** An anonymous post has no seat, and so no picture or badge. */
+export function useSeatProfile(groupId: string, seatId: string | undefined) {
+  const profiles = useSeatProfiles(groupId, seatId ? [seatId] : []);
+  return seatId ? profiles?.[seatId] : undefined;
+}
+
+export function useSpeakerBadge(chat: ConversationRef, author: Author): Badge {
+  const mine = useMyBadge();
+  const contact = useContact(chat.id).data;
+  const seat = useSeatProfile(chat.id, chat.kind === 'group' ? author.senderId : undefined);
+  if (author.anonymousAlias !== undefined) return {};
+  return author.mine ? mine : (seat ?? contact ?? {});
 }

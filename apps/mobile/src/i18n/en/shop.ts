@@ -19,13 +19,10 @@ export const shop = {
     subscribed: 'Your badge is on',
     changeBooked: 'Your plan changes at its next renewal',
     manage: 'Manage subscription',
-    cannotManage: 'Open your subscriptions in {{store}} to change or cancel.',
-    stores: { app_store: 'the App Store', play: 'Google Play' },
     restore: 'Restore purchases',
     restored: 'Membership restored',
     nothing: 'The store has no running membership to restore',
     until: 'Until {{date}}',
-    paymentDue: 'Payment due',
   },
 
   benefits: {

@@ -5,24 +5,23 @@ import { Avatar } from '../../brand/Avatar';
 import { Icon } from '../../components/Icon';
 import { PersonName } from '../../components/PersonName';
 import { Tappable } from '../../components/Tappable';
-import { useSeatProfiles } from '../../queries/groups';
-import { useAuthorName } from '../../queries/names';
+import { useAuthorName, useSeatProfile } from '../../queries/names';
 import { space } from '../../theme/tokens';
 
 /** Who wrote a post in a group. A member's name opens their card. */
 export function Sender({ chat, author }: { chat: ConversationRef; author: Author }) {
   const navigation = useNavigation();
   const nickname = useAuthorName(chat, author);
-  const name = <PersonName person={{ nickname }} variant="strongCaption" />;
   const seatId = author.senderId;
-  const profiles = useSeatProfiles(chat.id, seatId ? [seatId] : []);
+  const profile = useSeatProfile(chat.id, seatId);
+  const name = <PersonName person={{ ...profile, nickname }} variant="strongCaption" />;
   return seatId ? (
     <Tappable
       hitSlop={space.m}
       onPress={() => navigation.navigate('Member', { groupId: chat.id, seatId })}
       style={styles.sender}
     >
-      <Avatar id={seatId} avatarId={profiles?.[seatId]?.avatarId} size="tiny" />
+      <Avatar id={seatId} avatarId={profile?.avatarId} size="tiny" />
       {name}
     </Tappable>
   ) : (

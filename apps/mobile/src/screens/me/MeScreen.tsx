@@ -12,12 +12,15 @@ import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/services';
 import { useCopy } from '../../hooks/use-copy';
 import { useAccountRefresh } from '../../queries/account';
+import { useMyBadge } from '../../queries/billing';
 import { space } from '../../theme/tokens';
+import { ShopRows } from '../shop/ShopRows';
 
 export function MeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
+  const badge = useMyBadge();
   const copy = useCopy();
   useAccountRefresh();
 
@@ -34,13 +37,14 @@ export function MeScreen() {
         leading={<Avatar id={account.id} avatarId={account.avatarId} size="large" />}
         title={
           <View style={styles.names}>
-            <PersonName person={account} variant="title" />
+            <PersonName person={{ ...account, ...badge }} variant="title" />
             <Text tone="quiet">{t('me.id', { publicId: account.publicId })}</Text>
           </View>
         }
         drillDown
         onPress={() => navigation.navigate('Profile')}
       />
+      <ShopRows />
       <ListRow
         title={t('me.copyId')}
         trailing={<Icon name="copy" size={16} tone="quiet" />}
