@@ -19,7 +19,8 @@ export async function reverseTransfer(
     .where(eq(ledger.id, id));
   if (!found) throw new Refusal('NOT_FOUND');
   const { original, bagSenderId } = found;
-  if (!isReversible(original.kind)) throw new Refusal('NOT_REVERSIBLE');
+  const isOwnBag = original.toOwner === bagSenderId;
+  if (!isReversible(original.kind) || isOwnBag) throw new Refusal('NOT_REVERSIBLE');
 
   return post(context, tx, {
     kind: 'reversal',

@@ -2,7 +2,10 @@ import { MAX_BAG_COINS, MAX_BAG_SHARES, MAX_NOTE_GRAPHEMES } from './limits';
 
 export const walletErrors = {
   NOT_ENOUGH_COINS: [402, 'The balance does not cover this.'],
-  NOT_REVERSIBLE: [409, 'Only a purchase, a refund, a gift or a claim can be reversed.'],
+  NOT_REVERSIBLE: [
+    409,
+    "Only a purchase, a refund, a gift or a claim on another's bag can be reversed.",
+  ],
   GIFT_UNAVAILABLE: [409, 'This gift is not on sale at this price.'],
   GIFT_RESERVED: [403, 'This gift is reserved for a higher tier of membership.'],
   GIFT_UNDELIVERABLE: [403, 'The gift cannot be delivered.'],

@@ -9,6 +9,8 @@ const GROUPED = /^[1-9]\d{0,2}([ ,.'’٬،、])(?:\d{2,3}\1)*\d{3}$/;
  * `decimalMark`: then it could mean one, and money is not moved on a guess.
  */
 export function parseAmount(typed: string, decimalMark: string): number {
+  // Folding would read 10² as 102.
+  if (/\p{No}/u.test(typed)) throw new Refusal('NOT_A_WHOLE_NUMBER');
   const text = foldTyped(typed).replace(/\s+/g, ' ');
   if (/^[+-]?\d+$/.test(text)) return Number(text);
   if (!GROUPED.test(text)) throw new Refusal('NOT_A_WHOLE_NUMBER');

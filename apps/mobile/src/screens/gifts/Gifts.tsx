@@ -1,7 +1,13 @@
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import { Celebration } from './effects/Celebration';
+import { GiftPicker } from './picker/GiftPicker';
 
 /** What gifts lay over an open chat. */
 export function Gifts({ chat }: { chat: ConversationRef }) {
-  return <Celebration chat={chat} />;
+  return (
+    <>
+      <GiftPicker chat={chat} />
+      <Celebration chat={chat} />
+    </>
+  );
 }
