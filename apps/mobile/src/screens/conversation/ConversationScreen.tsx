@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { useMessenger } from '../../hooks/services';
 import { useIsWatched } from '../../hooks/use-is-watched';
 import { useConversation, useOpening, type Opening } from '../../queries/conversations';
+import { Gifts } from '../gifts/Gifts';
 import { JoinRequestsBanner } from '../groups/inviting/JoinRequestsBanner';
 import { Composer } from './composer/Composer';
 import { ConversationHeader } from './ConversationHeader';
@@ -51,6 +52,7 @@ function OpenChat({
       <JoinRequestsBanner chat={chat} />
       <MessageList chat={chat} unread={unread} />
       <Composer chat={chat} />
+      <Gifts chat={chat} />
     </VisitContext>
   );
 }

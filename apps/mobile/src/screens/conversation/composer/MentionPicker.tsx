@@ -45,12 +45,12 @@ function Candidates({ groupId, typed, onPick }: CandidatesProps) {
   if (candidates.length === 0 && !askServer) return null;
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
-      {candidates.map(({ seatId, nickname, avatarId }) => (
+      {candidates.map(({ seatId, ...person }) => (
         <ListRow
           key={seatId}
-          leading={<Avatar id={seatId} avatarId={avatarId} size="small" />}
-          title={<PersonName person={{ nickname }} />}
-          onPress={() => onPick({ seatId, name: nickname })}
+          leading={<Avatar id={seatId} avatarId={person.avatarId} size="small" />}
+          title={<PersonName person={person} />}
+          onPress={() => onPick({ seatId, name: person.nickname })}
         />
       ))}
       {askServer && (

@@ -12,6 +12,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Input } from '../../../components/Input';
 import { useMessenger } from '../../../hooks/services';
 import { size, space } from '../../../theme/tokens';
+import { GiftButton } from '../../gifts/picker/GiftButton';
 import { usePostBlock } from '../../groups/posting/post-blocks';
 import { PostingNotice } from '../../groups/posting/PostingNotice';
 import { AttachButton } from '../../media/AttachButton';
@@ -77,7 +78,10 @@ export function TextComposer({ chat }: { chat: ConversationRef }) {
           style={styles.input}
         />
         {isBlank && !edit && !anonymous && !isHeld ? (
-          <RecordButton onAllowed={() => setRecording(true)} />
+          <>
+            <GiftButton />
+            <RecordButton onAllowed={() => setRecording(true)} />
+          </>
         ) : (
           <IconButton
             icon={edit ? 'check' : 'send'}

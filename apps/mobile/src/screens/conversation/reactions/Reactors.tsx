@@ -6,7 +6,7 @@ import { Loaded } from '../../../components/Loaded';
 import { PersonName } from '../../../components/PersonName';
 import { Text } from '../../../components/Text';
 import { useReactions } from '../../../queries/conversations';
-import { useSpeakerName } from '../../../queries/names';
+import { useSpeakerBadge, useSpeakerName } from '../../../queries/names';
 import type { MessageProps } from '../bodies/message-type';
 import { useReact } from './use-react';
 
@@ -47,7 +47,11 @@ function Reactor({ by, emoji = '', ...props }: MessageProps & Pick<Reaction, 'by
   return (
     <ListRow
       leading={<Text variant="title">{emoji}</Text>}
-      title={<PersonName person={{ nickname: useSpeakerName(props.chat, by) }} />}
+      title={
+        <PersonName
+          person={{ ...useSpeakerBadge(props.chat, by), nickname: useSpeakerName(props.chat, by) }}
+        />
+      }
       {...(by.mine && {
         subtitle: t('conversation.reactions.tapToRemove'),
         onPress: () => react(emoji),
