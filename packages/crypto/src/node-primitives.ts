@@ -94,8 +94,13 @@ export function createNodePrimitives(module: CryptoModule): Primitives {
     generateSigningKeys: () => generate('Ed25519'),
     sign: (keys, message) =>
       promisedBytes(() => module.sign(null, message, importPrivate('Ed25519', keys))),
+    // With a callback it runs on other threads, and a rekey or a backlog checks thousands.
     verify: (publicKey, message, signature) =>
-      promised(() => module.verify(null, message, importPublic('Ed25519', publicKey), signature)),
+      new Promise((resolve, reject) => {
+        const done = (error: Error | null, holds: boolean) =>
+          error ? reject(error) : resolve(holds);
+        module.verify(null, message, importPublic('Ed25519', publicKey), signature, done);
+      }),
     generateAgreementKeys: () => generate('X25519'),
     agree: (keys, theirPublicKey) =>
       promisedBytes(() =>
