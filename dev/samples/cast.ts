@@ -9,6 +9,7 @@ export interface SamplePerson {
   greeting: string;
   /** Answers, taken in turn. */
   smallTalk: string[];
+  claimsLuckyBags?: boolean;
 }
 
 /** Real clients that run inside `npm run dev`. */
@@ -26,6 +27,7 @@ export const SAMPLE_PEOPLE: SamplePerson[] = [
   {
     nickname: 'Amara',
     publicId: 'amara',
+    claimsLuckyBags: true,
     greeting: 'Hello from Lagos! It is 31 degrees here, and I am not sorry.',
     smallTalk: [
       'Loud and clear, 5,000 km away.',

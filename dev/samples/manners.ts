@@ -35,10 +35,21 @@ async function answer(messenger: Messenger, person: SamplePerson, conversation: 
   if (text) await messenger.messages.sendText(chat, text);
 }
 
+/** The last share is left for someone who is looking. */
+async function claimShares({ messages, wallet }: Messenger, { id: groupId }: Conversation) {
+  for (const { id, content } of await messages.page(groupId)) {
+    if (content.type !== 'luckybag' || content.state !== 'open') continue;
+    if (!content.won && content.remainingShares > 1)
+      await wallet.claim(groupId, id).catch(reportFault);
+  }
+}
+
 async function catchUp(messenger: Messenger, person: SamplePerson) {
   await acceptRequests(messenger, person);
   for (const conversation of await messenger.conversations.list()) {
-    if (conversation.unread > 0) await answer(messenger, person, conversation);
+    if (conversation.unread === 0) continue;
+    await answer(messenger, person, conversation);
+    if (person.claimsLuckyBags) await claimShares(messenger, conversation);
   }
 }
 

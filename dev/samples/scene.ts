@@ -1,3 +1,4 @@
+import { wordsOf } from '@waxwing/client/conversations/message';
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import { befriend } from '../accounts/befriend';
 import type { SignedIn } from '../accounts/sign-up';
@@ -13,15 +14,18 @@ async function perform(players: Players, chats: Record<TestLogin, ConversationRe
     for (const name of TEST_LOGINS) {
       await until(`${name} has "${text}"`, async () =>
         (await players[name].messenger.messages.page(chats[name].id)).some(
-          ({ content }) => content.type === 'text' && content.body === text,
+          ({ content }) => wordsOf(content)?.body === text,
         ),
       );
     }
   };
-  for (const { speaker, text, answer } of lines) {
-    const { conversations, messages } = players[speaker].messenger;
-    await conversations.markRead(chats[speaker]);
-    await messages.sendText(chats[speaker], text);
+  for (const { speaker, text, gift, bag, answer } of lines) {
+    const { conversations, messages, wallet } = players[speaker].messenger;
+    const chat = chats[speaker];
+    await conversations.markRead(chat);
+    if (gift) await wallet.sendGift(chat, { item: gift, note: text });
+    else if (bag) await wallet.sendBag(chat.id, { ...bag, note: text });
+    else await messages.sendText(chat, text);
     await untilBothRead(answer?.text ?? text);
   }
 }
@@ -31,6 +35,10 @@ async function meet({ Noor, Mei }: Players) {
     ...[Mei.account, ...SAMPLE_PEOPLE].map((other) => befriend(Noor, other)),
     ...[Noor.account, ...SAMPLE_PEOPLE.slice(0, 1)].map((other) => befriend(Mei, other)),
   ]);
+}
+
+async function buyCoins(players: Players) {
+  await Promise.all(TEST_LOGINS.map((name) => players[name].messenger.shop.buy('coins_550')));
 }
 
 function chatDirectly(players: Players) {
@@ -57,4 +65,4 @@ async function drawCrowd({ Noor, Mei }: Players) {
 }
 
 /** The sample chats, as steps that the two test logins take through the real protocol. */
-export const SCENE = [meet, drawCrowd, chatInGroup, chatDirectly];
+export const SCENE = [meet, buyCoins, drawCrowd, chatInGroup, chatDirectly];

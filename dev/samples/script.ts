@@ -1,8 +1,13 @@
+import type { BagSize } from '@waxwing/shared/wallet/bag';
+import { findGiftItem, type GiftItem } from '@waxwing/shared/wallet/gift-items';
 import type { TestLogin } from './cast';
 
 export interface Line {
   speaker: TestLogin;
   text: string;
+  /** With either of these, the text is its note. */
+  gift?: GiftItem;
+  bag?: BagSize;
   /** What a sample person says on reading it. */
   answer?: { by: string; text: string };
 }
@@ -10,7 +15,7 @@ export interface Line {
 export const DIRECT_CHAT: Line[] = [
   { speaker: 'Mei', text: 'Did you find the paper for the lanterns?' },
   { speaker: 'Noor', text: 'Twelve sheets, red and gold. The shop by the bridge had them.' },
-  { speaker: 'Mei', text: 'You are a marvel' },
+  { speaker: 'Mei', text: 'You are a marvel', gift: findGiftItem('lantern') },
   { speaker: 'Mei', text: 'Come at five and we can fold them together' },
   { speaker: 'Noor', text: 'Five it is. I will bring tea.' },
 ];
@@ -28,6 +33,7 @@ export const GROUP_CHAT: Line[] = [
     text: 'Me! I will bring the lanterns',
     answer: { by: 'amara', text: 'My flight lands at four. Save me one!' },
   },
+  { speaker: 'Mei', text: 'Dumplings are on me', bag: { totalCoins: 88, shares: 4 } },
   {
     speaker: 'Noor',
     text: 'East gate at seven, then',

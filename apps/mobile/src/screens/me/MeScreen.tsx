@@ -15,6 +15,7 @@ import { useAccountRefresh } from '../../queries/account';
 import { useMyBadge } from '../../queries/billing';
 import { space } from '../../theme/tokens';
 import { ShopRows } from '../shop/ShopRows';
+import { WalletTiles } from '../wallet/WalletTiles';
 
 export function MeScreen() {
   const { t } = useTranslation();
@@ -44,6 +45,7 @@ export function MeScreen() {
         drillDown
         onPress={() => navigation.navigate('Profile')}
       />
+      <WalletTiles />
       <ShopRows />
       <ListRow
         title={t('me.copyId')}
