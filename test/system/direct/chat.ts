@@ -46,6 +46,17 @@ export async function startChats() {
     return Object.assign(person, { wire });
   }
 
+  /** Another device of theirs, which gets none of the history. */
+  async function addTablet(owner: Person) {
+    const wire = new Wire();
+    const tablet = await people.link(owner, { openSocket: wire.openSocket, withHistory: false });
+    await until('the handover is over', async () => !(await owner.messenger.ownDevices.handover()));
+    await until('the tablet has its name', async () =>
+      (await tablet.messenger.ownDevices.list()).every(({ name }) => name),
+    );
+    return Object.assign(tablet, { wire });
+  }
+
   async function pair() {
     const [ana, ben] = await Promise.all([signUp('Ana'), signUp('Ben')]);
     await befriend(ana, ben);
@@ -58,5 +69,5 @@ export async function startChats() {
   /** Waits until the device has saved and acked all that the relay held for it. */
   const drained = (device: { deviceId: string }) => expect.poll(() => queued(device)).toBe(0);
 
-  return { server, signUp, pair, queued, drained };
+  return { server, people, signUp, addTablet, pair, queued, drained };
 }

@@ -1,34 +1,29 @@
 import { deviceLists } from '@waxwing/api/db/schema/accounts';
+import { unlockStore } from '@waxwing/client/account/installation';
 import { createCore } from '@waxwing/client/core';
 import { Devices } from '@waxwing/client/devices/devices';
 import { createDirectChannel } from '@waxwing/client/direct/channel';
-import { createMessenger } from '@waxwing/client/messenger';
 import { DAY_MS } from '@waxwing/shared/time';
 import { and, eq } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
 import { befriend } from '../../support/people';
-import { chatOf, startChats, stocked } from './chat';
-import { addDevice } from './second-device';
+import { chatOf, startChats } from './chat';
 import { damage, Wire } from './wire';
 
-const { server, signUp, pair, drained } = await startChats();
-
-async function addTablet(person) {
-  const wire = new Wire();
-  const session = await addDevice(server, person, wire);
-  const messenger = await createMessenger(session);
-  onTestFinished(() => messenger.close());
-  await stocked(session);
-  return { wire, messenger };
-}
+const { server, signUp, addTablet, pair, drained } = await startChats();
 
 /** A device that runs only the channel, so that a test can queue any content and see all that opens. */
 async function addBareDevice(person) {
-  const wire = new Wire();
+  const tablet = await addTablet(person);
+  const { wire, parts, identity, api, state } = tablet;
+  await drained(tablet);
+  await tablet.messenger.close();
+  wire.received.length = 0;
+  const store = await unlockStore(parts, state.session.installation.storageKey);
   const closing = new AbortController();
   onTestFinished(() => closing.abort());
-  const core = await createCore(await addDevice(server, person, wire), closing.signal);
+  const core = await createCore({ parts, identity, api, store }, closing.signal);
   const notes = [];
   const note = z.object({ type: z.literal('note'), text: z.string() });
   core.handlers.onContent(note, (_tx, { text }) => notes.push(text));
@@ -36,7 +31,6 @@ async function addBareDevice(person) {
   core.inbox.start(channels);
   await core.outbox.start(channels);
   core.inBackground(core.socket.run(closing.signal));
-  await stocked(core);
 
   const send = ({ userId }, content, options) =>
     core.outbox.deliver({ conversation: { kind: 'direct', id: userId }, content, ...options });
@@ -99,12 +93,13 @@ describe('accounts with several devices', () => {
   });
 
   it('see one key change when the server hides a list that a message names', async () => {
-    const { ana, atAna, atBen } = await pair();
+    const { ana, ben, atAna, atBen } = await pair();
     await atAna.marks(await atAna.say('before'), 'delivered');
+    ben.goOffline();
     await addTablet(ana);
-    await ana.messenger.devices.refresh(ana.userId);
     const isNewest = and(eq(deviceLists.userId, ana.userId), eq(deviceLists.position, 1));
     await server.db.delete(deviceLists).where(isNewest);
+    ben.goOnline();
 
     await atAna.say('one');
     await atBen.shows('before', 'one', '(keyChanged)');

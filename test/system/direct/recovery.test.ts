@@ -34,7 +34,7 @@ describe('a message that does not open', () => {
     expect(ben.wire.repairs).toHaveLength(1);
   });
 
-  it('is resent a bounded number of times, blocks nothing, and is not shown as delivered', async () => {
+  it('is resent a bounded number of times, then shown to both as lost until it is retried', async () => {
     const { ana, ben, atAna, atBen } = await pair();
     ben.wire.meddle = damage;
     const id = await atAna.say('doomed');
@@ -42,9 +42,13 @@ describe('a message that does not open', () => {
     ben.wire.meddle = undefined;
     await settle(atAna, atBen);
 
-    await atBen.shows('ping', 'pong');
-    expect(ana.wire.repairs).toHaveLength(MAX_RESENDS);
-    expect(await atAna.find(id)).toMatchObject({ status: 'sent' });
+    await atBen.shows('(unopened)', 'ping', 'pong');
+    expect(ana.wire.repairs.filter(({ kind }) => kind === 'msg')).toHaveLength(MAX_RESENDS);
+    expect(await atAna.find(id)).toMatchObject({ status: 'failed', failure: 'UNOPENED' });
+
+    await ana.messenger.messages.retry(atAna.ref, id);
+    await atBen.shows('doomed', 'ping', 'pong');
+    await atAna.marks(id, 'delivered');
   });
 
   it.each([

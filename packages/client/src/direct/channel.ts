@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import type { Core } from '../core';
 import type { Devices } from '../devices/devices';
 import type { Channel } from '../messaging/channel';
+import { forgetOldRequests } from './awaiting';
 import type { DirectContext } from './context';
 import { finishListChecks } from './list-check';
 import { dropAmendmentsWithMessages } from './originals';
@@ -9,11 +10,13 @@ import { keepPrekeysStocked } from './prekeys';
 import { readPage } from './reading';
 import { forgetOldResends } from './resends';
 import { gatherAudience, sealItem, type Audience } from './sending';
-import { forgetFormerSecrets } from './shelves';
+import { forgetDepartedPeers, forgetFormerSecrets } from './shelves';
 
 async function tidy(direct: DirectContext) {
   await direct.store.write(async (tx) => {
     forgetOldResends(direct, tx);
+    forgetOldRequests(direct, tx);
+    await forgetDepartedPeers(tx, direct.identity, direct.now());
     await forgetFormerSecrets(direct.store, tx, direct.identity);
   });
   await finishListChecks(direct);

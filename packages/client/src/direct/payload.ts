@@ -9,6 +9,7 @@ const body = z.union([
   /** `replaces` makes it a resend of the envelope with that id. */
   z.object({ content: bytes, replaces: uuid.optional() }),
   z.object({ unopened: z.array(uuid).max(MAX_UNOPENED_IDS) }),
+  z.object({ givenUp: uuid }),
 ]);
 export type Body = z.infer<typeof body>;
 

@@ -6,11 +6,12 @@ import type { StreamFrame } from '@waxwing/shared/relay/frames';
 import type { Opened, TakeFrame } from '../messaging/channel';
 import type { Shelf } from '../store/shelf';
 import type { Transaction } from '../store/transaction';
+import { askAgain, showGivenUp, takeAwaited, type Unopened } from './awaiting';
 import type { DirectContext } from './context';
 import { checkList } from './list-check';
 import { isLetter, openCopy, type DirectEnvelope } from './open';
 import { payload, type Payload } from './payload';
-import { answerRequest, askAgain, takeAwaited, type Unopened } from './resends';
+import { answerRequest } from './resends';
 
 /** An envelope from a device that its account vouches for. */
 interface Arrival {
@@ -49,18 +50,21 @@ async function accept(
     }
     await checkList(direct, tx, { chatId: from, ownerId: to }, mine.hashes, toList);
   }
-  if ('unopened' in body) {
-    await answerRequest(direct, tx, device.id, body.unopened);
-    return undefined;
-  }
+  const chat = { kind: 'direct', id: isMine ? to : from } as const;
+  const named = (id: string) => ({ id, fromDevice: device.id });
+  if ('unopened' in body) await answerRequest(direct, tx, envelope, body.unopened);
+  if ('givenUp' in body) await showGivenUp(direct, tx, chat, named(body.givenUp));
+  if (!('content' in body)) return undefined;
 
-  const original = body.replaces ? await takeAwaited(tx, device.id, body.replaces) : envelope;
+  const original = body.replaces
+    ? await takeAwaited(direct, tx, chat, named(body.replaces))
+    : envelope;
   if (!original) return undefined;
   if (isLetter(envelope) && !(await isFirstReading(tx, device.id, original.id))) return undefined;
   return {
     id: original.id,
     sentAt: original.sentAt,
-    conversation: { kind: 'direct', id: isMine ? to : from },
+    conversation: chat,
     author: { mine: isMine, senderId: from },
     plaintext: body.content,
   };

@@ -1,23 +1,25 @@
 import { retireSessions } from '@waxwing/crypto/direct/sessions';
 import { toUtf8 } from '@waxwing/shared/bytes';
 import { ENVELOPE_LIFETIME_MS } from '@waxwing/shared/relay/limits';
-import { chunk, groupBy, without } from 'es-toolkit';
+import { union, without } from 'es-toolkit';
 import type { Content, Outgoing } from '../messaging/channel';
 import type { Shelf } from '../store/shelf';
 import type { Transaction } from '../store/transaction';
 import type { DirectContext } from './context';
 import { keepOriginal, recallContent, type Original } from './originals';
-import { MAX_UNOPENED_IDS, type Body, type Route } from './payload';
+import type { Body, Route } from './payload';
 import { readSessions, sessionsOf } from './shelves';
+
+// The sender's side of an envelope that does not open.
 
 /** One fresh session mends any accident. The bound stops a fault that repeats from looping. */
 export const MAX_RESENDS = 3;
 
 /** Long enough for the envelope and then the request to wait for an absent device. */
-const RESEND_WINDOW_MS = 2 * ENVELOPE_LIFETIME_MS;
+export const RESEND_WINDOW_MS = 2 * ENVELOPE_LIFETIME_MS;
 
-/** Two kinds of outbox item that the channel queues for itself, and no content handler sees. */
-interface Request {
+/** Three kinds of outbox item that the channel queues for itself, and no content handler sees. */
+export interface Request {
   type: 'resend-request';
   unopened: string[];
 }
@@ -28,6 +30,11 @@ interface Resend {
   attempt: number;
 }
 
+interface Surrender {
+  type: 'resend-given-up';
+  id: string;
+}
+
 interface Sent extends Omit<Resend, 'type'> {
   id: string;
   sealedAt: number;
@@ -35,7 +42,7 @@ interface Sent extends Omit<Resend, 'type'> {
   deviceIds: string[];
 }
 
-export type Unopened = Pick<Route, 'id' | 'from' | 'fromDevice'> & { sentAt: number };
+type Asker = Pick<Route, 'from' | 'fromDevice'>;
 
 const sentLog: Shelf<Sent> = {
   name: 'direct-sent',
@@ -43,12 +50,11 @@ const sentLog: Shelf<Sent> = {
   rankOf: ({ sealedAt }) => sealedAt,
 };
 
-const awaitedKey = ({ fromDevice, id }: Pick<Route, 'id' | 'fromDevice'>) => `${fromDevice}/${id}`;
-
-const awaited: Shelf<Unopened> = {
-  name: 'direct-awaited',
-  keyOf: awaitedKey,
-  rankOf: ({ sentAt }) => sentAt,
+/** My messages that no resend got through to these devices. */
+const givenUp: Shelf<{ id: string; at: number; deviceIds: string[] }> = {
+  name: 'direct-given-up',
+  keyOf: ({ id }) => id,
+  rankOf: ({ at }) => at,
 };
 
 export const isRequest = (content: Content): content is Request =>
@@ -56,50 +62,72 @@ export const isRequest = (content: Content): content is Request =>
 
 export const isResend = (content: Content): content is Resend => content.type === 'resend';
 
-/** Asks each sending device once for all of its envelopes. */
-export async function askAgain({ outbox }: DirectContext, tx: Transaction, all: Unopened[]) {
-  for (const envelope of all) tx.put(awaited, envelope);
-  const byDevice = Object.values(groupBy(all, ({ fromDevice }) => fromDevice));
-  for (const some of byDevice.flatMap((envelopes) => chunk(envelopes, MAX_UNOPENED_IDS))) {
-    const [first] = some;
-    if (!first) continue;
-    await outbox.add<Request>(tx, {
-      conversation: { kind: 'direct', id: first.from },
-      onlyDevices: [first.fromDevice],
-      kind: 'receipt',
-      lasting: true,
-      content: { type: 'resend-request', unopened: some.map(({ id }) => id) },
-    });
-  }
-}
+const isSurrender = (content: Content): content is Surrender => content.type === 'resend-given-up';
 
-/** The id and time that a resend takes. They are the reader's own note, so nobody can backdate. */
-export async function takeAwaited(tx: Transaction, fromDevice: string, id: string) {
-  const envelope = await tx.get(awaited, awaitedKey({ fromDevice, id }));
-  if (envelope) tx.delete(awaited, awaitedKey(envelope));
-  return envelope;
-}
+const resend = (
+  { outbox }: DirectContext,
+  tx: Transaction,
+  onlyDevices: string[],
+  { original, attempt }: Omit<Resend, 'type'>,
+) =>
+  outbox.add<Resend>(tx, {
+    conversation: original.conversation,
+    onlyDevices,
+    // Sent as a wipe again, it would make the relay drop messages that came after it.
+    kind: original.kind === 'receipt' ? 'receipt' : 'msg',
+    lasting: original.lasting,
+    content: { type: 'resend', original, attempt: attempt + 1 },
+  });
 
 export async function noteSent(
-  { now }: DirectContext,
+  direct: DirectContext,
   tx: Transaction,
   item: Outgoing,
   deviceIds: string[],
 ) {
-  const { id, content } = item;
-  if (isRequest(content)) return;
+  const { id, content, mayFail: isMessage } = item;
+  if (isRequest(content) || isSurrender(content)) return;
   const { original, attempt } = isResend(content)
     ? content
     : { original: await keepOriginal(tx, item), attempt: 0 };
-  if (attempt < MAX_RESENDS) tx.put(sentLog, { id, sealedAt: now(), deviceIds, original, attempt });
+  tx.put(sentLog, { id, sealedAt: direct.now(), deviceIds, original, attempt });
+
+  // A tap on retry keeps the message's id, which the relay acks again without delivering anything.
+  const retried = isMessage && (await tx.get(givenUp, id));
+  if (!retried) return;
+  tx.delete(givenUp, id);
+  await resend(direct, tx, retried.deviceIds, { original, attempt });
+}
+
+/** Tells both people that a message is lost. The loss of anything else is not worth a line. */
+async function giveUp(direct: DirectContext, tx: Transaction, asker: Asker, original: Original) {
+  const { outbox, history, identity, now } = direct;
+  const { id, conversation, content, amends } = original;
+  if (content || amends || !(await recallContent(tx, original))) return;
+  await outbox.add<Surrender>(tx, {
+    conversation,
+    onlyDevices: [asker.fromDevice],
+    kind: 'receipt',
+    lasting: true,
+    content: { type: 'resend-given-up', id },
+  });
+  if (asker.from === identity.userId) return;
+
+  const deviceIds = union((await tx.get(givenUp, id))?.deviceIds ?? [], [asker.fromDevice]);
+  tx.put(givenUp, { id, at: now(), deviceIds });
+  await history.update(tx, conversation, id, (message) =>
+    message.status === 'sent' ? { ...message, status: 'failed', failure: 'UNOPENED' } : message,
+  );
 }
 
 export async function answerRequest(
-  { identity, outbox }: DirectContext,
+  direct: DirectContext,
   tx: Transaction,
-  deviceId: string,
+  asker: Asker,
   ids: string[],
 ) {
+  const { identity } = direct;
+  const deviceId = asker.fromDevice;
   const asked = [...(await tx.getMany(sentLog, ids)).values()];
   const owed = asked.filter(({ deviceIds }) => deviceIds.includes(deviceId));
   if (owed.length === 0) return;
@@ -107,16 +135,9 @@ export async function answerRequest(
   const sessions = retireSessions(await readSessions(tx, identity, deviceId));
   tx.put(sessionsOf(identity), { deviceId, sessions });
   for (const sent of owed) {
-    const { original, attempt } = sent;
     tx.put(sentLog, { ...sent, deviceIds: without(sent.deviceIds, deviceId) });
-    await outbox.add<Resend>(tx, {
-      conversation: original.conversation,
-      onlyDevices: [deviceId],
-      // Sent as a wipe again, it would make the relay drop messages that came after it.
-      kind: original.kind === 'receipt' ? 'receipt' : 'msg',
-      lasting: original.lasting,
-      content: { type: 'resend', original, attempt: attempt + 1 },
-    });
+    if (sent.attempt < MAX_RESENDS) await resend(direct, tx, [deviceId], sent);
+    else await giveUp(direct, tx, asker, sent.original);
   }
 }
 
@@ -127,6 +148,7 @@ export async function bodyOf(
   plaintext: Uint8Array,
 ): Promise<Body | undefined> {
   if (isRequest(queued)) return { unopened: queued.unopened };
+  if (isSurrender(queued)) return { givenUp: queued.id };
   if (!isResend(queued)) return { content: plaintext };
 
   const content = await recallContent(tx, queued.original);
@@ -135,5 +157,5 @@ export async function bodyOf(
 
 export function forgetOldResends({ now }: DirectContext, tx: Transaction) {
   tx.clear(sentLog, now() - RESEND_WINDOW_MS);
-  tx.clear(awaited, now() - RESEND_WINDOW_MS - ENVELOPE_LIFETIME_MS);
+  tx.clear(givenUp, now() - RESEND_WINDOW_MS);
 }

@@ -1,6 +1,8 @@
 import { EMPTY_VAULT, type PrekeyVault } from '@waxwing/crypto/direct/prekeys';
 import type { Sessions } from '@waxwing/crypto/direct/sessions';
+import { ENVELOPE_LIFETIME_MS } from '@waxwing/shared/relay/limits';
 import type { Identity } from '../account/identity';
+import { departures } from '../devices/pins';
 import { slot, type Reader, type Shelf } from '../store/shelf';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
@@ -20,6 +22,15 @@ export const readVault = async (reader: Reader, own: Identity) =>
 
 export const readSessions = async (reader: Reader, own: Identity, deviceId: string) =>
   (await reader.get(sessionsOf(own), deviceId))?.sessions ?? [];
+
+/** A session outlasts its peer only while the relay may still hold what that device sent. */
+export async function forgetDepartedPeers(tx: Transaction, own: Identity, now: number) {
+  const longGone = await tx.list(departures, { before: { rank: now - ENVELOPE_LIFETIME_MS } });
+  for (const { deviceId } of longGone) {
+    tx.delete(sessionsOf(own), deviceId);
+    tx.delete(departures, deviceId);
+  }
+}
 
 /** Starting over keeps the store, and with it the secrets of the device that this one was. */
 export async function forgetFormerSecrets(store: Store, tx: Transaction, { deviceId }: Identity) {
