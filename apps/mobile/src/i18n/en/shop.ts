@@ -3,7 +3,7 @@ export const shop = {
   tiers: { vip: 'Member', svip: 'Super member', blackgold: 'Black-gold' },
   offline: 'Purchases need a connection.',
   pending: 'Waiting for approval or payment. Your purchase arrives when the store confirms it.',
-  delayed: 'Paid. Your purchase arrives as soon as Waxwing can confirm it.',
+  delayed: 'Your purchase is safe. It arrives as soon as Waxwing can confirm it with the store.',
 
   membership: {
     title: 'Membership',
