@@ -1,13 +1,11 @@
 import { wordsOf, type Message } from '@waxwing/client/conversations/message';
 import { groupChat } from '@waxwing/client/groups/shelves';
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
-import { createMessenger, type Messenger } from '@waxwing/client/messenger';
-import { expect, onTestFinished } from 'vitest';
+import type { Messenger } from '@waxwing/client/messenger';
+import { expect } from 'vitest';
 import { makeGroup } from '../../support/groups';
 import { befriend, type Person } from '../../support/people';
-import { startChats, stocked } from '../direct/chat';
-import { addDevice } from '../direct/second-device';
-import { Wire } from '../direct/wire';
+import { startChats } from '../direct/chat';
 
 /** Of the system lines, only those that these tests are about. */
 function describe({ content }: Message) {
@@ -84,15 +82,6 @@ export async function startConversations() {
     };
   }
 
-  async function addTablet(person: Person) {
-    const session = await addDevice(chats.server, person, new Wire());
-    const messenger = await createMessenger(session);
-    onTestFinished(() => messenger.close());
-    await stocked(session);
-    await person.messenger.devices.refresh(person.userId);
-    return { messenger };
-  }
-
   /** Moves the server's clock, and reconnects these phones so that they learn of it. */
   async function letTimePass(ms: number, ...people: Person[]) {
     for (const person of people) person.goOffline();
@@ -101,5 +90,5 @@ export async function startConversations() {
     await Promise.all(people.map((person) => person.connected()));
   }
 
-  return { ...chats, talk, trio, addTablet, letTimePass };
+  return { ...chats, talk, trio, letTimePass };
 }

@@ -107,7 +107,13 @@ export class Records extends Reader {
   protected async insertsFor(records: readonly PlacedRecord[]) {
     const statements: SqlStatement[] = [];
     for (const some of chunk(records, ROWS_PER_STATEMENT)) {
-      const rows = await Promise.all(some.map((record) => this.seal(record)));
+      // Drawn together, because the call costs far more than its bytes.
+      const nonces = this.primitives.randomBytes(some.length * NONCE_BYTES);
+      const nonceAt = (index: number) =>
+        nonces.subarray(index * NONCE_BYTES, (index + 1) * NONCE_BYTES);
+      const rows = await Promise.all(
+        some.map((record, index) => this.seal(record, nonceAt(index))),
+      );
       const slots = rows.map(() => '(?, ?, ?, ?)').join();
       statements.push([`INSERT OR REPLACE INTO records VALUES ${slots}`, rows.flat()]);
     }
@@ -134,8 +140,7 @@ export class Records extends Reader {
     return Promise.all(rows.map((row) => this.open<Value>(shelf.name, row))).catch(failAsStorage);
   }
 
-  private async seal({ shelf, key, rank, value }: PlacedRecord) {
-    const nonce = this.primitives.randomBytes(NONCE_BYTES);
+  private async seal({ shelf, key, rank, value }: PlacedRecord, nonce: Uint8Array) {
     const plaintext = toUtf8(JSON.stringify(value));
     const ciphertext = await this.primitives.encrypt(this.inputFor(shelf, key, nonce), plaintext);
     return [shelf, key, rank, toBase64(concatBytes(SEAL_VERSION, nonce, ciphertext))];

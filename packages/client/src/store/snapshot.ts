@@ -1,9 +1,10 @@
-import { takeWhile } from 'es-toolkit';
 import type { SqlStatement } from '../parts';
 import { Records, type PlacedRecord, type Row } from './records';
 
 /** Bounds one read where records are tiny. */
-const MAX_READ_ROWS = 2000;
+const MAX_READ_ROWS = 1000;
+
+const IN_SPAN = 'position > ? AND position <= ?';
 
 /** The shelf of that name, and those whose names go on from it with a slash. */
 const IN_FAMILY = 'shelf = ? OR (shelf > ? AND shelf < ?)';
@@ -32,17 +33,13 @@ export class PortableRecords extends Records {
     return sections.map((_, index) => counts.find(({ section }) => section === index)?.count ?? 0);
   }
 
-  /** The records after the first `from`, up to `to`, that take about so much room. At least one. */
+  /** The records after the first `from`, up to `to`, within so much room. At least one. */
   async readSnapshot(from: number, to: number, characters: number): Promise<PlacedRecord[]> {
-    const span = 'FROM snapshot WHERE position > ? AND position <= ? ORDER BY position';
-    const sizes = await this.query<{ size: number }>(`SELECT length(sealed) AS size ${span}`, [
-      from,
-      Math.min(to, from + MAX_READ_ROWS),
-    ]);
-    let room = characters;
-    const count = Math.max(1, takeWhile(sizes, ({ size }) => (room -= size) >= 0).length);
+    let count = Math.min(to - from, MAX_READ_ROWS);
+    while (count > 1 && (await this.sizeOfSpan(from, count)) > characters)
+      count = Math.ceil(count / 2);
     const rows = await this.query<Row & { shelf: string; rank: number }>(
-      `SELECT shelf, key, rank, sealed ${span}`,
+      `SELECT shelf, key, rank, sealed FROM snapshot WHERE ${IN_SPAN} ORDER BY position`,
       [from, from + count],
     );
     return Promise.all(
@@ -67,5 +64,13 @@ export class PortableRecords extends Records {
     return this.batch(
       families.map((family) => [`DELETE FROM records WHERE ${IN_FAMILY}`, boundsOf(family)]),
     );
+  }
+
+  private async sizeOfSpan(from: number, count: number) {
+    const [span] = await this.query<{ size: number }>(
+      `SELECT total(length(sealed)) AS size FROM snapshot WHERE ${IN_SPAN}`,
+      [from, from + count],
+    );
+    return span?.size ?? 0;
   }
 }
