@@ -20,6 +20,7 @@ CREATE TABLE envelopes (
   sender_id uuid,
   recipient_id uuid,
   last_for uuid[],
+  urgency text,
   frame text NOT NULL,
   PRIMARY KEY (stream_id, seq)
 );

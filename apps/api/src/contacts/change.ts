@@ -54,7 +54,9 @@ async function saveSide({ relay, clock }: Context, tx: Transaction, side: Side) 
   } else {
     await tx.delete(contacts).where(isEntry(owner.id, other.id));
   }
-  await relay.append(tx, await deviceIdsOf(tx, [owner.id]), contactChanged, entryOf(side));
+  await relay.append(tx, await deviceIdsOf(tx, [owner.id]), contactChanged, entryOf(side), {
+    urgency: state === 'pending_in' ? 'alert' : undefined,
+  });
 }
 
 export async function changeContact(

@@ -58,13 +58,18 @@ function deliveriesOf({ caller, envelope }: Submission, standing: Standing): Del
   const { id, kind, copies = [] } = envelope;
   const { userId: from, deviceId: fromDevice } = caller;
   const blocked = standing.recipientView === 'blocked';
+  const lasting = envelope.lasting ?? kind === 'wipe';
+  // What lasts is a wipe, an unsend, a setting or a key: it needs the app, but not its owner.
+  const urgency = lasting ? 'silent' : kind === 'msg' ? 'alert' : undefined;
   return [envelope, ...copies]
     .filter(({ to }) => !blocked || standing.senderDevices.includes(to))
     .map(({ to, ciphertext, nonce }) => ({
       stream: to,
       frame: { type: 'envelope', id, kind, to, from, fromDevice, ciphertext, nonce },
-      lasting: envelope.lasting ?? kind === 'wipe',
-      between: { senderId: from, recipientId: standing.recipientId },
+      lasting,
+      senderId: from,
+      recipientId: standing.recipientId,
+      urgency,
     }));
 }
 

@@ -6,9 +6,9 @@ import { isAnyOf } from '../db/many';
 import { cursors, envelopes, streams } from '../db/schema/relay';
 import type { Transaction } from '../db/transaction';
 import type { Bus, WakeUp } from './bus';
-import { StreamWriter } from './stream-writer';
+import { StreamWriter, type Delivery } from './stream-writer';
 
-interface AppendOptions {
+interface AppendOptions extends Pick<Delivery, 'senderId' | 'urgency'> {
   /** Waits for its readers however long they take, where other rows expire. */
   lasting?: boolean;
   /** Devices that read up to this row and no further, such as a removed member's. */

@@ -1,3 +1,4 @@
+import type { Urgency } from '@waxwing/shared/push/message';
 import type { EventFrame, IncomingEnvelope } from '@waxwing/shared/relay/frames';
 import { desc, sql } from 'drizzle-orm';
 import { given, isAnyOf } from '../db/many';
@@ -13,7 +14,11 @@ export interface Delivery {
   frame: Unplaced<IncomingEnvelope> | Unplaced<EventFrame>;
   lasting?: boolean;
   lastFor?: readonly string[];
-  between?: { senderId: string; recipientId: string };
+  /** An account in a direct chat, and a seat in a group. */
+  senderId?: string;
+  recipientId?: string;
+  /** How a reader who is away is woken for it. Without this, nobody is. */
+  urgency?: Urgency;
 }
 
 interface Head {
@@ -33,6 +38,7 @@ const ROW_TYPES = {
   senderId: 'uuid',
   recipientId: 'uuid',
   lastFor: 'uuid[]',
+  urgency: 'text',
   frame: 'text',
 };
 
@@ -63,7 +69,8 @@ export class StreamWriter {
   }
 
   /** Does nothing for a stream that is gone, such as a revoked device's. */
-  add({ stream, frame, lasting = false, lastFor, between }: Delivery, sentAt: number) {
+  add(delivery: Delivery, sentAt: number) {
+    const { stream, frame, lasting = false, lastFor, senderId, recipientId, urgency } = delivery;
     const head = this.heads.get(stream);
     if (!head) return;
     const seq = ++head.head;
@@ -73,8 +80,9 @@ export class StreamWriter {
       seq,
       kind: frame.type === 'event' ? 'event' : frame.kind,
       id: frame.type === 'event' ? undefined : frame.id,
-      senderId: between?.senderId,
-      recipientId: between?.recipientId,
+      senderId,
+      recipientId,
+      urgency,
       sentAt,
       lasting,
       lastFor: lastFor?.slice(),
@@ -89,7 +97,7 @@ export class StreamWriter {
     await this.tx.execute(sql`
       WITH added AS (
         INSERT INTO envelopes
-          (stream_id, seq, kind, sent_at, lasting, id, sender_id, recipient_id, last_for, frame)
+          (stream_id, seq, kind, sent_at, lasting, id, sender_id, recipient_id, last_for, urgency, frame)
         SELECT * FROM ${given(rows, ROW_TYPES)}
         RETURNING stream_id, seq, sent_at
       )

@@ -32,6 +32,8 @@ export class History {
   readonly cleared = new Hook<number>();
   /** I have seen the messages `upTo` a time, here or on another device. */
   readonly seen = new Hook<{ upTo: number; at: number }>();
+  /** The chat is now muted until this time, or no longer. */
+  readonly muted = new Hook<number | undefined>();
 
   constructor(
     private readonly now: Clock,
@@ -148,7 +150,9 @@ export class History {
     change: (conversation: Conversation) => Partial<Conversation>,
   ) {
     const before = await readConversation(tx, chat);
-    this.putConversation(tx, { ...before, ...change(before) });
+    const after = { ...before, ...change(before) };
+    this.putConversation(tx, after);
+    if (after.mutedUntil !== before.mutedUntil) await this.muted.run(tx, chat, after.mutedUntil);
   }
 
   /** Tells whoever watches the list of chats that this one's preview may have changed. */

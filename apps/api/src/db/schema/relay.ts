@@ -1,3 +1,4 @@
+import type { Urgency } from '@waxwing/shared/push/message';
 import type { EnvelopeKind } from '@waxwing/shared/relay/frames';
 import { boolean, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { wholeNumber } from './columns';
@@ -25,11 +26,12 @@ export const envelopes = pgTable(
     sentAt: wholeNumber('sent_at').notNull(),
     lasting: boolean('lasting').notNull(),
     id: uuid('id'),
-    /** The accounts of a direct chat. A group's rows name none. */
+    /** The accounts of a direct chat. A group's row names at most its author's seat. */
     senderId: uuid('sender_id'),
     recipientId: uuid('recipient_id'),
     /** The devices whose reading ends with this row. */
     lastFor: uuid('last_for').array(),
+    urgency: text('urgency').$type<Urgency>(),
     /** Ready for the socket, so that it is serialised once however many read it. */
     frame: text('frame').notNull(),
   },
