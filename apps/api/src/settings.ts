@@ -2,6 +2,7 @@ import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 import { authSettings } from './auth/settings';
 import { billingSettings } from './billing/settings';
+import { callSettings } from './calls/settings';
 import { supportSettings } from './support/settings';
 
 const positive = z.coerce.number().int().positive();
@@ -28,6 +29,13 @@ const schema = z.object({
   ...authSettings,
   ...supportSettings,
   ...billingSettings,
+  ...callSettings,
+});
+
+const consistent = schema.refine(({ TURN_URLS, TURN_SECRET }) => !TURN_URLS || TURN_SECRET, {
+  path: ['TURN_SECRET'],
+  error: 'is needed with TURN_URLS',
+  when: () => true,
 });
 
 export type Settings = z.infer<typeof schema>;
@@ -37,7 +45,7 @@ export class BadSettings extends Error {}
 /** Names every fault at once, so that an operator mends them in one go. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const present = omitBy(environment, (value) => !value?.trim());
-  const result = schema.safeParse(present, {
+  const result = consistent.safeParse(present, {
     error: ({ input }) => (input === undefined ? 'is missing' : undefined),
   });
   if (result.success) return result.data;

@@ -1,5 +1,6 @@
 import { authJobs } from './auth/jobs';
 import { billingJobs } from './billing/jobs';
+import { callJobs } from './calls/jobs';
 import type { Context } from './context';
 import { deviceJobs } from './devices/jobs';
 import { groupJobs } from './groups/jobs';
@@ -9,6 +10,7 @@ import type { ServerParts } from './parts';
 import { relayJobs } from './relay/discard';
 import { serveAuth } from './routes/auth';
 import { serveBilling } from './routes/billing';
+import { serveCalls } from './routes/calls';
 import { serveContacts } from './routes/contacts';
 import { serveDevices } from './routes/devices';
 import { serveGroups } from './routes/groups';
@@ -42,6 +44,7 @@ export function serveSubjects({ context, parts, router, requests }: Wiring) {
   serveSignals(requests, context);
   serveGroups(router, requests, context);
   serveMedia(router, context);
+  serveCalls(requests, context);
   serveWallet(router, requests, context);
   serveBilling(router, context, parts);
   serveSupport(router, context, parts);
@@ -56,6 +59,7 @@ export const jobsOf = (context: Context, parts: ServerParts): Job[] => [
   ...deviceJobs(context),
   ...groupJobs(context),
   ...mediaJobs(context),
+  ...callJobs(context),
   ...walletJobs(context),
   ...billingJobs(context, parts),
   ...supportJobs(context),

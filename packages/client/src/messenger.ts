@@ -1,4 +1,5 @@
 import { createShop } from './billing/shop';
+import { Calls } from './calls/calls';
 import { createContacts } from './contacts/contacts';
 import { createConversations } from './conversations/conversations';
 import { showExpiry } from './conversations/expiry';
@@ -33,6 +34,7 @@ export async function createMessenger(session: Session) {
   const ownDevices = createOwnDevices(core, devices, groups);
   const wallet = createWallet(core);
   const shop = createShop(core);
+  const calls = new Calls(core, devices);
   showExpiry(core);
 
   const channels = { direct: createDirectChannel(core, devices), group: groupChannel };
@@ -51,6 +53,7 @@ export async function createMessenger(session: Session) {
     receipts,
     typing,
     groups,
+    calls,
     wallet,
     support: createSupport(core),
     shop,

@@ -1,6 +1,7 @@
 import type { Primitives } from '@waxwing/crypto/primitives';
 import type { Clock } from '@waxwing/shared/time';
 import type { Billing } from './billing/billing';
+import type { CallMedia } from './calls/media';
 import type { Files } from './media/files';
 
 /** No null and no bytes: Android's driver would turn either into text. */
@@ -46,6 +47,8 @@ export interface ClientParts {
   network: Network;
   /** Without a store, a client still shows what was bought elsewhere. */
   billing?: Billing;
+  /** Without it, a client never rings, and calls only leave their lines. */
+  callMedia?: CallMedia;
   openSocket: (url: string) => RawSocket;
   /** The device's own clock, which may be wrong by any amount. */
   clock: Clock;

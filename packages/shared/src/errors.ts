@@ -1,5 +1,6 @@
 import { accountErrors } from './accounts/errors';
 import { billingErrors } from './billing/errors';
+import { callErrors } from './calls/errors';
 import { deviceErrors } from './devices/errors';
 import { groupErrors } from './groups/errors';
 import { mediaErrors } from './media/errors';
@@ -24,6 +25,7 @@ const ERRORS = {
   ...messageErrors,
   ...groupErrors,
   ...mediaErrors,
+  ...callErrors,
   ...walletErrors,
   ...billingErrors,
   ...supportErrors,

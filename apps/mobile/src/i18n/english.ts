@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@waxwing/shared/errors';
 import { about, supportErrors } from './en/about';
 import { accountErrors } from './en/account-errors';
+import { callErrors, calls } from './en/calls';
 import { chats, picker } from './en/chats';
 import { common, commonErrors, tabs } from './en/common';
 import { contacts } from './en/contacts';
@@ -17,6 +18,7 @@ import { wallet, walletErrors } from './en/wallet';
 
 const errors = {
   ...accountErrors,
+  ...callErrors,
   ...commonErrors,
   ...conversationErrors,
   ...deviceErrors,
@@ -30,6 +32,7 @@ const errors = {
 export const english = {
   about,
   bags,
+  calls,
   chats,
   common,
   contacts,

@@ -2,6 +2,7 @@ import type { ErrorCode } from '@waxwing/shared/errors';
 import { uuid } from '@waxwing/shared/fields';
 import { MAX_MESSAGE_LIFETIME_MS } from '@waxwing/shared/messages/limits';
 import { z } from 'zod';
+import type { CallLine } from '../calls/line';
 import type { GroupLine } from '../groups/lines';
 import type { MediaContent } from '../media/content';
 import type { Author, Content } from '../messaging/channel';
@@ -23,6 +24,7 @@ export type SystemLine =
   | { kind: 'unopened' }
   | { kind: 'wiped'; by: Author }
   | { kind: 'lifetime'; by: Author; lifetimeMs: number }
+  | CallLine
   | GroupLine;
 
 export type Retractor = 'author' | 'admin';
@@ -76,7 +78,12 @@ export const advanced = (message: Message, status: MessageStatus): Message =>
 export const isBubble = ({ content: { type } }: Message) =>
   type !== 'system' && type !== 'retracted';
 
-export const isIncoming = (message: Message) => !message.mine && isBubble(message);
+const isMissedCall = ({ content }: Message) =>
+  content.type === 'system' && content.line.kind === 'call' && content.line.missed;
+
+/** What counts as unread until I have seen it. */
+export const isIncoming = (message: Message) =>
+  isMissedCall(message) || (!message.mine && isBubble(message));
 
 /** An anonymous post answers only to its one-use key, never to an alias. */
 export const isAuthor = (author: Author, message: Message) =>

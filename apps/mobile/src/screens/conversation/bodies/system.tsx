@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
+import { describeCall } from '../../calls/describe-call';
 import { GroupLineWords } from '../../groups/GroupLineWords';
 import { ActWords } from './ActWords';
 import type { BodyProps, MessageType } from './message-type';
@@ -16,6 +17,8 @@ function SystemWords({ chat, message, content: { line } }: BodyProps<'system'>) 
     case 'wiped':
     case 'lifetime':
       return <ActWords chat={chat} message={message} act={line} />;
+    case 'call':
+      return describeCall(t, line);
     default:
       return <GroupLineWords groupId={chat.id} line={line} />;
   }

@@ -1,0 +1,63 @@
+import { MAX_CALL_SIZE } from '@waxwing/shared/calls/limits';
+
+export const calls = {
+  kind: { voice: 'Voice call', video: 'Video call' },
+  incoming: { voice: 'Incoming voice call', video: 'Incoming video call' },
+  isCalling: '{{name}} is calling',
+  encrypted: 'End-to-end encrypted',
+  accept: 'Accept',
+  acceptWithoutCamera: 'Accept without camera',
+  decline: 'Decline',
+  mute: 'Mute',
+  speaker: 'Speaker',
+  camera: 'Camera',
+  flip: 'Flip camera',
+  end: 'End',
+  close: 'Close',
+  again: 'Call again',
+  minimise: 'Minimise call',
+  return: 'Return to call',
+  join: 'Join',
+  places: `{{size}} of ${MAX_CALL_SIZE} in the call`,
+  speaking: 'Speaking',
+  microphoneOff: 'Microphone off',
+  videoPaused: 'Weak connection. Your video is paused so that your voice gets through.',
+  mutedByAdmin: 'An admin has muted you. You can watch and listen.',
+  status: {
+    incoming: 'Incoming call',
+    outgoing: 'Calling…',
+    ringing: 'Ringing…',
+    waiting: 'Waiting for others…',
+    connecting: 'Connecting…',
+    connected: 'Encrypted call · {{duration}}',
+    reconnecting: 'Reconnecting…',
+    ended: 'Call ended',
+  },
+  reasons: {
+    missed: 'No answer.',
+    declined: 'Your call was declined.',
+    busy: 'Busy in another call.',
+    lost: 'The connection was lost.',
+    noRelay: 'The call server could not be reached. Try another network.',
+    removed: 'You are no longer in this group.',
+  },
+  line: {
+    missed: { voice: 'Missed voice call', video: 'Missed video call' },
+    outgoing: { voice: 'Outgoing voice call', video: 'Outgoing video call' },
+    withDetail: '{{call}} · {{detail}}',
+    outcomes: {
+      missed: 'No answer',
+      declined: 'Declined',
+      busy: 'Busy',
+      noRelay: 'Could not connect',
+    },
+  },
+} as const;
+
+export const callErrors = {
+  CALL_FULL: `This call is full. It holds ${MAX_CALL_SIZE} people, so join when someone leaves.`,
+  CALL_OVER: 'This call has ended.',
+  IN_CALL_ELSEWHERE: 'You are in this call on another device.',
+  ALREADY_IN_CALL: 'End your call before you start another.',
+  CAPTURE_FAILED: 'The microphone or camera would not start. Another app may be using it.',
+} as const;
