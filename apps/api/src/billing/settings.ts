@@ -7,12 +7,10 @@ import { z } from 'zod';
 export const BUNDLE_ID = 'app.waxwing';
 
 const readBy = <Value>(read: (text: string) => Value, message: string) =>
-  z.string().transform((text, context) => {
-    const [, value] = attempt(() => read(text));
-    if (value !== null) return value;
-    context.addIssue(message);
-    return z.NEVER;
-  });
+  z
+    .string()
+    .refine((text) => attempt(() => read(text))[0] === null, message)
+    .transform((text) => read(text));
 
 const keyFile = z.object({ client_email: z.string(), private_key: z.string() });
 

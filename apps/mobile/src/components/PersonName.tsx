@@ -14,7 +14,7 @@ export function PersonName({ person, variant = 'strong', ...text }: PersonNamePr
   const tier = useTier(person);
   const paidTier = tier === 'none' ? undefined : tier;
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, variant === 'title' && styles.wrapping]}>
       <Text variant={variant} tone={paidTier} numberOfLines={1} style={styles.name} {...text}>
         {person.nickname}
       </Text>
@@ -27,9 +27,11 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.s,
+    columnGap: space.s,
     flexShrink: 1,
     maxWidth: '100%',
   },
+  // In a title, the badge moves down before it would cut the name short.
+  wrapping: { flexWrap: 'wrap', rowGap: space.xs },
   name: { flexShrink: 1 },
 });

@@ -3,11 +3,13 @@ import { pins } from '@waxwing/client/devices/pins';
 import { useClient, useMessenger } from '../hooks/services';
 import { useAction } from '../hooks/use-action';
 import { useLocalQuery } from '../hooks/use-local-query';
+import { useMyBadge } from './billing';
 
 /** Brings `useAccount` up to date with the server. Offline, the saved account stands. */
 export function useAccountRefresh() {
   const { refreshAccount } = useClient();
-  useQuery({ queryKey: ['account'], queryFn: () => refreshAccount().then(() => null) });
+  const badge = useMyBadge();
+  useQuery({ queryKey: ['account', badge], queryFn: () => refreshAccount().then(() => null) });
 }
 
 export const useFingerprint = () =>

@@ -12,7 +12,6 @@ import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/services';
 import { useCopy } from '../../hooks/use-copy';
 import { useAccountRefresh } from '../../queries/account';
-import { useMyBadge } from '../../queries/billing';
 import { space } from '../../theme/tokens';
 import { ShopRows } from '../shop/ShopRows';
 import { WalletTiles } from '../wallet/WalletTiles';
@@ -21,7 +20,6 @@ export function MeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const badge = useMyBadge();
   const copy = useCopy();
   useAccountRefresh();
 
@@ -38,7 +36,7 @@ export function MeScreen() {
         leading={<Avatar id={account.id} avatarId={account.avatarId} size="large" />}
         title={
           <View style={styles.names}>
-            <PersonName person={{ ...account, ...badge }} variant="title" />
+            <PersonName person={account} variant="title" />
             <Text tone="quiet">{t('me.id', { publicId: account.publicId })}</Text>
           </View>
         }

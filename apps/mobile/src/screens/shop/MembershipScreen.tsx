@@ -51,7 +51,7 @@ export function MembershipScreen() {
           </View>
         )}
       </Loaded>
-      <View>
+      <View style={styles.smallPrint}>
         <RestoreButton />
         <LegalLinks />
       </View>
@@ -96,8 +96,8 @@ function Checkout({ plan }: { plan: Priced<Plan> }) {
       )}
       <BuyButton
         item={plan}
-        label={t(`shop.membership.${isHeld ? 'currentPlan' : action}`)}
-        disabled={isHeld}
+        label={t(`shop.membership.${action}`)}
+        held={isHeld}
         holding={running?.productId}
         thanksFor={thanksFor}
       />
@@ -108,4 +108,5 @@ function Checkout({ plan }: { plan: Priced<Plan> }) {
 const styles = StyleSheet.create({
   pitch: { alignItems: 'center', gap: space.xs },
   plans: { gap: space.s },
+  smallPrint: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

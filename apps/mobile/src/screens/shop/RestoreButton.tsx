@@ -8,7 +8,7 @@ import { showToast } from '../../store/toast';
 export function RestoreButton() {
   const { t } = useTranslation();
   const { shop } = useMessenger();
-  const restore = useAction(shop.restore, {
+  const restore = useAction(() => shop.restore(), {
     onSuccess(outcome) {
       if (outcome === 'cancelled') return;
       showToast(t(`shop.membership.${outcome}`), outcome === 'restored' ? 'done' : 'failed');
@@ -16,6 +16,7 @@ export function RestoreButton() {
   });
   return (
     <Button
+      compact
       variant="quiet"
       label={t('shop.membership.restore')}
       busy={restore.busy}
