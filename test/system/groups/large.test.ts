@@ -60,7 +60,7 @@ it('sends a post as one small frame, to which no reader answers', async () => {
 });
 
 it('removes many with one rekey, reports its progress, and counts them in one line', async () => {
-  const { members } = await groups.members.page(groupId, { offset: 50 });
+  const { members } = await groups.members.page(groupId, { offset: 400 });
   const { memberCount } = await groups.get(groupId);
   const progress = [];
   const seatIds = members.map(({ seatId }) => seatId);

@@ -27,6 +27,7 @@ import { createMembers } from './members';
 import { createModeration } from './moderation';
 import { eraseOneUseKeysWithPosts } from './one-use-keys';
 import { readProfiles } from './profiles';
+import { WarmSeats } from './stored-seats';
 import { Upkeep } from './upkeep';
 import { readGroups, type Group } from './view';
 import { Waiting } from './waiting';
@@ -67,6 +68,7 @@ export function createGroups(core: Core, devices: Devices) {
     ...core,
     devices,
     waiting: new Waiting(core),
+    warmSeats: new WarmSeats(),
     readingLock: lockPerGroup(),
     choreLock: lockPerGroup(),
     keyLock: lockPerGroup(),

@@ -1,8 +1,8 @@
 import type { Outcome } from '@waxwing/crypto/groups/roster-log';
 import type { LoggedEntry } from '@waxwing/shared/groups/entries';
 import { getsGroupKey, type Seat } from '@waxwing/shared/groups/roster';
-import type { Core } from '../core';
 import type { Transaction } from '../store/transaction';
+import type { GroupContext } from './context';
 import { KeyTrail, readDescription, type LazyKey } from './key-trail';
 import { readKeys } from './keyring';
 import { narrate, type Happening } from './narrate';
@@ -16,7 +16,6 @@ import {
   type Ending,
   type GroupRecord,
 } from './shelves';
-import { StoredSeats } from './stored-seats';
 
 export type OnMoved = (record: GroupRecord) => void;
 
@@ -38,26 +37,31 @@ export class Reading {
   private readonly happenings: Happening[] = [];
 
   private constructor(
-    private readonly core: Core,
+    private readonly context: GroupContext,
     readonly replica: Replica,
     public seatId: string,
     private readonly base?: GroupRecord,
   ) {
-    this.trail = new KeyTrail(core, base?.groupKey);
+    this.trail = new KeyTrail(context, base?.groupKey);
     this.seat = base?.seat;
     this.ending = base?.ending;
     this.description = base?.description;
   }
 
   /** Goes on from the store, or downloads the roster as it was just before a time in the stream. */
-  static async begin(core: Core, groupId: string, before?: number) {
-    const base = await core.store.get(groupRecords, groupId);
+  static async begin(context: GroupContext, groupId: string, before?: number) {
+    const base = await context.store.get(groupRecords, groupId);
     if (base && !base.ending) {
-      const seats = new StoredSeats(groupId, core.store);
-      return new Reading(core, new Replica(core, groupId, seats, base.roster), base.seatId, base);
+      const seats = context.warmSeats.take(base.roster, context.store);
+      return new Reading(
+        context,
+        new Replica(context, groupId, seats, base.roster),
+        base.seatId,
+        base,
+      );
     }
-    const { replica, seatId, unprovenAdmin } = await Replica.download(core, groupId, before);
-    const reading = new Reading(core, replica, seatId, base);
+    const { replica, seatId, unprovenAdmin } = await Replica.download(context, groupId, before);
+    const reading = new Reading(context, replica, seatId, base);
     if (!replica.roster?.dissolved) [reading.seat] = await replica.seats.find([seatId]);
     reading.unprovenAdmin = unprovenAdmin;
     return reading;
@@ -95,7 +99,7 @@ export class Reading {
   story() {
     const happenings = this.happenings.splice(0);
     return async (tx: Transaction) => {
-      for (const happening of happenings) await narrate(this.core.history, tx, happening);
+      for (const happening of happenings) await narrate(this.context.history, tx, happening);
     };
   }
 
@@ -111,7 +115,7 @@ export class Reading {
     const record = { roster, seatId, seat, ending, groupKey, description };
     return (tx) => {
       tx.afterCommit(() => {
-        this.core.outbox.wake(roster.groupId);
+        this.context.outbox.wake(roster.groupId);
         onMoved?.(record);
       });
       return this.save(tx, record);
@@ -125,7 +129,7 @@ export class Reading {
   }
 
   private async save(tx: Transaction, record: GroupRecord) {
-    const { history } = this.core;
+    const { history } = this.context;
     const { groupId, at, settings } = record.roster;
     tx.put(groupRecords, record);
     if (record.ending) tx.clear(seatShelvesOf(groupId));
@@ -145,13 +149,13 @@ export class Reading {
 
   private async findMine(joined: Seat[]) {
     if (joined.length === 0) return undefined;
-    const { signing } = await readKeys(this.core.store, this.replica.groupId);
+    const { signing } = await readKeys(this.context.store, this.replica.groupId);
     const held = new Set(signing.map(({ publicKey }) => publicKey));
     return joined.find(({ id, signingKey }) => id === this.seatId || held.has(signingKey));
   }
 
   private async learnDescription() {
-    const { primitives } = this.core.parts;
+    const { primitives } = this.context.parts;
     const { roster } = this.replica.state;
     this.description = await readDescription(
       primitives,

@@ -8,13 +8,16 @@ import { refuseBySettings, refusePost, refusePostKey } from '@waxwing/shared/gro
 import type { Roster, Seat } from '@waxwing/shared/groups/roster';
 import type { IncomingEnvelope, StreamFrame } from '@waxwing/shared/relay/frames';
 import type { z } from 'zod';
-import type { Core } from '../core';
 import type { Opened, TakeFrame } from '../messaging/channel';
+import type { GroupContext } from './context';
 import type { LazyKey } from './key-trail';
 import { keepProfiles } from './profiles';
 import { Reading, type OnMoved } from './reading';
 import { groupChat } from './shelves';
 import { breather, mapInSlices } from './slices';
+
+/** A page this long is likely to have another behind it. */
+const BACKLOG_FRAMES = 50;
 
 /** A post, with the group as it stood at the post's own place in the stream. */
 interface PlacedPost {
@@ -79,15 +82,15 @@ function profilesIn(frame: StreamFrame, logged?: StreamedEntry): [string, SeatPr
 
 /** Walks the page's entries in order, and then opens its posts together. */
 export async function readPage(
-  core: Core,
+  context: GroupContext,
   groupId: string,
   page: readonly StreamFrame[],
   onMoved: OnMoved,
 ): Promise<TakeFrame> {
-  const { primitives, clock } = core.parts;
+  const { primitives, clock } = context.parts;
   const [first] = page;
   if (!first) return () => undefined;
-  const reading = await Reading.begin(core, groupId, entryIn(first)?.at ?? first.sentAt);
+  const reading = await Reading.begin(context, groupId, entryIn(first)?.at ?? first.sentAt);
   await reading.replica.seats.find(page.flatMap((frame) => ('from' in frame && frame.from) || []));
 
   const breathe = breather(clock);
@@ -104,6 +107,8 @@ export async function readPage(
   const byFrame = new Map(read);
   const profiles = new Map(walked.flatMap(({ seen }) => seen));
   const save = await reading.conclude(onMoved);
+  const { state, seats } = reading.replica;
+  if (page.length >= BACKLOG_FRAMES) context.warmSeats.leave(state.roster, seats);
 
   return async (tx, frame) => {
     if (frame === first) {

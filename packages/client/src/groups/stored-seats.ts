@@ -1,7 +1,7 @@
 import type { Outcome } from '@waxwing/crypto/groups/roster-log';
 import type { SeatSource } from '@waxwing/crypto/groups/rules/scene';
 import { provisionalSeatsOf } from '@waxwing/crypto/groups/seat-map';
-import { shelfOf, type Seat } from '@waxwing/shared/groups/roster';
+import { shelfOf, type Roster, type Seat } from '@waxwing/shared/groups/roster';
 import { uniq } from 'es-toolkit';
 import type { Reader } from '../store/shelf';
 import type { Transaction } from '../store/transaction';
@@ -9,7 +9,6 @@ import { seatShelvesOf } from './shelves';
 
 /** A group's seats, read from the store only as far as they are asked for, and changed in memory. */
 export class StoredSeats implements SeatSource {
-  private readonly shelves = new Map<string, Map<string, Seat>>();
   private readonly changed = new Set<string>();
   private readonly stored;
   private complete: boolean;
@@ -18,6 +17,7 @@ export class StoredSeats implements SeatSource {
   constructor(
     groupId: string,
     private readonly reader?: Reader,
+    readonly shelves = new Map<string, Map<string, Seat>>(),
   ) {
     this.stored = seatShelvesOf(groupId);
     this.complete = !reader;
@@ -71,5 +71,21 @@ export class StoredSeats implements SeatSource {
   private edit(seatId: string) {
     this.changed.add(shelfOf(seatId));
     return this.open(shelfOf(seatId));
+  }
+}
+
+/** Passes the shelves that one page of a backlog has read on to the next, which would read them all. */
+export class WarmSeats {
+  private readonly left = new Map<string, { hash: string; seats: StoredSeats }>();
+
+  leave({ groupId, hash }: Roster, seats: StoredSeats) {
+    this.left.set(groupId, { hash, seats });
+  }
+
+  /** The log's hash settles every seat, so shelves left under the same one are still right. */
+  take({ groupId, hash }: Roster, reader: Reader) {
+    const left = this.left.get(groupId);
+    this.left.delete(groupId);
+    return new StoredSeats(groupId, reader, left?.hash === hash ? left.seats.shelves : undefined);
   }
 }
