@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { groupMembers, groups, groupSnapshots } from '../db/schema/groups';
 import type { Transaction } from '../db/transaction';
 import { dropGroupAttachments } from '../media/discard';
+import { refundBags } from '../wallet/expiry';
 import type { Accepted } from './log-writer';
 import { isIn, isMember, requireMember } from './membership';
 import { announceRequests, dropRequests, isSponsoredBy } from './requests';
@@ -34,6 +35,7 @@ async function disband(context: Context, tx: Transaction, groupId: string, at: n
     .set({ state: 'removed', leftAt: at })
     .where(isIn(groupId, 'active'));
   await tx.update(groups).set({ ownerId: null, dissolvedAt: at }).where(eq(groups.id, groupId));
+  await refundBags(context, tx, groupId);
 }
 
 /** The links and seats whose signatures no longer admit anyone. */

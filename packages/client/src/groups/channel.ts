@@ -5,8 +5,9 @@ import type { Channel } from '../messaging/channel';
 import type { GroupContext } from './context';
 import { readHolding } from './holding';
 import { anonymousVoice } from './one-use-keys';
+import { notePace } from './pace';
 import { readPage } from './receiving';
-import { groupRecords, lastPosts } from './shelves';
+import { groupRecords } from './shelves';
 import type { Upkeep } from './upkeep';
 
 /**
@@ -40,10 +41,8 @@ export function createChannel(context: GroupContext, upkeep: Upkeep): Channel {
       return 'later';
     },
 
-    async onSent(tx, { conversation: { id: groupId }, anonymous, amends }, { sentAt }) {
-      if (amends || !(await tx.get(groupRecords, groupId))?.roster.settings.slowModeMs) return;
-      const before = await tx.get(lastPosts, groupId);
-      tx.put(lastPosts, { ...before, groupId, [anonymous ? 'anonymousAt' : 'namedAt']: sentAt });
+    async onSent(tx, { conversation, anonymous, amends }, { sentAt }) {
+      if (!amends) await notePace(tx, conversation.id, sentAt, anonymous);
     },
 
     read: (groupId, page) =>
