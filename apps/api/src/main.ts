@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { smtpMail } from './auth/mail';
 import { gatewaySms } from './auth/sms';
@@ -23,7 +24,10 @@ try {
     ...realStores(settings),
   });
   log.info({ url: server.url }, 'listening');
-  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void server.close());
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  log.info('draining');
+  await server.drain();
+  await server.close();
 } catch (error) {
   if (!(error instanceof BadSettings)) throw error;
   console.error(error.message);

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { Redis } from 'ioredis';
 import type { Logger } from 'pino';
 
@@ -10,6 +11,8 @@ export async function connectRedis(url: string, log: Logger) {
     maxRetriesPerRequest: 0,
     commandTimeout: 1000,
   });
-  await redis.on('error', (err) => log.warn({ err }, 'cannot reach Redis')).connect();
+  redis.on('error', (err) => log.warn({ err }, 'cannot reach Redis'));
+  // It keeps trying by itself.
+  await redis.connect().catch(noop);
   return redis;
 }

@@ -1,9 +1,12 @@
-import { authenticate } from './auth/authenticate';
+import { SECOND_MS } from '@waxwing/shared/time';
+import { authenticate as identify } from './auth/authenticate';
 import type { Context } from './context';
 import { connect } from './db/connection';
 import { transact } from './db/transaction';
 import { groupGate } from './groups/gate';
 import { schedule } from './jobs';
+import { serveHealth } from './operations/health';
+import { createMetrics } from './operations/metrics';
 import type { ServerParts } from './parts';
 import { RateLimiter } from './rate-limiter';
 import { connectRedis } from './redis';
@@ -21,15 +24,7 @@ import { serveSockets } from './ws/socket-server';
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
-/** Direct chats and groups commit apart, so that a long change to a roster delays no direct chat. */
-function commitByAddressee(context: Context, bus: Bus): Commit {
-  const toDevices = createCommitter(context, bus, directGate);
-  const toGroup = createCommitter(context, bus, groupGate(context));
-  return (submission) => (submission.envelope.post ? toGroup(submission) : toDevices(submission));
-}
-
-export async function startServer(settings: Settings, parts: ServerParts) {
-  const { clock, log } = parts;
+async function openContext(settings: Settings, { clock, log }: ServerParts) {
   const db = connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
   const redis = settings.REDIS_URL ? await connectRedis(settings.REDIS_URL, log) : undefined;
   const bus = new Bus(redis);
@@ -42,35 +37,63 @@ export async function startServer(settings: Settings, parts: ServerParts) {
     relay: new Relay(bus, clock),
     limiter: new RateLimiter(redis),
   };
+  async function disconnect() {
+    bus.close();
+    redis?.disconnect();
+    await db.$client.end();
+  }
+  return { context, bus, pool: db.$client, disconnect };
+}
 
-  const identify = (token: string) => authenticate(context, token);
+/** Direct chats and groups commit apart, so that a long change to a roster delays no direct chat. */
+function commitByAddressee(context: Context, bus: Bus): Commit {
+  const toDevices = createCommitter(context, bus, directGate);
+  const toGroup = createCommitter(context, bus, groupGate(context));
+  return (submission) => (submission.envelope.post ? toGroup(submission) : toDevices(submission));
+}
+
+export async function startServer(settings: Settings, parts: ServerParts) {
+  const { HOST, PORT, METRICS_PORT, DRAIN_SECONDS } = settings;
+  const { context, bus, pool, disconnect } = await openContext(settings, parts);
+  const authenticate = (token: string) => identify(context, token);
+  const draining = new AbortController();
+  const metrics = createMetrics();
+
   const { app } = await createHttpServer(context);
   const requests = new SocketRequests(context.limiter);
-  serveSubjects({ context, parts, requests, router: createRouter(app, context, identify) });
+  metrics.timeRequests(app);
+  serveHealth(app, context, draining.signal);
+  serveSubjects({ context, parts, requests, router: createRouter(app, context, authenticate) });
+  const url = await app.listen({ host: HOST, port: PORT });
 
-  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
   const hub = new Hub(context, bus);
-  const commit = commitByAddressee(context, bus);
-  const sockets = serveSockets(app.server, {
-    context,
-    hub,
-    requests,
-    commit,
-    authenticate: identify,
-  });
+  const commit = metrics.timeCommits(commitByAddressee(context, bus));
+  const sockets = serveSockets(app.server, { context, hub, requests, commit, authenticate });
   const jobs = jobsOf(context, parts);
   const schedules = jobs.map((job) => schedule(context, job));
+
+  metrics.gauge('waxwing_sockets', 'Open sockets.', sockets.count);
+  metrics.gauge(
+    'waxwing_database_waiting',
+    'Queries with no connection yet.',
+    () => pool.waitingCount,
+  );
+  const exporter = METRICS_PORT ? await metrics.listen(HOST, METRICS_PORT) : undefined;
 
   return {
     url,
     context,
     jobs,
+    /** Sends the devices to other processes a few at a time, while requests are still answered. */
+    async drain() {
+      draining.abort();
+      await sockets.close(DRAIN_SECONDS * SECOND_MS);
+    },
     async close() {
-      await Promise.all([sockets.close(), app.close(), ...schedules.map((stop) => stop())]);
+      const stopping = schedules.map((stop) => stop());
+      await Promise.all([sockets.close(), app.close(), exporter?.close(), ...stopping]);
       await hub.close();
-      bus.close();
-      redis?.disconnect();
-      await db.$client.end();
+      await disconnect();
     },
   };
 }

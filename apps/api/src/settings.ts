@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { authSettings } from './auth/settings';
 import { billingSettings } from './billing/settings';
 import { callSettings } from './calls/settings';
+import { operationSettings, port } from './operations/settings';
 import { supportSettings } from './support/settings';
 
 const positive = z.coerce.number().int().positive();
@@ -12,7 +13,7 @@ const schema = z.object({
   DATABASE_POOL_SIZE: positive.min(4).default(16),
   REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'must be a redis:// address' }).optional(),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
+  PORT: port.default(8080),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   /** Addresses or ranges, with commas between, whose X-Forwarded-For is believed. */
   TRUSTED_PROXIES: z
@@ -26,6 +27,7 @@ const schema = z.object({
     .optional(),
   /** Carriers put many people behind one address, so limits by address are this many times wider. */
   PEOPLE_PER_ADDRESS: positive.default(5),
+  ...operationSettings,
   ...authSettings,
   ...supportSettings,
   ...billingSettings,

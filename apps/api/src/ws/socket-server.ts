@@ -1,6 +1,6 @@
 import { MAX_SOCKET_MESSAGE_BYTES, SOCKET_PATH } from '@waxwing/shared/relay/limits';
 import { MINUTE_MS, SECOND_MS } from '@waxwing/shared/time';
-import { noop } from 'es-toolkit';
+import { chunk, delay, noop } from 'es-toolkit';
 import type { Server } from 'node:http';
 import { WebSocketServer } from 'ws';
 import { Connection, type SocketServices } from './connection';
@@ -9,6 +9,7 @@ import { Connection, type SocketServices } from './connection';
 const HEARTBEAT_MS = MINUTE_MS;
 
 const GOING_AWAY = 1001;
+const DRAIN_STEP_MS = 100;
 const GOODBYE_TIMEOUT_MS = SECOND_MS;
 
 export function serveSockets(server: Server, services: SocketServices) {
@@ -42,14 +43,22 @@ export function serveSockets(server: Server, services: SocketServices) {
   }, HEARTBEAT_MS);
 
   return {
-    async close() {
+    count: () => connections.size,
+
+    /** Takes no new socket, and closes the open ones evenly over `spreadMs`. */
+    async close(spreadMs = 0) {
       clearInterval(heartbeat);
-      for (const { socket } of connections) socket.close(GOING_AWAY);
+      const allClosed = new Promise((resolve) => sockets.close(resolve));
+      const perStep = Math.ceil(connections.size / Math.max(spreadMs / DRAIN_STEP_MS, 1));
+      for (const some of chunk([...connections], Math.max(perStep, 1))) {
+        for (const { socket } of some) socket.close(GOING_AWAY);
+        await delay(Math.min(spreadMs, DRAIN_STEP_MS));
+      }
       const impatience = setTimeout(
         () => connections.forEach(({ socket }) => socket.terminate()),
         GOODBYE_TIMEOUT_MS,
       );
-      await new Promise((resolve) => sockets.close(resolve));
+      await allClosed;
       clearTimeout(impatience);
     },
   };
