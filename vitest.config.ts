@@ -10,6 +10,9 @@ export default defineConfig({
     // Generous, because no test measures time and a small machine runs several at once.
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    // Loading the server costs more than most tests, and no test changes a module.
+    isolate: false,
+    experimental: { fsModuleCache: true },
     expect: { poll: { timeout: 20_000, interval: 20 } },
     projects: [
       project('unit', ['{apps,packages}/*/src/**/*.test.ts']),
