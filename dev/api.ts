@@ -12,7 +12,12 @@ import { TEST_OPERATOR } from './samples/operator';
 import { createLocalAppStore, serveCounter } from './stores/local-app-store';
 
 /** The real server. Its mail and texts end in the inbox, and it believes the local store. */
-export async function startApi({ own }: Resources, databaseUrl: string, inbox: Inbox) {
+export async function startApi(
+  { own }: Resources,
+  databaseUrl: string,
+  inbox: Inbox,
+  pagesDirectory?: string,
+) {
   const settings = readSettings({
     DATABASE_URL: databaseUrl,
     HOST: LOOPBACK,
@@ -32,6 +37,7 @@ export async function startApi({ own }: Resources, databaseUrl: string, inbox: I
     log: createLog(settings.LOG_LEVEL),
     mail: smtpMail(settings),
     sms: gatewaySms(settings),
+    pagesDirectory,
     appStore: store.verifier,
   };
   const server = own(await startServer(settings, parts));

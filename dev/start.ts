@@ -15,16 +15,17 @@ interface DevOptions {
   port: number;
   /** Where the sample people's phones keep their storage between runs. */
   dataDirectory: string;
+  pagesDirectory?: string;
   serveSite: (options: SiteOptions) => Promise<Listener>;
 }
 
 /** Starts all that `npm run dev` runs, and answers with the dev page's address. */
 export async function startDev(resources: Resources, options: DevOptions): Promise<string> {
-  const { databaseUrl, port, dataDirectory, serveSite } = options;
+  const { databaseUrl, port, dataDirectory, pagesDirectory, serveSite } = options;
   await prepareDatabase(databaseUrl);
   const databaseId = await readDatabaseId(databaseUrl);
   const inbox = new Inbox();
-  const server = await startApi(resources, databaseUrl, inbox);
+  const server = await startApi(resources, databaseUrl, inbox, pagesDirectory);
   const { url: apiUrl, storeUrl } = server;
   const gather = (order: CrowdOrder) => gatherCrowd(server, order);
   const site = resources.own(

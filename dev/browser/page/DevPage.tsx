@@ -1,6 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { TEST_LOGINS } from '../../samples/cast';
+import { BackOffice } from './BackOffice';
 import { Brand } from './Brand';
 import { CodeInbox } from './CodeInbox';
 import { PhoneFrame } from './PhoneFrame';
@@ -27,6 +28,7 @@ export function DevPage() {
           {scene.isError && `The sample chats stopped: ${scene.error.message} Reload to go on.`}
         </p>
         <CodeInbox />
+        <BackOffice />
         <SamplePeople />
         <Switches phones={phones} />
       </aside>

@@ -51,6 +51,11 @@ li {
   }
 }
 
+a {
+  color: inherit;
+  white-space: nowrap;
+}
+
 code {
   color: var(--accent);
   font-family: BricolageGrotesque-SemiBold;

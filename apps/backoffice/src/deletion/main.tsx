@@ -1,0 +1,5 @@
+import '../without-eval';
+import { mount } from '../mount';
+import { Deletion } from './Deletion';
+
+mount(<Deletion />);
