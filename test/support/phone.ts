@@ -14,7 +14,7 @@ import { WebSocket } from 'ws';
 
 /** Parts to use in place of the usual, such as a socket that a test can tamper with. */
 export type PhoneOptions = Partial<
-  Pick<ClientParts, 'serverUrl' | 'openSocket' | 'primitives' | 'sql' | 'billing'>
+  Pick<ClientParts, 'serverUrl' | 'openSocket' | 'primitives' | 'sql' | 'billing' | 'callMedia'>
 >;
 
 /** The real client on Node, with storage in memory that outlasts a restart. */

@@ -1,5 +1,6 @@
 import type { Billing } from '@waxwing/client/billing/billing';
 import type { ClientParts } from '@waxwing/client/parts';
+import type { CallParts } from './media/call-parts';
 import type { MediaParts } from './media/parts';
 
 export interface Clipboard {
@@ -27,6 +28,7 @@ export interface DeviceInfo {
 /** Everything that differs between a phone and a browser. An entry point hands it to the app. */
 export interface Platform extends ClientParts, MediaParts {
   billing: Billing;
+  callMedia: CallParts;
   clipboard: Clipboard;
   links: Links;
   haptics: Haptics;

@@ -4,6 +4,7 @@ import type { Login, SignedIn } from '../../accounts/sign-up';
 import type { filesIn } from '../../stand-ins/memory-files';
 import type { SwitchableNetwork } from '../../stand-ins/switchable-network';
 import type { LocalBilling } from '../../stores/local-billing';
+import type { BrowserCallMedia } from '../parts/call-media';
 import type { SwitchablePermissions } from '../parts/permissions';
 
 export interface BrowserPlatform extends Platform {
@@ -11,6 +12,7 @@ export interface BrowserPlatform extends Platform {
   files: ReturnType<typeof filesIn>;
   permissions: SwitchablePermissions;
   billing: LocalBilling;
+  callMedia: BrowserCallMedia;
   /** Everything that this device has stored, as one text. */
   dumpStorage: () => Promise<string>;
 }

@@ -5,6 +5,7 @@ import { remoteCounter } from '../../stores/counter';
 import { LocalBilling } from '../../stores/local-billing';
 import { fetchDatabaseId } from '../dev-api';
 import { audio } from '../parts/audio';
+import { callMedia } from '../parts/call-media';
 import { clipboard } from '../parts/clipboard';
 import { haptics } from '../parts/haptics';
 import { imagePicker } from '../parts/image-picker';
@@ -37,6 +38,7 @@ export async function browserPlatform(device: string): Promise<BrowserPlatform> 
     network,
     openSocket: network.openSocket,
     clock: () => Date.now(),
+    callMedia,
     clipboard,
     links,
     haptics,

@@ -14,6 +14,9 @@ function findChromium() {
 /** A generated picture and tone in place of a camera and a microphone, allowed without asking. */
 const MEDIA_FLAGS = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
 
+/** Lets phones on one machine call each other, also where it has no other network. */
+const CALL_FLAG = '--allow-loopback-in-peer-connection';
+
 const DISABLED_FEATURES = [
   // Each window would start a renderer for an address bar that nobody sees.
   'PreloadTopChromeWebUI,WebUIOmniboxPopup,WebUIOmniboxAimPopup',
@@ -25,7 +28,7 @@ const DISABLED_FEATURES = [
 
 const launchOptions = () => ({
   executablePath: findChromium(),
-  args: [...MEDIA_FLAGS, `--disable-features=${DISABLED_FEATURES.join()}`],
+  args: [...MEDIA_FLAGS, CALL_FLAG, `--disable-features=${DISABLED_FEATURES.join()}`],
 });
 
 export const launchChromium = (): Promise<Browser> => chromium.launch(launchOptions());

@@ -8,6 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsTab } from '../hooks/use-is-tab';
+import { CallBar } from '../screens/calls/CallBar';
 import { ThemeContext, useTheme } from '../theme/theme';
 import { space, themes } from '../theme/tokens';
 import { OfflineBanner } from './OfflineBanner';
@@ -21,7 +22,7 @@ interface BodyProps {
 }
 
 interface ScreenProps extends BodyProps {
-  /** An AppBar. The offline banner appears under it. */
+  /** An AppBar. The call bar and the offline banner appear under it. */
   header?: ReactNode;
   /** Uses the fixed deep canvas instead of light or dark. */
   stage?: boolean;
@@ -47,6 +48,7 @@ export function Screen({ header, stage, scroll = true, ...body }: ScreenProps) {
     <ThemeContext value={theme}>
       <View style={[styles.fill, frame]}>
         {header}
+        {header ? <CallBar /> : null}
         {header ? <OfflineBanner /> : null}
         {scroll ? <ScrollingBody {...body} /> : <FixedBody {...body} />}
       </View>

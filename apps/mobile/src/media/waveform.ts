@@ -15,7 +15,11 @@ export const waveformOf = (levels: readonly number[]) =>
     return Math.max(0, ...levels.slice(Math.floor(edge(bar)), Math.ceil(edge(bar + 1))));
   });
 
+const twoDigits = (count: number) => String(Math.floor(count) % 60).padStart(2, '0');
+
+/** As a stopwatch shows it: 0:42, 12:08 or 1:02:03. */
 export function formatDuration(ms: number) {
-  const seconds = Math.floor((ms % MINUTE_MS) / SECOND_MS);
-  return `${Math.floor(ms / MINUTE_MS)}:${String(seconds).padStart(2, '0')}`;
+  const minutes = Math.floor(ms / MINUTE_MS);
+  const lead = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes)}`;
+  return `${lead}:${twoDigits(ms / SECOND_MS)}`;
 }

@@ -8,6 +8,7 @@ import SQLite from 'react-native-sqlite-storage';
 import type { Platform } from '../platform';
 import { createAudio } from './audio';
 import { createBilling } from './billing';
+import { callMedia } from './call-media';
 import { clipboard } from './clipboard';
 import { deviceInfo } from './device-info';
 import { createFiles } from './files';
@@ -35,6 +36,7 @@ export function createPhonePlatform(serverUrl: string): Platform {
     network: createNetwork(NetInfo, AppState),
     openSocket: (url) => new WebSocket(url),
     clock: Date.now,
+    callMedia,
     clipboard,
     links,
     haptics,

@@ -2,6 +2,7 @@ import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../theme/theme';
 import { rootStack } from './root-stack';
+import { useCallNavigation } from './use-call-navigation';
 import { useLinkNavigation } from './use-link-navigation';
 
 const Navigation = createStaticNavigation(rootStack);
@@ -10,9 +11,11 @@ export function Navigator() {
   const { i18n } = useTranslation();
   const { isDark, canvas } = useTheme();
   const colors = { ...DefaultTheme.colors, background: canvas, card: canvas };
+  const navigation = useLinkNavigation();
+  useCallNavigation(navigation);
   return (
     <Navigation
-      ref={useLinkNavigation()}
+      ref={navigation}
       direction={i18n.dir()}
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, dark: isDark, colors }}

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ClientState } from '@waxwing/client/account/state';
 import { useClientState } from '../hooks/services';
 import { aboutRoutes } from '../screens/about/routes';
+import { callRoutes } from '../screens/calls/routes';
 import { chatRoutes } from '../screens/chats/routes';
 import { contactRoutes } from '../screens/contacts/routes';
 import { conversationRoutes } from '../screens/conversation/routes';
@@ -47,6 +48,7 @@ export const rootStack = createNativeStackNavigator({
       screens: {
         Tabs: tabs,
         ...aboutRoutes,
+        ...callRoutes,
         ...chatRoutes,
         ...contactRoutes,
         ...conversationRoutes,

@@ -9,6 +9,11 @@ export const fills = {
   gold: '#E9C15A',
   wax: '#B8322A',
   jade: '#6FB7A6',
+  call: '#17804D',
+  callPressed: '#12683E',
+  endCall: '#C8322B',
+  /** For small text on `call`, where cream has too little contrast. */
+  white: '#FFFFFF',
 } as const;
 
 /** The colours of members' names. */

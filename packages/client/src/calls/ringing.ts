@@ -2,6 +2,7 @@ import { callTaken, type LoggedCall } from '@waxwing/shared/calls/events';
 import { RING_TIMEOUT_MS } from '@waxwing/shared/calls/limits';
 import { declineCall, leaveCall } from '@waxwing/shared/calls/requests';
 import { Mutex } from 'async-mutex';
+import { isMuted, readConversation } from '../conversations/shelves';
 import { reportFault } from '../faults';
 import { isLive, newCall } from './call';
 import type { CallContext } from './context';
@@ -42,15 +43,22 @@ export class Ringer {
   }
 
   private async check(call: LoggedCall) {
-    const { current, socket, parts } = this.context;
-    const { id, chat } = call;
+    const { current, socket } = this.context;
+    const { id } = call;
     const { ringsMe, myLegId, size } = await peek(this.context, call);
     if (myLegId && !isLive(current.getState())) {
       // The app was killed in this call, or hung up with no network.
       await socket.request(leaveCall, { callId: id, legId: myLegId, failure: 'lost' });
     }
     if (!ringsMe) this.stop(id, size > 0 ? 'elsewhere' : 'missed');
-    else if (parts.callMedia && (await myStanding(this.context, chat))) this.ring(call);
+    else if (await this.isWelcome(call)) this.ring(call);
+  }
+
+  /** A person gets through a muted chat, but a group does not. */
+  private async isWelcome({ chat }: LoggedCall) {
+    const { parts, store, now } = this.context;
+    if (!parts.callMedia || !(await myStanding(this.context, chat))) return false;
+    return chat.kind === 'direct' || !isMuted(await readConversation(store, chat), now());
   }
 
   private ring({ id, chat, kind, from, startedAt }: LoggedCall) {

@@ -13,6 +13,7 @@ import { useGroupOf } from '../../queries/groups';
 import { useChatName } from '../../queries/names';
 import { showMenu, type MenuChoice } from '../../store/prompt';
 import { MAX_BAR_FONT_SCALE, size, space } from '../../theme/tokens';
+import { CallButtons } from '../calls/CallButtons';
 import { ChatAvatar } from '../media/ChatAvatar';
 import { useDeletionChoice, useLifetimeChoice, usePinChoice } from './chat-choices';
 import { ChatName } from './ChatName';
@@ -35,7 +36,12 @@ export function ConversationHeader({ chat }: { chat: ConversationRef }) {
           </View>
         </Tappable>
       }
-      actions={<IconButton icon="more" label={t('common.more')} onPress={() => showMenu(menu)} />}
+      actions={
+        <>
+          <CallButtons chat={chat} />
+          <IconButton icon="more" label={t('common.more')} onPress={() => showMenu(menu)} />
+        </>
+      }
     />
   );
 }

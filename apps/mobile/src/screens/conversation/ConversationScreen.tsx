@@ -10,6 +10,7 @@ import { useMessenger } from '../../hooks/services';
 import { useIsWatched } from '../../hooks/use-is-watched';
 import { useConversation, useOpening, type Opening } from '../../queries/conversations';
 import { Gifts } from '../gifts/Gifts';
+import { JoinCallBanner } from '../calls/JoinCallBanner';
 import { JoinRequestsBanner } from '../groups/inviting/JoinRequestsBanner';
 import { Composer } from './composer/Composer';
 import { ConversationHeader } from './ConversationHeader';
@@ -49,6 +50,7 @@ function OpenChat({
   );
   return (
     <VisitContext value={visit}>
+      {chat.kind === 'group' && <JoinCallBanner chat={chat} />}
       <JoinRequestsBanner chat={chat} />
       <MessageList chat={chat} unread={unread} />
       <Composer chat={chat} />

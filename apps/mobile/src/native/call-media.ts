@@ -1,0 +1,40 @@
+import type { Engine, Feed } from '@waxwing/client/calls/webrtc/engine';
+import { webRtcMedia } from '@waxwing/client/calls/webrtc/rig';
+import { invariant } from 'es-toolkit';
+import { createElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
+import type { CallParts } from '../media/call-parts';
+import { openSound, ring } from './call-sound';
+
+/** A received track belongs to its connection, which frees it. */
+function feedOf(stream: MediaStream): Feed {
+  const [track] = stream.getTracks();
+  invariant(track, 'A stream is made with its track.');
+  return { track, picture: stream.toURL(), release: () => stream.release(!track.remote) };
+}
+
+const engine: Engine = {
+  connect(configuration, onFeed) {
+    const connection = new RTCPeerConnection(configuration);
+    connection.addEventListener('track', ({ track }) => {
+      if (track) onFeed(feedOf(new MediaStream([track])));
+    });
+    return connection;
+  },
+  record: async (constraints) => feedOf(await mediaDevices.getUserMedia(constraints)),
+  openSound,
+};
+
+export const callMedia: CallParts = {
+  ...webRtcMedia(engine),
+  ring,
+  Video: ({ picture, mirrored, inset }) =>
+    createElement(RTCView, {
+      streamURL: picture,
+      mirror: mirrored,
+      objectFit: 'cover',
+      zOrder: inset ? 1 : 0,
+      style: StyleSheet.absoluteFill,
+    }),
+};

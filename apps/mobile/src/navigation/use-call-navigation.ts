@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent } from 'react';
+import { isLive } from '@waxwing/client/calls/call';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { stopPlaying } from '../media/voice-player';
+import { useCall } from '../queries/calls';
+import { explainEnd } from '../screens/calls/describe-call';
+import { closePrompt } from '../store/prompt';
+import { showToast } from '../store/toast';
+import type { useLinkNavigation } from './use-link-navigation';
+
+/** Brings each new call to the front, and says why one has ended that was out of sight. */
+export function useCallNavigation(navigation: ReturnType<typeof useLinkNavigation>) {
+  const { t } = useTranslation();
+  const liveId = useCall((call) => (isLive(call) ? call?.id : undefined));
+  const explanation = useCall((call) => call && explainEnd(t, call));
+
+  const explain = useEffectEvent(() => {
+    if (explanation && navigation.getCurrentRoute()?.name !== 'Call')
+      showToast(explanation, 'failed');
+  });
+
+  useEffect(() => {
+    if (!liveId) return explain();
+    Keyboard.dismiss();
+    closePrompt();
+    stopPlaying();
+    navigation.navigate('Call', undefined, { pop: true });
+  }, [navigation, liveId]);
+}
