@@ -60,7 +60,8 @@ export async function deliver(context: Context, { tx, id }: Sale, delivery: Deli
 
   async function tellGroup(streamId: string) {
     const profiles = await seatProfiles(context, tx, streamId, parties.map(nameInChat));
-    return relay.append(tx, [streamId], presentPaid, { ...news, profiles });
+    const alert = { urgency: 'alert', senderId: news.from } as const;
+    return relay.append(tx, [streamId], presentPaid, { ...news, profiles }, alert);
   }
 
   const allDevices = await deviceIdsOf(
@@ -72,7 +73,11 @@ export async function deliver(context: Context, { tx, id }: Sale, delivery: Deli
   for (const party of parties) {
     const copy = { ...news, at, you: nameInChat(party), ...(party === giver && { orderId }) };
     const devices = await deviceIdsOf(tx, [party.userId]);
-    await relay.append(tx, devices, presentPaid, copy, { lasting: true });
+    await relay.append(tx, devices, presentPaid, copy, {
+      lasting: true,
+      urgency: groupId ? undefined : 'alert',
+      senderId: giver.userId,
+    });
   }
   return at;
 }

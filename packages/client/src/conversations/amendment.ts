@@ -2,7 +2,7 @@ import { uuid } from '@waxwing/shared/fields';
 import { EDIT_WINDOW_MS } from '@waxwing/shared/messages/limits';
 import { z } from 'zod';
 import type { Outgoing } from '../messaging/channel';
-import { awaitsNote } from '../wallet/content';
+import { isFirstNote } from '../wallet/content';
 import { isBubble, retracted, wordsOf, type Message } from './message';
 import { tallied, type reactionContent } from './reactions';
 import { words, type Words } from './words';
@@ -26,8 +26,7 @@ export const isEditable = ({ content, sentAt }: Message, at: number) =>
 export function edited(message: Message, { body, mentions }: Words, at: number): Message {
   const change = { body, mentions };
   const reworded = { ...message, content: { ...message.content, ...change } };
-  // A gift's note travels as its first edit.
-  if (awaitsNote(message.content)) return reworded;
+  if (isFirstNote(message.content, body)) return reworded;
   const isInTime = isEditable(message, at) && at > (message.editedAt ?? 0);
   return isInTime ? { ...reworded, editedAt: at } : message;
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { readConversation } from '../conversations/shelves';
 import type { Core } from '../core';
+import { notePace } from '../groups/pace';
 import { keepProfiles } from '../groups/profiles';
 import { groupChat, groupRecords } from '../groups/shelves';
 import type { ConversationRef, Origin } from '../messaging/channel';
@@ -47,6 +48,7 @@ export function showPresents({ handlers, history }: Core, closeOrder: Orders['cl
     const origin = { id, conversation, sentAt, author: { mine: from === me, senderId: from } };
     if (profiles) await keepProfiles(tx, conversation.id, new Map(Object.entries(profiles)));
     await show(tx, present, origin, present.type === 'gift' && present.to === me);
+    if (paid.groupId && from === me) await notePace(tx, paid.groupId, sentAt);
     if (orderId) await closeOrder(tx, orderId, origin);
   });
 }

@@ -20,4 +20,6 @@ export const PRESENT_TYPES = ['gift', 'luckybag'] as const;
 export const isPresent = (content: Content): content is PresentContent =>
   PRESENT_TYPES.some((type) => type === content.type);
 
-export const awaitsNote = (content: Content) => isPresent(content) && content.body === undefined;
+/** Its giver takes it twice, at the ack and again from the group's stream. */
+export const isFirstNote = (content: Content, note: string) =>
+  isPresent(content) && (content.body ?? note) === note;

@@ -44,15 +44,15 @@ function SplitRule() {
   const { t } = useTranslation();
   return (
     <View style={styles.rule}>
-      <BagArt size={44} />
+      <View style={styles.emblem}>
+        <BagArt size={36} />
+      </View>
       <View style={[styles.column, styles.lines]}>
-        <Text variant="label" tone="cream">
-          {t('bags.rule.title')}
-        </Text>
-        <Text variant="caption" tone="cream">
+        <Text variant="strong">{t('bags.rule.title')}</Text>
+        <Text variant="caption" tone="quiet">
           {t('bags.rule.draw')}
         </Text>
-        <Text variant="caption" tone="cream">
+        <Text variant="caption" tone="quiet">
           {t('bags.rule.refund')}
         </Text>
       </View>
@@ -61,15 +61,10 @@ function SplitRule() {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: space.l, paddingHorizontal: space.l, paddingTop: space.l },
+  form: { gap: space.xl, paddingHorizontal: space.l, paddingTop: space.l, paddingBottom: space.xs },
   fields: { flexDirection: 'row', gap: space.s },
   column: { flex: 1 },
-  rule: {
-    flexDirection: 'row',
-    gap: space.m,
-    padding: space.l,
-    borderRadius: radius.m,
-    backgroundColor: fills.wax,
-  },
-  lines: { gap: space.s },
+  rule: { flexDirection: 'row', alignItems: 'flex-start', gap: space.m },
+  emblem: { padding: space.s, borderRadius: radius.m, backgroundColor: fills.wax },
+  lines: { gap: space.xs },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { useIsOffline } from '../../../hooks/use-is-offline';
-import { changeGiftDraft } from './gift-draft';
+import { openGiftPicker } from './gift-draft';
 
 export function GiftButton() {
   const { t } = useTranslation();
@@ -10,7 +10,7 @@ export function GiftButton() {
       icon="gift"
       label={t('gifts.open')}
       disabled={useIsOffline()}
-      onPress={() => changeGiftDraft({ isOpen: true })}
+      onPress={openGiftPicker}
     />
   );
 }

@@ -62,7 +62,7 @@ function Tabs({ onSwitch }: { onSwitch?: () => void }) {
           }}
           style={[styles.tab, tab === shown && styles.shown]}
         >
-          <Text variant="subtitle" tone={tab === shown ? 'text' : 'quiet'} centered>
+          <Text variant="subtitle" tone={tab === shown ? 'text' : 'quiet'}>
             {t(`${tab}.title`)}
           </Text>
         </Tappable>

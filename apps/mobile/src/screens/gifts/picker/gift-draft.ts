@@ -19,4 +19,7 @@ export const useGiftDraft = create<GiftDraft>(() => BLANK);
 
 export const changeGiftDraft = (change: Partial<GiftDraft>) => useGiftDraft.setState(change);
 
-export const discardGiftDraft = () => useGiftDraft.setState(BLANK, true);
+export const openGiftPicker = () => changeGiftDraft({ isOpen: true, tab: 'gifts' });
+
+/** The tab stays, or the sheet would change its height as it slides away. */
+export const discardGiftDraft = () => useGiftDraft.setState(({ tab }) => ({ ...BLANK, tab }), true);
