@@ -2,6 +2,7 @@ import type { Clock } from '@waxwing/shared/time';
 import type { Logger } from 'pino';
 import type { Database } from './db/connection';
 import type { Transaction } from './db/transaction';
+import type { PushGateways } from './push/gateway';
 import type { RateLimiter } from './rate-limiter';
 import type { Relay } from './relay/relay';
 import type { Settings } from './settings';
@@ -15,6 +16,7 @@ export interface Context {
   transact: <Result>(work: (tx: Transaction) => Promise<Result>) => Promise<Result>;
   relay: Relay;
   limiter: RateLimiter;
+  pushGateways: PushGateways;
 }
 
 export interface Caller {

@@ -5,6 +5,7 @@ import { gatewaySms } from './auth/sms';
 import { realStores } from './billing/stores';
 import { migrate } from './db/migrate';
 import { createLog } from './log';
+import { realGateways } from './push/real-gateways';
 import { startServer } from './server';
 import { BadSettings, readSettings } from './settings';
 
@@ -20,6 +21,7 @@ try {
     log,
     mail: smtpMail(settings),
     sms: gatewaySms(settings),
+    pushGateways: realGateways(settings),
     pagesDirectory: PAGES,
     ...realStores(settings),
   });

@@ -24,7 +24,7 @@ import { serveSockets } from './ws/socket-server';
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
-async function openContext(settings: Settings, { clock, log }: ServerParts) {
+async function openContext(settings: Settings, { clock, log, pushGateways = {} }: ServerParts) {
   const db = connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
   const redis = settings.REDIS_URL ? await connectRedis(settings.REDIS_URL, log) : undefined;
   const bus = new Bus(redis);
@@ -36,6 +36,7 @@ async function openContext(settings: Settings, { clock, log }: ServerParts) {
     transact: (work) => transact(db, work),
     relay: new Relay(bus, clock),
     limiter: new RateLimiter(redis),
+    pushGateways,
   };
   async function disconnect() {
     bus.close();

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { authSettings } from './auth/settings';
 import { billingSettings } from './billing/settings';
 import { callSettings } from './calls/settings';
+import { pushSettings } from './push/settings';
 import { operationSettings, port } from './operations/settings';
 import { supportSettings } from './support/settings';
 
@@ -32,6 +33,7 @@ const schema = z.object({
   ...supportSettings,
   ...billingSettings,
   ...callSettings,
+  ...pushSettings,
 });
 
 const consistent = schema.refine(({ TURN_URLS, TURN_SECRET }) => !TURN_URLS || TURN_SECRET, {

@@ -7,6 +7,7 @@ import { groupJobs } from './groups/jobs';
 import type { Job } from './jobs';
 import { mediaJobs } from './media/discard';
 import type { ServerParts } from './parts';
+import { pushJobs } from './push/jobs';
 import { relayJobs } from './relay/discard';
 import { serveAuth } from './routes/auth';
 import { serveBilling } from './routes/billing';
@@ -18,6 +19,7 @@ import { serveMedia } from './routes/media';
 import { serveOperators } from './routes/operator';
 import { servePages } from './routes/pages';
 import { servePrekeys } from './routes/prekeys';
+import { servePush } from './routes/push';
 import type { Router } from './routes/router';
 import { serveSignals } from './routes/signals';
 import { serveSupport } from './routes/support';
@@ -45,6 +47,7 @@ export function serveSubjects({ context, parts, router, requests }: Wiring) {
   serveGroups(router, requests, context);
   serveMedia(router, context);
   serveCalls(requests, context);
+  servePush(router, context);
   serveWallet(router, requests, context);
   serveBilling(router, context, parts);
   serveSupport(router, context, parts);
@@ -60,6 +63,7 @@ export const jobsOf = (context: Context, parts: ServerParts): Job[] => [
   ...groupJobs(context),
   ...mediaJobs(context),
   ...callJobs(context),
+  ...pushJobs(context),
   ...walletJobs(context),
   ...billingJobs(context, parts),
   ...supportJobs(context),

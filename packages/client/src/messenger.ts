@@ -12,6 +12,9 @@ import { createOwnDevices } from './devices/own-devices';
 import { createDirectChannel } from './direct/channel';
 import { createGroups } from './groups/groups';
 import { createMedia } from './media/media';
+import { createNews } from './notifications/news';
+import { followCatchingUp } from './push/catching-up';
+import { registerForPush } from './push/registration';
 import { createSupport } from './support/support';
 import { createWallet } from './wallet/wallet';
 
@@ -35,6 +38,9 @@ export async function createMessenger(session: Session) {
   const wallet = createWallet(core);
   const shop = createShop(core);
   const calls = new Calls(core, devices);
+  const news = createNews(core);
+  const pushReach = registerForPush(core);
+  const caughtUp = followCatchingUp(core);
   showExpiry(core);
 
   const channels = { direct: createDirectChannel(core, devices), group: groupChannel };
@@ -57,6 +63,9 @@ export async function createMessenger(session: Session) {
     wallet,
     support: createSupport(core),
     shop,
+    news,
+    pushReach,
+    caughtUp,
     connection: socket.connection,
     now: core.now,
     /** Calls back with the names of the shelves that each write changed. */

@@ -3,6 +3,7 @@ import type { Clock } from '@waxwing/shared/time';
 import type { Billing } from './billing/billing';
 import type { CallMedia } from './calls/media';
 import type { Files } from './media/files';
+import type { Push } from './push/parts';
 
 /** No null and no bytes: Android's driver would turn either into text. */
 export type SqlValue = string | number;
@@ -49,6 +50,7 @@ export interface ClientParts {
   billing?: Billing;
   /** Without it, a client never rings, and calls only leave their lines. */
   callMedia?: CallMedia;
+  push?: Push;
   openSocket: (url: string) => RawSocket;
   /** The device's own clock, which may be wrong by any amount. */
   clock: Clock;
