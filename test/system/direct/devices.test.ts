@@ -9,7 +9,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
 import { befriend } from '../../support/people';
 import { chatOf, startChats } from './chat';
-import { damage, Wire } from './wire';
+import { damage } from './wire';
 
 const { server, signUp, addTablet, pair, drained } = await startChats();
 

@@ -1,4 +1,5 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
+import { idInLink } from '@waxwing/shared/accounts/id-link';
 import { useEffect } from 'react';
 import { useClientState } from '../hooks/services';
 import { forgetOpenedLink, useOpenedLink } from '../store/opened-link';
@@ -13,7 +14,9 @@ export function useLinkNavigation() {
     if (!link || !isSignedIn) return;
     forgetOpenedLink();
     closePrompt();
-    navigation.navigate('Invitation', { link });
+    const publicId = idInLink(link);
+    if (publicId) navigation.navigate('IdLink', { publicId });
+    else navigation.navigate('Invitation', { link });
   }, [navigation, link, isSignedIn]);
   return navigation;
 }

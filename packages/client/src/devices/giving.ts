@@ -1,5 +1,9 @@
 import { toUtf8 } from '@waxwing/shared/bytes';
-import { getHandoverWindow, givePiece } from '@waxwing/shared/devices/endpoints';
+import {
+  getHandoverWindow,
+  givePiece,
+  type HandoverWindow,
+} from '@waxwing/shared/devices/endpoints';
 import { deviceLinked } from '@waxwing/shared/devices/events';
 import { HANDOVER_WINDOW_PIECES, MAX_PIECE_BYTES } from '@waxwing/shared/devices/limits';
 import { delay, sortBy } from 'es-toolkit';
@@ -60,11 +64,10 @@ async function listAttachments(files: Files) {
 
 /** One try at a handover, from where the last one stopped. A piece that goes twice does no harm. */
 class Giving {
-  private window = { next: 0, waiting: Infinity };
-
   constructor(
     private readonly core: Core,
     private handover: Handover,
+    private window: HandoverWindow,
   ) {}
 
   async run(prepare: () => Promise<unknown>) {
@@ -142,6 +145,11 @@ export function handOverWhenLinked(core: Core, prepare: () => Promise<unknown>) 
     tx.put(handoverSlot, { ...pledge, progress: NOT_BEGUN, sentRecords: 0, lastSentFolder: '' });
   });
 
+  async function give(handover: Handover) {
+    const window = await core.api.call(getHandoverWindow, { deviceId: handover.deviceId });
+    await new Giving(core, handover, window).run(prepare);
+  }
+
   async function giveUpUnlessPassing(error: unknown) {
     if (isPassing(error) || core.signal.aborted) throw error;
     reportFault(error);
@@ -149,8 +157,6 @@ export function handOverWhenLinked(core: Core, prepare: () => Promise<unknown>) 
   }
 
   core.inBackground(
-    workThrough(core, handoverSlot, (handover) =>
-      new Giving(core, handover).run(prepare).catch(giveUpUnlessPassing),
-    ),
+    workThrough(core, handoverSlot, (handover) => give(handover).catch(giveUpUnlessPassing)),
   );
 }

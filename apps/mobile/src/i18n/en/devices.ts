@@ -79,7 +79,8 @@ export const devices = {
     billing:
       'A subscription does not end with your account. Cancel it in the App Store or Google Play, or the store will keep charging you.',
     confirmTitle: 'Delete the account {{publicId}}?',
-    confirmMessage: 'Nobody can bring it back, and someone else may take its ID.',
+    confirmMessage:
+      'Nobody can bring it back. The store keeps charging for a subscription until you cancel it there.',
     confirm: 'Delete for good',
   },
 } as const;

@@ -13,6 +13,12 @@ import { space } from '../../theme/tokens';
 import { StepHeading } from '../onboarding/StepHeading';
 import { HandoverBar } from './HandoverBar';
 
+/** The first stage that has not arrived whole. */
+function firstMissing({ stage, done, total }: HandoverProgress) {
+  if (done < total || total === 0) return stage;
+  return stage === 'account' ? 'history' : 'files';
+}
+
 /** On the new device, from its link until it has what the other one hands over. */
 export function HandoverScreen() {
   const state = useClientState((current) => current);
@@ -27,7 +33,7 @@ function UnderWay({ progress }: { progress: HandoverProgress }) {
   const confirm = () =>
     askToConfirm({
       title: t('devices.handover.skipTitle'),
-      message: t(`devices.handover.losses.${progress.stage}`),
+      message: t(`devices.handover.losses.${firstMissing(progress)}`),
       action: t('common.continue'),
       destructive: true,
       onConfirm: skip.run,
@@ -49,7 +55,7 @@ function UnderWay({ progress }: { progress: HandoverProgress }) {
 function BrokenOff({ progress }: { progress: HandoverProgress }) {
   const { t } = useTranslation();
   const skip = useAction(useClient().skipHandover);
-  const loss = t(`devices.handover.losses.${progress.stage}`);
+  const loss = t(`devices.handover.losses.${firstMissing(progress)}`);
   return (
     <Screen
       stage
