@@ -11,6 +11,7 @@ import { askToConfirm } from '../../store/prompt';
 import { themedStyles } from '../../theme/theme';
 import { space } from '../../theme/tokens';
 
+/** The button scrolls with the text, so that a small phone shows every warning before it. */
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -27,11 +28,7 @@ export function DeleteAccountScreen() {
     });
 
   return (
-    <Screen
-      padded
-      header={<AppBar title={label} />}
-      footer={<Button variant="danger" label={label} busy={deletion.busy} onPress={confirm} />}
-    >
+    <Screen padded header={<AppBar title={label} />}>
       <Text variant="title">{t('devices.deletion.heading')}</Text>
       <Consequences
         items={[
@@ -45,10 +42,14 @@ export function DeleteAccountScreen() {
         <Text variant="strong">{t('devices.deletion.billingTitle')}</Text>
         <Text tone="quiet">{t('devices.deletion.billing')}</Text>
       </View>
+      <View style={styles.last}>
+        <Button variant="danger" label={label} busy={deletion.busy} onPress={confirm} />
+      </View>
     </Screen>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
   billing: { gap: space.xs, padding: space.l, backgroundColor: theme.surface },
+  last: { marginTop: 'auto' },
 }));
