@@ -1,16 +1,10 @@
 import { createPrivateKey } from 'node:crypto';
 import { parseAddress } from '@waxwing/shared/accounts/address';
-import { attempt } from 'es-toolkit';
 import { z } from 'zod';
+import { readBy } from '../read-by';
 
 /** The app's id in both stores. */
 export const BUNDLE_ID = 'app.waxwing';
-
-const readBy = <Value>(read: (text: string) => Value, message: string) =>
-  z
-    .string()
-    .refine((text) => attempt(() => read(text))[0] === null, message)
-    .transform((text) => read(text));
 
 const keyFile = z.object({ client_email: z.string(), private_key: z.string() });
 
