@@ -7,6 +7,7 @@ import type { Inbox } from './inbox/inbox';
 import { startMailCatcher } from './inbox/mail-catcher';
 import { startSmsGateway } from './inbox/sms-gateway';
 import { LOOPBACK } from './loopback';
+import { LocalPushService } from './push/local-push-service';
 import type { Resources } from './resources';
 import { TEST_OPERATOR } from './samples/operator';
 import { createLocalAppStore, serveCounter } from './stores/local-app-store';
@@ -32,6 +33,7 @@ export async function startApi(
     SMS_GATEWAY_URL: own(await startSmsGateway(inbox)).url,
   });
   const store = await createLocalAppStore();
+  const pushService = new LocalPushService();
   const parts = {
     clock: Date.now,
     log: createLog(settings.LOG_LEVEL),
@@ -39,8 +41,9 @@ export async function startApi(
     sms: gatewaySms(settings),
     pagesDirectory,
     appStore: store.verifier,
+    pushGateways: { webPush: pushService },
   };
   const server = own(await startServer(settings, parts));
   const counter = own(await serveCounter(store.counterFor(server.url, parts.clock)));
-  return { ...server, storeUrl: counter.url };
+  return { ...server, storeUrl: counter.url, pushService };
 }

@@ -26,10 +26,10 @@ export async function startDev(resources: Resources, options: DevOptions): Promi
   const databaseId = await readDatabaseId(databaseUrl);
   const inbox = new Inbox();
   const server = await startApi(resources, databaseUrl, inbox, pagesDirectory);
-  const { url: apiUrl, storeUrl } = server;
+  const { url: apiUrl, storeUrl, pushService } = server;
   const gather = (order: CrowdOrder) => gatherCrowd(server, order);
   const site = resources.own(
-    await serveSite({ apiUrl, storeUrl, port, inbox, databaseId, gather }),
+    await serveSite({ apiUrl, storeUrl, pushService, port, inbox, databaseId, gather }),
   );
 
   for (const person of SAMPLE_PEOPLE) {

@@ -3,11 +3,13 @@ import { Refusal } from '@waxwing/shared/errors';
 import type { Connect, Plugin } from 'vite';
 import { crowdOrder, type CrowdOrder } from '../crowd/order';
 import type { Inbox } from '../inbox/inbox';
+import type { LocalPushService } from '../push/local-push-service';
 
 export interface DevFacts {
   inbox: Inbox;
   /** Phones name their storage after it, so a new database meets only fresh installs. */
   databaseId: string;
+  pushService?: LocalPushService;
   /** Fills a group, and says how it went. */
   gather?: (order: CrowdOrder) => Promise<string>;
 }
@@ -20,9 +22,11 @@ function readInbox(inbox: Inbox, to: string | null) {
   return { code };
 }
 
-async function answer({ inbox, databaseId, gather }: DevFacts, { pathname, searchParams }: URL) {
+async function answer(facts: DevFacts, { pathname, searchParams }: URL) {
+  const { inbox, databaseId, pushService, gather } = facts;
   if (pathname === '/inbox') return readInbox(inbox, searchParams.get('to'));
   if (pathname === '/database') return { id: databaseId };
+  if (pathname === '/pushes') return { messages: pushService?.take(searchParams.get('to') ?? '') };
   if (pathname !== '/crowd' || !gather) throw new Refusal('NOT_FOUND');
   return { message: await gather(parseOrRefuse(crowdOrder, Object.fromEntries(searchParams))) };
 }

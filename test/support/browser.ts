@@ -1,3 +1,4 @@
+import { LocalPushService } from '@waxwing/dev/push/local-push-service';
 import { serveBuild } from '@waxwing/dev/site/site';
 import { createLocalAppStore, serveCounter } from '@waxwing/dev/stores/local-app-store';
 import { afterAll, beforeEach, expect, inject } from 'vitest';
@@ -24,8 +25,12 @@ function superviseTabs(tabs: Tab[]) {
 /** Await at the top of a test file: a server and a Chromium that last as long as its tests. */
 export async function startPhones({ settings, parts }: Parameters<typeof startTestServer>[0] = {}) {
   const store = await createLocalAppStore();
+  const pushService = new LocalPushService();
   const [server, chromium] = await Promise.all([
-    startTestServer({ settings, parts: { appStore: store.verifier, ...parts } }),
+    startTestServer({
+      settings,
+      parts: { appStore: store.verifier, pushGateways: { webPush: pushService }, ...parts },
+    }),
     launchChromium(),
   ]);
   const appStore = store.counterFor(server.url, server.clock);
@@ -33,6 +38,7 @@ export async function startPhones({ settings, parts }: Parameters<typeof startTe
   const site = await serveBuild(inject('siteDirectory'), {
     apiUrl: server.url,
     storeUrl: counter.url,
+    pushService,
     inbox: server.inbox,
     databaseId: 'test',
     port: 0,

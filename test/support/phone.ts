@@ -15,7 +15,7 @@ import { WebSocket } from 'ws';
 /** Parts to use in place of the usual, such as a socket that a test can tamper with. */
 export type PhoneOptions = Partial<
   Pick<ClientParts, 'serverUrl' | 'openSocket' | 'primitives' | 'sql' | 'billing' | 'callMedia'>
->;
+> & { startClient?: (parts: ClientParts) => Client };
 
 /** The real client on Node, with storage in memory that outlasts a restart. */
 export class Phone {
@@ -31,7 +31,7 @@ export class Phone {
     public sql: Sql,
   ) {
     this.network = switchableNetwork(options.openSocket ?? ((url) => new WebSocket(url)));
-    this.client = createClient(this.parts);
+    this.client = this.startClient();
   }
 
   get parts(): ClientParts {
@@ -75,7 +75,7 @@ export class Phone {
   async restart(meanwhile?: () => unknown) {
     await this.client.close();
     await meanwhile?.();
-    this.client = createClient(this.parts);
+    this.client = this.startClient();
     await this.started();
   }
 
@@ -91,5 +91,9 @@ export class Phone {
   /** Everything that the app has stored outside the keychain, as text to search. */
   async dumpStorage() {
     return (await dumpSql(this.sql)) + JSON.stringify([...this.settingsStore.entries]);
+  }
+
+  private startClient() {
+    return (this.options.startClient ?? createClient)(this.parts);
   }
 }

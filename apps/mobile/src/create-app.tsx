@@ -4,42 +4,53 @@ import {
   QueryClientProvider,
   type QueryClient,
 } from '@tanstack/react-query';
-import { createClient, type Client } from '@waxwing/client/client';
+import type { Client } from '@waxwing/client/client';
+import { createPhoneClient } from '@waxwing/client/push/phone-client';
+import type { ComponentType } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { AppState } from 'react-native';
 import { messengerOf, ServicesContext } from './hooks/services';
 import { createI18n } from './i18n/create-i18n';
+import { notificationWording } from './i18n/notification-wording';
+import { CallNavigator } from './navigation/CallNavigator';
+import { Navigator } from './navigation/Navigator';
 import type { Platform } from './platform';
 import { createQueryClient, rereadOnWrite } from './queries/query-client';
 import { Shell } from './Shell';
 import { openInApp } from './store/opened-link';
+import { openNotification } from './store/opened-topic';
 import { createPreferences } from './store/preferences';
 import { closePrompt } from './store/prompt';
 
 /** The client starts here and not in a component, so that it also works with no screen. */
 export function createApp(platform: Platform) {
-  const client = createClient(platform);
-  const services = { platform, client, preferences: createPreferences(platform.settingsStore) };
   const i18n = createI18n();
+  const client = createPhoneClient(platform, notificationWording(i18n.t));
+  const services = { platform, client, preferences: createPreferences(platform.settingsStore) };
   const queryClient = createQueryClient();
   followSessions(client, queryClient);
   onlineManager.setEventListener(platform.network.watch);
-  focusManager.setEventListener(watchForeground);
+  focusManager.setEventListener((setFocused) =>
+    platform.lifecycle.watch((presence) => setFocused(presence === 'active')),
+  );
   platform.links.onOpen(openInApp);
+  platform.notifications.onOpen(openNotification);
 
-  function App() {
-    return (
-      <ServicesContext value={services}>
-        <I18nextProvider i18n={i18n}>
-          <QueryClientProvider client={queryClient}>
-            <Shell />
-          </QueryClientProvider>
-        </I18nextProvider>
-      </ServicesContext>
-    );
-  }
+  const rootFor = (Screens: ComponentType) =>
+    function Root() {
+      return (
+        <ServicesContext value={services}>
+          <I18nextProvider i18n={i18n}>
+            <QueryClientProvider client={queryClient}>
+              <Shell>
+                <Screens />
+              </Shell>
+            </QueryClientProvider>
+          </I18nextProvider>
+        </ServicesContext>
+      );
+    };
 
-  return { App, client };
+  return { App: rootFor(Navigator), CallApp: rootFor(CallNavigator), client };
 }
 
 /** Ties what the screens hold to one session, so that none of it reaches the next. */
@@ -53,10 +64,4 @@ function followSessions(client: Client, queryClient: QueryClient) {
     closePrompt();
     stopRereading = messenger && rereadOnWrite(queryClient, messenger);
   });
-}
-
-function watchForeground(listener: (inForeground: boolean) => void) {
-  listener(AppState.currentState === 'active');
-  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
-  return () => subscription.remove();
 }

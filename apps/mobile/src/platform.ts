@@ -1,5 +1,5 @@
 import type { Billing } from '@waxwing/client/billing/billing';
-import type { ClientParts } from '@waxwing/client/parts';
+import type { PhoneParts } from '@waxwing/client/push/phone-client';
 import type { CallParts } from './media/call-parts';
 import type { MediaParts } from './media/parts';
 
@@ -26,7 +26,7 @@ export interface DeviceInfo {
 }
 
 /** Everything that differs between a phone and a browser. An entry point hands it to the app. */
-export interface Platform extends ClientParts, MediaParts {
+export interface Platform extends Omit<PhoneParts, 'permissions'>, MediaParts {
   billing: Billing;
   callMedia: CallParts;
   clipboard: Clipboard;

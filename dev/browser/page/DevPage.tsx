@@ -8,6 +8,7 @@ import { PhoneFrame } from './PhoneFrame';
 import { SamplePeople } from './SamplePeople';
 import { setScene, type Phones } from './set-scene';
 import { Switches } from './Switches';
+import { TestPush } from './TestPush';
 
 export function DevPage() {
   const [phones, setPhones] = useState<Partial<Phones>>({});
@@ -31,6 +32,7 @@ export function DevPage() {
         <BackOffice />
         <SamplePeople />
         <Switches phones={phones} />
+        {scene.isSuccess && Noor && Mei && <TestPush phones={{ Noor, Mei }} />}
       </aside>
       <main>
         {TEST_LOGINS.map((name) => (

@@ -27,6 +27,21 @@ export const SWITCHES: Record<string, PhoneSwitch> = {
     set: ({ network }, on) => network.setOnline(!on),
     watch: ({ network }, listener) => network.watch((online) => listener(!online)),
   },
+  Locked: {
+    set: ({ system }, on) => system.setLocked(on),
+    watch: ({ system }, listener) =>
+      system.state.subscribe(({ presence }) => listener(presence === 'background')),
+  },
+  'Notifications off': {
+    set: ({ system }, on) => system.state.setState({ permission: on ? 'unasked' : 'allowed' }),
+    watch: ({ system }, listener) =>
+      system.state.subscribe(({ permission }) => listener(permission !== 'allowed')),
+  },
+  'No push service': {
+    set: ({ push }, on) => push.switches.setState({ hasChannel: !on }),
+    watch: ({ push }, listener) =>
+      push.switches.subscribe(({ hasChannel }) => listener(!hasChannel)),
+  },
   'Camera denied': denial('camera'),
   'Microphone denied': denial('microphone'),
   'Purchase cancelled': inStore('cancel', ({ switches }, cancel) => switches.setState({ cancel })),

@@ -1,6 +1,8 @@
 import type { Client } from '@waxwing/client/client';
 import type { Platform } from '@waxwing/mobile/platform';
 import type { Login, SignedIn } from '../../accounts/sign-up';
+import type { LocalPush } from '../../push/local-push';
+import type { LocalSystem } from '../../push/local-system';
 import type { filesIn } from '../../stand-ins/memory-files';
 import type { SwitchableNetwork } from '../../stand-ins/switchable-network';
 import type { LocalBilling } from '../../stores/local-billing';
@@ -12,6 +14,8 @@ export interface BrowserPlatform extends Platform {
   files: ReturnType<typeof filesIn>;
   permissions: SwitchablePermissions;
   billing: LocalBilling;
+  push: LocalPush;
+  system: LocalSystem;
   callMedia: BrowserCallMedia;
   /** Everything that this device has stored, as one text. */
   dumpStorage: () => Promise<string>;

@@ -1,11 +1,12 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
-import { createElement } from 'react';
+import { createElement, Fragment } from 'react';
 import { createRoot } from 'react-dom/client';
 import { befriend } from '../../accounts/befriend';
 import { signedIn, signUp } from '../../accounts/sign-up';
 import { fetchCode } from '../dev-api';
 import { PHONE_STARTED } from './handle';
+import { LockScreen } from './LockScreen';
 import { browserPlatform } from './platform';
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
@@ -40,7 +41,8 @@ async function start() {
     signedIn: () => signedIn(client),
     befriend: (publicId) => befriend(signedIn(client), { publicId }),
   };
-  root.render(createElement(App));
+  const lockScreen = createElement(LockScreen, { system: platform.system });
+  root.render(createElement(Fragment, null, createElement(App), lockScreen));
   dispatchEvent(new Event(PHONE_STARTED));
 }
 

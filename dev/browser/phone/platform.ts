@@ -14,6 +14,7 @@ import { indexedStore } from '../parts/indexed-store';
 import { links } from '../parts/links';
 import { opfsSql } from '../parts/opfs-sql';
 import { switchablePermissions } from '../parts/permissions';
+import { browserSystem } from '../parts/system';
 import { webPrimitives } from '../parts/web-primitives';
 import type { BrowserPlatform } from './handle';
 
@@ -46,6 +47,7 @@ export async function browserPlatform(device: string): Promise<BrowserPlatform> 
     billing: new LocalBilling(remoteCounter('/store'), indexedStore(`${storageName}/store`)),
     imagePicker,
     audio,
+    ...browserSystem(crypto.randomUUID(), network),
     deviceInfo: { appVersion: version, model: `Browser (${device})` },
     dumpStorage: async () =>
       (await Promise.all([dumpSql(sql), keyStore.dump(), settingsStore.dump()])).join('\n'),

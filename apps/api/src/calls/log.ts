@@ -39,5 +39,7 @@ export async function logCall(
   const called = wasReached ? await deviceIdsOf(tx, [chat.id]) : [];
   await relay.lock(tx, [...calling, ...called]);
   await relay.append(tx, calling, callLogged, entryOf(session, []));
-  await relay.append(tx, called, callLogged, { ...entry, chat: { ...chat, id: startedBy } });
+  const theirs = { ...entry, chat: { ...chat, id: startedBy } };
+  const urgency = entry.ending && missedBy.length > 0 ? 'alert' : undefined;
+  await relay.append(tx, called, callLogged, theirs, { senderId: startedBy, urgency });
 }

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { isAnyOf } from '../db/many';
 import { callParties } from '../db/schema/calls';
 import type { Transaction } from '../db/transaction';
+import { ringByPush } from '../push/ring';
 import { deviceIdsOf } from '../users/queries';
 import type { Invitee } from './invitees';
 import { logCall } from './log';
@@ -34,6 +35,10 @@ export async function startRinging(
   const parties = [...busy.map(inState('busy')), ...rung.map(inState('ringing'))];
   if (parties.length > 0) await tx.insert(callParties).values(parties);
   await logCall(context, tx, session, parties);
+
+  const groupId = session.chat.kind === 'group' ? session.chat.id : undefined;
+  const ring = { callId: session.id, userIds: rung.map(({ userId }) => userId), groupId };
+  tx.afterCommit(() => ringByPush(context, ring));
 }
 
 /** One device has answered or declined for the whole account. */

@@ -10,7 +10,7 @@ interface Ring {
   callId: string;
   userIds: readonly string[];
   /** A muted group does not ring. A contact's own call does, as it would on a telephone. */
-  groupId?: string | null;
+  groupId?: string;
 }
 
 async function ring(context: Context, { callId, userIds, groupId }: Ring) {

@@ -12,6 +12,7 @@ import { groupErrors } from './en/group-errors';
 import { groups } from './en/groups';
 import { me } from './en/me';
 import { media, mediaErrors, permissions } from './en/media';
+import { notifications } from './en/notifications';
 import { onboarding } from './en/onboarding';
 import { shop, shopErrors } from './en/shop';
 import { wallet, walletErrors } from './en/wallet';
@@ -43,6 +44,7 @@ export const english = {
   groups,
   me,
   media,
+  notifications,
   onboarding,
   permissions,
   picker,

@@ -7,6 +7,7 @@ import { createSound } from 'react-native-nitro-sound';
 import SQLite from 'react-native-sqlite-storage';
 import type { Platform } from '../platform';
 import { createAudio } from './audio';
+import { createBackgroundParts } from './background-parts';
 import { createBilling } from './billing';
 import { callMedia } from './call-media';
 import { clipboard } from './clipboard';
@@ -45,5 +46,6 @@ export function createPhonePlatform(serverUrl: string): Platform {
     billing: createBilling(nativeBilling, System.OS === 'ios' ? 'app_store' : 'play', AppState),
     imagePicker: createImagePicker(Picker, scratch),
     audio: createAudio(createSound, scratch),
+    ...createBackgroundParts(),
   };
 }

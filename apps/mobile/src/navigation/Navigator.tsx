@@ -4,6 +4,7 @@ import { useTheme } from '../theme/theme';
 import { rootStack } from './root-stack';
 import { useCallNavigation } from './use-call-navigation';
 import { useLinkNavigation } from './use-link-navigation';
+import { useTopicNavigation } from './use-topic-navigation';
 
 const Navigation = createStaticNavigation(rootStack);
 
@@ -12,6 +13,7 @@ export function Navigator() {
   const { isDark, canvas } = useTheme();
   const colors = { ...DefaultTheme.colors, background: canvas, card: canvas };
   const navigation = useLinkNavigation();
+  useTopicNavigation(navigation);
   useCallNavigation(navigation);
   return (
     <Navigation

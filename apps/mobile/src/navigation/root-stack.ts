@@ -13,6 +13,7 @@ import { idLinkRoutes } from '../screens/id-link/routes';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { mediaRoutes } from '../screens/media/routes';
 import { meRoutes } from '../screens/me/routes';
+import { notificationRoutes } from '../screens/notifications/routes';
 import {
   otherAccountRoutes,
   otherDeviceRoutes,
@@ -58,6 +59,7 @@ export const rootStack = createNativeStackNavigator({
         ...idLinkRoutes,
         ...mediaRoutes,
         ...meRoutes,
+        ...notificationRoutes,
         ...shopRoutes,
         ...walletRoutes,
       },

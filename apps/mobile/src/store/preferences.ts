@@ -9,6 +9,8 @@ export type Appearance = (typeof APPEARANCES)[number];
 export interface Preferences {
   appearance: Appearance;
   setAppearance: (appearance: Appearance) => void;
+  dismissedHints: string[];
+  dismissHint: (hint: string) => void;
 }
 
 export const createPreferences = ({ get, set, remove }: TextStore) =>
@@ -17,6 +19,9 @@ export const createPreferences = ({ get, set, remove }: TextStore) =>
       (update) => ({
         appearance: 'system',
         setAppearance: (appearance) => void update({ appearance }),
+        dismissedHints: [],
+        dismissHint: (hint) =>
+          void update(({ dismissedHints }) => ({ dismissedHints: [...dismissedHints, hint] })),
       }),
       {
         name: 'preferences',

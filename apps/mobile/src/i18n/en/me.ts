@@ -40,7 +40,7 @@ export const me = {
   fingerprintMessage:
     'These digits stand for the keys on your devices. They make up half of the safety code that you share with each contact.',
   fingerprintChanges: 'They change only if you start over with new keys.',
-  display: 'Display',
+  thisPhone: 'This phone',
   appearance: 'Appearance',
   appearances: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
 } as const;

@@ -11,6 +11,7 @@ import { CHAT_PAGE_SIZE, useConversations } from '../../queries/conversations';
 import { showMenu } from '../../store/prompt';
 import { size, space } from '../../theme/tokens';
 import { PendingJoins } from '../groups/joining/PendingJoins';
+import { FirstObstacle } from '../notifications/ObstacleCallout';
 import { ChatRow } from './ChatRow';
 
 export function ChatsScreen() {
@@ -26,7 +27,7 @@ export function ChatsScreen() {
             renderItem={({ item }) => <ChatRow conversation={item} now={now} />}
             initialNumToRender={CHAT_PAGE_SIZE}
             onEndReached={showMore}
-            ListHeaderComponent={PendingJoins}
+            ListHeaderComponent={<Notices hasChats={conversations.length > 0} />}
             ListEmptyComponent={NoChats}
             contentContainerStyle={styles.list}
           />
@@ -34,6 +35,16 @@ export function ChatsScreen() {
       </Loaded>
       <StartButton />
     </Screen>
+  );
+}
+
+/** Notifications are not brought up until there is someone to hear from. */
+function Notices({ hasChats }: { hasChats: boolean }) {
+  return (
+    <>
+      {hasChats && <FirstObstacle />}
+      <PendingJoins />
+    </>
   );
 }
 

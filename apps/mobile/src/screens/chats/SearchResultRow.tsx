@@ -6,7 +6,7 @@ import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/use-now';
-import { asOneLine } from '../conversation/bodies/text';
+import { asOneLine } from '../../i18n/in-brief';
 import { MessagePreview } from '../conversation/MessagePreview';
 import { ChatRowFrame } from './ChatRowFrame';
 

@@ -77,7 +77,12 @@ export function SettingsScreen() {
         title={t('me.fingerprint')}
         onPress={() => navigation.navigate('Fingerprint')}
       />
-      <SectionLabel>{t('me.display')}</SectionLabel>
+      <SectionLabel>{t('me.thisPhone')}</SectionLabel>
+      <ListRow
+        drillDown
+        title={t('notifications.title')}
+        onPress={() => navigation.navigate('Notifications')}
+      />
       <AppearanceRow />
       <AccountRows />
     </Screen>

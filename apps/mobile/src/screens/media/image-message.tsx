@@ -8,10 +8,10 @@ import { thumbHashToDataURL } from 'thumbhash';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { describeError } from '../../i18n/describe-error';
+import { imageInBrief } from '../../i18n/in-brief';
 import { usePhotoUri } from '../../queries/media';
 import { fills, radius, space } from '../../theme/tokens';
 import type { BodyProps, MessageType } from '../conversation/bodies/message-type';
-import { asOneLine } from '../conversation/bodies/text';
 import { Bubble } from '../conversation/Bubble';
 import { RichText } from '../conversation/RichText';
 import { BubbleButton } from './BubbleButton';
@@ -68,9 +68,8 @@ function ImageBody(props: BodyProps<'image'>) {
   );
 }
 
-function ImagePreview({ content: { body } }: BodyProps<'image'>) {
-  const { t } = useTranslation();
-  return body ? t('media.photoWithCaption', { caption: asOneLine(body) }) : t('media.photo');
+function ImagePreview({ content }: BodyProps<'image'>) {
+  return imageInBrief(useTranslation().t, content);
 }
 
 export const imageMessage: MessageType<'image'> = {

@@ -4,6 +4,7 @@ import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
+import { voiceInBrief } from '../../i18n/in-brief';
 import { formatDuration } from '../../media/waveform';
 import { radius, size, space } from '../../theme/tokens';
 import type { BodyProps, MessageType } from '../conversation/bodies/message-type';
@@ -44,7 +45,7 @@ function VoiceBody({ message, content }: BodyProps<'voice'>) {
 }
 
 function VoicePreview({ content }: BodyProps<'voice'>) {
-  return useTranslation().t('media.voiceNote', { duration: formatDuration(content.durationMs) });
+  return voiceInBrief(useTranslation().t, content);
 }
 
 export const voiceMessage: MessageType<'voice'> = {

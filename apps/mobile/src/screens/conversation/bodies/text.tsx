@@ -1,13 +1,9 @@
-import { firstGraphemes } from '@waxwing/shared/text';
+import { asOneLine } from '../../../i18n/in-brief';
 import { Bubble } from '../Bubble';
 import { RichText } from '../RichText';
 import type { BodyProps, MessageType } from './message-type';
 
-/** More than the widest row shows, so that a long message costs a list no more than a short one. */
-const PREVIEW_GRAPHEMES = 120;
-
-export const asOneLine = (text: string) =>
-  firstGraphemes(text, PREVIEW_GRAPHEMES).replace(/\s+/g, ' ');
+export { asOneLine };
 
 function TextBody({ message }: BodyProps<'text'>) {
   return (

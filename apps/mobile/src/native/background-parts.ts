@@ -1,0 +1,27 @@
+import * as Notifee from '@notifee/react-native';
+import { AppRegistry, AppState, Linking, Platform } from 'react-native';
+import { createI18n } from '../i18n/create-i18n';
+import { createCallKit } from './call-kit';
+import { createCallNotifications } from './call-notifications';
+import { createLifecycle } from './lifecycle';
+import { shareNotifee } from './notifee';
+import { createNotifications } from './notifications';
+import { createPush } from './push';
+import { nativeCallKit } from './specs/NativeCallKitIOS';
+import { nativeCallScreen } from './specs/NativeCallScreenAndroid';
+import { nativePush } from './specs/NativePush';
+
+/** The parts through which the app works while it is off the screen. */
+export function createBackgroundParts() {
+  const isIos = Platform.OS === 'ios';
+  const { t } = createI18n();
+  const notifee = shareNotifee(Notifee, (channel) => t(`notifications.channels.${channel}`));
+  return {
+    push: createPush(nativePush, isIos ? 'apns' : 'webPush'),
+    lifecycle: createLifecycle(nativePush, AppState, AppRegistry),
+    notifications: createNotifications(notifee, isIos, () => Linking.openSettings()),
+    callDisplay: isIos
+      ? createCallKit(nativeCallKit())
+      : createCallNotifications(notifee, nativeCallScreen(), (button) => t(`calls.${button}`)),
+  };
+}
