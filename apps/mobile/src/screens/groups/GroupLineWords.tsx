@@ -4,13 +4,19 @@ import { useFormats } from '../../i18n/formats';
 import { useGroup } from '../../queries/groups';
 import { useSeatNames } from '../../queries/names';
 import { describeLine, seatsIn } from './describe-line';
-import { useUntil } from './use-until';
 
-export function GroupLineWords({ groupId, line }: { groupId: string; line: GroupLine }) {
+interface GroupLineProps {
+  groupId: string;
+  line: GroupLine;
+  sentAt: number;
+}
+
+export function GroupLineWords({ groupId, line, sentAt }: GroupLineProps) {
+  const { duration, deadline } = useFormats();
   return describeLine(line, {
     t: useTranslation().t,
-    duration: useFormats().duration,
-    until: useUntil(),
+    duration,
+    until: (at) => deadline(at, sentAt),
     mySeatId: useGroup(groupId).data?.mySeatId,
     nameOf: useSeatNames(groupId, seatsIn(line)),
   });

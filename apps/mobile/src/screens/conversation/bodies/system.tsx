@@ -20,7 +20,7 @@ function SystemWords({ chat, message, content: { line } }: BodyProps<'system'>) 
     case 'call':
       return describeCall(t, line);
     default:
-      return <GroupLineWords groupId={chat.id} line={line} />;
+      return <GroupLineWords groupId={chat.id} line={line} sentAt={message.sentAt} />;
   }
 }
 

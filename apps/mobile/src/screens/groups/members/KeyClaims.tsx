@@ -1,8 +1,8 @@
 import type { KeyClaim, Member } from '@waxwing/client/groups/members';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
 import { useMessenger } from '../../../hooks/services';
-import { KeyCallout } from '../KeyCallout';
 import { useConfirmed } from '../use-confirmed';
 import { useUntil } from '../use-until';
 
@@ -19,7 +19,7 @@ function useClaimWords({ maturesAt }: KeyClaim, reader: 'holder' | 'admin') {
 
 /** After my own Start over. */
 export function OwnKeyClaim({ claim }: { claim: KeyClaim }) {
-  return <KeyCallout {...useClaimWords(claim, 'holder')} />;
+  return <Callout icon="key" {...useClaimWords(claim, 'holder')} />;
 }
 
 interface ReviewProps {
@@ -35,11 +35,11 @@ export function KeyClaimReview({ groupId, member: { seatId, nickname }, claim }:
   const confirm = useConfirmed('confirmKey', () => groups.confirmKey(groupId, seatId), nickname);
   const veto = useConfirmed('vetoKey', () => groups.vetoKey(groupId, seatId), nickname);
   return (
-    <KeyCallout {...useClaimWords(claim, 'admin')}>
+    <Callout icon="key" {...useClaimWords(claim, 'admin')}>
       <Button variant="secondary" label={t('groups.claim.confirm')} {...confirm} />
       {claim.maturesAt !== undefined && (
         <Button variant="danger" label={t('groups.claim.veto')} {...veto} />
       )}
-    </KeyCallout>
+    </Callout>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
+import { Callout } from '../../../components/Callout';
 import { MenuHint } from '../../../components/MenuHint';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useMessenger } from '../../../hooks/services';
@@ -7,7 +8,6 @@ import { useAction } from '../../../hooks/use-action';
 import { useInviteLinks } from '../../../queries/groups';
 import { askToConfirm, showMenu } from '../../../store/prompt';
 import { showToast } from '../../../store/toast';
-import { KeyCallout } from '../KeyCallout';
 
 /** By group, since sealing a key to thousands goes on after the screen that began it has closed. */
 const useProgress = create<Partial<Record<string, { done: number; total: number }>>>(() => ({}));
@@ -75,11 +75,12 @@ export function RemovalProgress({ groupId }: { groupId: string }) {
   const { done, total } = progress;
   const title = t('groups.removal.rekeying');
   return (
-    <KeyCallout
+    <Callout
+      icon="key"
       title={title}
       message={total > 0 ? t('groups.removal.sealed', progress) : t('groups.removal.starting')}
     >
       <ProgressBar label={title} fraction={total > 0 ? done / total : 0} />
-    </KeyCallout>
+    </Callout>
   );
 }
