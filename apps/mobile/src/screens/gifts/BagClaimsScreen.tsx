@@ -14,13 +14,13 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/use-now';
 import { useFormats } from '../../i18n/formats';
+import { asOneLine } from '../../i18n/in-brief';
 import { useMessage } from '../../queries/conversations';
 import { useSeatProfiles } from '../../queries/groups';
 import { useSpeakerName } from '../../queries/names';
 import { useBagClaims } from '../../queries/wallet';
 import { fills, space } from '../../theme/tokens';
 import type { BodyProps } from '../conversation/bodies/message-type';
-import { asOneLine } from '../conversation/bodies/text';
 import { Coins } from '../wallet/Coins';
 import { BagArt } from './art/GiftArt';
 

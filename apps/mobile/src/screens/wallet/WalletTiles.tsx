@@ -3,13 +3,13 @@ import { reportFault } from '@waxwing/client/faults';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useMessenger } from '../../hooks/services';
 import { useBalances } from '../../queries/wallet';
 import { themedStyles } from '../../theme/theme';
 import { space } from '../../theme/tokens';
-import { Icon } from '../../components/Icon';
 import { Coins } from './Coins';
 
 const TILES = [

@@ -9,15 +9,15 @@ import { useMessenger } from '../../../hooks/services';
 import { useAction } from '../../../hooks/use-action';
 import { useIsOffline } from '../../../hooks/use-is-offline';
 import { useNow } from '../../../hooks/use-now';
+import { asOneLine, bagInBrief } from '../../../i18n/in-brief';
+import { useGroupOf } from '../../../queries/groups';
 import { size, space } from '../../../theme/tokens';
 import type { BodyProps, MessageType } from '../../conversation/bodies/message-type';
-import { asOneLine } from '../../conversation/bodies/text';
 import { BubbleButton } from '../../media/BubbleButton';
 import { paints } from '../art/facets';
 import { BagArt } from '../art/GiftArt';
 import { PresentCard } from './PresentCard';
 import { useRecipient } from './use-recipient';
-import { useGroupOf } from '../../../queries/groups';
 
 /** A bag with nothing more for me is dull, so that one which is worth a tap stands out. */
 const SPENT_WAX = '#6B2A25';
@@ -88,9 +88,8 @@ function LatestClaim({
   );
 }
 
-function BagWords({ content: { body } }: BodyProps<'luckybag'>) {
-  const { t } = useTranslation();
-  return body ? t('bags.preview', { note: asOneLine(body) }) : t('bags.title');
+function BagWords({ content }: BodyProps<'luckybag'>) {
+  return bagInBrief(useTranslation().t, content);
 }
 
 export const bagMessage: MessageType<'luckybag'> = {

@@ -17,7 +17,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useMessenger, usePlatform } from '../../../hooks/services';
 import { useIsWatched } from '../../../hooks/use-is-watched';
 import { useDueCelebration } from '../../../queries/wallet';
-import { fills, space } from '../../../theme/tokens';
+import { fills, size, space } from '../../../theme/tokens';
 import type { MessageProps } from '../../conversation/bodies/message-type';
 import { Drawing } from '../art/GiftArt';
 import { Caption } from './Caption';
@@ -71,7 +71,9 @@ function Effect(props: MessageProps & { content: PresentContent }) {
         <View style={[styles.art, { marginTop }]}>
           {isStill && <Drawing facets={choreography.facets} size={ART_SIZE} />}
         </View>
-        <Caption {...props} />
+        <View style={styles.plate}>
+          <Caption {...props} />
+        </View>
       </Pressable>
     </Animated.View>
   );
@@ -97,7 +99,15 @@ function Scene(props: Timed & Choreography) {
 }
 
 const styles = StyleSheet.create({
-  curtain: { backgroundColor: `${fills.ink}F5` },
-  front: { flex: 1, alignItems: 'center', gap: space.xs, paddingHorizontal: space.xl },
+  curtain: { backgroundColor: fills.ink },
+  plate: {
+    gap: space.xs,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.m,
+    borderWidth: size.hairline,
+    borderColor: fills.gold,
+    backgroundColor: fills.ink,
+  },
+  front: { flex: 1, alignItems: 'center', paddingHorizontal: space.xl },
   art: { height: ART_SIZE, marginBottom: space.xl },
 });

@@ -65,7 +65,7 @@ function GiftTile({ item }: { item: GiftItem }) {
         </Text>
         <Coins amount={item.coinCost} variant="caption" tone="quiet" />
         {item.tier && (
-          <View style={styles.name}>
+          <View style={styles.badge}>
             <TierBadge tier={item.tier} />
           </View>
         )}
@@ -89,4 +89,6 @@ const useStyles = themedStyles((theme) => ({
   chosen: { backgroundColor: fills.pine },
   frame: { position: 'absolute', inset: -size.hairline, borderWidth: 3, borderColor: fills.accent },
   name: { marginTop: space.s },
+  // At full size, the longest is as wide as a tile of the narrowest phone.
+  badge: { marginTop: space.s, transform: [{ scale: 0.88 }] },
 }));
