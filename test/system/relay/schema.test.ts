@@ -5,19 +5,22 @@ import { startRelay } from './setup';
 
 const { server } = await startRelay();
 
-test("Drizzle's tables have exactly the columns that the migrations make", async () => {
+test("Drizzle's tables have exactly the writable columns that the migrations make", async () => {
   const modules = import.meta.glob('../../../apps/api/src/db/schema/*.ts', { eager: true });
   const declared = Object.values(modules)
     .flatMap(Object.values)
     .filter((exported) => is(exported, PgTable))
     .map(getTableConfig)
     .flatMap((table) =>
-      table.columns.map(({ name, notNull }) => `${table.name}.${name}${notNull ? '' : '?'}`),
+      table.columns
+        .filter(({ generated }) => !generated)
+        .map(({ name, notNull }) => `${table.name}.${name}${notNull ? '' : '?'}`),
     );
 
   const { rows } = await server.db.execute(sql`
     SELECT table_name || '.' || column_name || CASE is_nullable WHEN 'YES' THEN '?' ELSE '' END AS name
-    FROM information_schema.columns WHERE table_schema = 'public' AND table_name <> 'migrations'`);
+    FROM information_schema.columns WHERE table_schema = 'public' AND table_name <> 'migrations'
+      AND is_generated = 'NEVER'`);
 
   expect(declared.sort()).toEqual(rows.map(({ name }) => name).sort());
 });
