@@ -5,6 +5,8 @@ const project = (name: string, include: string[], globalSetup: string[] = []) =>
   test: { name, include, globalSetup },
 });
 
+const BUILD_PHONE = ['test/support/browser/global-setup.ts'];
+
 export default defineConfig({
   test: {
     // Generous, because no test measures time and a small machine runs several at once.
@@ -17,8 +19,8 @@ export default defineConfig({
     projects: [
       project('unit', ['{apps,packages}/*/src/**/*.test.ts']),
       project('system', ['test/system/**/*.test.ts']),
-      project('browser', ['test/browser/**/*.test.ts'], ['test/support/browser/global-setup.ts']),
-      project('deployment', ['test/deployment/**/*.test.ts']),
+      project('browser', ['test/browser/**/*.test.ts'], BUILD_PHONE),
+      project('deployment', ['test/deployment/**/*.test.ts'], BUILD_PHONE),
     ],
   },
 });

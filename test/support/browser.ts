@@ -22,8 +22,13 @@ function superviseTabs(tabs: Tab[]) {
   });
 }
 
+type Options = Parameters<typeof startTestServer>[0] & {
+  /** For Chromium. */
+  flags?: string[];
+};
+
 /** Await at the top of a test file: a server and a Chromium that last as long as its tests. */
-export async function startPhones({ settings, parts }: Parameters<typeof startTestServer>[0] = {}) {
+export async function startPhones({ settings, parts, flags }: Options = {}) {
   const store = await createLocalAppStore();
   const pushService = new LocalPushService();
   const [server, chromium] = await Promise.all([
@@ -31,7 +36,7 @@ export async function startPhones({ settings, parts }: Parameters<typeof startTe
       settings,
       parts: { appStore: store.verifier, pushGateways: { webPush: pushService }, ...parts },
     }),
-    launchChromium(),
+    launchChromium(flags),
   ]);
   const appStore = store.counterFor(server.url, server.clock);
   const counter = await serveCounter(appStore);

@@ -26,12 +26,13 @@ const DISABLED_FEATURES = [
   'AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
 ];
 
-const launchOptions = () => ({
+const launchOptions = (flags: string[] = []) => ({
   executablePath: findChromium(),
-  args: [...MEDIA_FLAGS, CALL_FLAG, `--disable-features=${DISABLED_FEATURES.join()}`],
+  args: [...MEDIA_FLAGS, CALL_FLAG, ...flags, `--disable-features=${DISABLED_FEATURES.join()}`],
 });
 
-export const launchChromium = (): Promise<Browser> => chromium.launch(launchOptions());
+export const launchChromium = (flags?: string[]): Promise<Browser> =>
+  chromium.launch(launchOptions(flags));
 
 /** A Chromium whose storage is on disk, where a new context's is in memory. */
 export const launchProfile = (directory: string, options: BrowserContextOptions) =>

@@ -1,0 +1,96 @@
+import { callParties } from '@waxwing/api/db/schema/calls';
+import type { EndReason, Phase } from '@waxwing/client/calls/phase';
+import type { CallKind } from '@waxwing/shared/calls/session';
+import { afterAll, afterEach, expect } from 'vitest';
+import { Wiretap } from '../../support/group-wiretap';
+import { linesIn } from '../../support/groups';
+import { befriend, createPeople, type Person } from '../../support/people';
+import { ScriptedMedia } from '../../support/scripted-media';
+import { startTestServer } from '../../support/server';
+
+export const TURN_SECRET = 'a secret that the server shares with its relay';
+
+export type Talker = Person & { media: ScriptedMedia; tap: Wiretap };
+
+export async function startCallTests(settings: Record<string, string> = {}) {
+  const server = await startTestServer({
+    settings: { TURN_URLS: 'turn:relay.invalid:3478', TURN_SECRET, ...settings },
+  });
+  const people = createPeople(server);
+
+  afterEach(async () => {
+    await people.close();
+    await server.db.delete(callParties);
+  });
+  afterAll(() => server.close());
+
+  async function signUp(nickname: string): Promise<Talker> {
+    const [media, tap] = [new ScriptedMedia(), new Wiretap(server)];
+    const { openSocket } = await tap.open();
+    return Object.assign(await people.signUp(nickname, { openSocket, callMedia: media }), {
+      media,
+      tap,
+    });
+  }
+
+  /** The first is a contact of each of the others. */
+  async function contacts<Names extends string[]>(...nicknames: Names) {
+    const cast = await Promise.all(nicknames.map(signUp));
+    const [first, ...others] = cast;
+    if (first) await Promise.all(others.map((other) => befriend(other, first)));
+    return cast as { [Index in keyof Names]: Talker };
+  }
+
+  return { server, people, signUp, contacts };
+}
+
+export const callOf = ({ messenger }: Person) => messenger.calls.current.getState();
+
+export const dial = (from: Person, to: Person, kind: CallKind = 'voice') =>
+  from.messenger.calls.start({ kind: 'direct', id: to.userId }, kind);
+
+export async function allAre(status: Phase['status'], ...people: Person[]) {
+  for (const person of people) {
+    await expect
+      .poll(() => callOf(person)?.phase, { message: person.nickname })
+      .toMatchObject({ status });
+  }
+}
+
+export async function endsAs(reason: EndReason, ...people: Person[]) {
+  for (const person of people) {
+    await expect
+      .poll(() => callOf(person)?.phase, { message: person.nickname })
+      .toEqual({ status: 'ended', reason });
+  }
+}
+
+export async function pickUp(...people: Person[]) {
+  await allAre('incoming', ...people);
+  await Promise.all(people.map(({ messenger }) => messenger.calls.accept()));
+}
+
+export async function talk(from: Person, to: Person, kind?: CallKind) {
+  await dial(from, to, kind);
+  await pickUp(to);
+  await allAre('connected', from, to);
+}
+
+/** Waits until each is connected to each of the others, and to nobody else. */
+export async function meshed(...people: Person[]) {
+  for (const person of people) {
+    await expect
+      .poll(() => callOf(person)?.others.map(({ connected }) => connected))
+      .toEqual(Array(people.length - 1).fill(true));
+  }
+}
+
+export const callLinesIn = async (person: Person, chatId: string) =>
+  (await linesIn(person, chatId)).filter(({ kind }) => kind === 'call');
+
+/** Every status that the phone shows from now on. */
+export function watchStatuses({ messenger }: Person) {
+  const seen = new Set<string>();
+  messenger.calls.current.subscribe((call) => call && seen.add(call.phase.status));
+  return seen;
+}
