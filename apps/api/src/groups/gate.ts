@@ -51,7 +51,8 @@ function admission(
   const alias = anonymous && !amendment ? (sender.alias ?? undefined) : undefined;
   const post = { ...header, profile: anonymous ? undefined : profileOf(context, sender) };
   const frame = { type: 'envelope', id, kind, to, from, alias, post, ciphertext, nonce } as const;
-  return { deliveries: [{ stream: to, frame }], alias };
+  const urgency = amendment ? 'silent' : 'alert';
+  return { deliveries: [{ stream: to, frame, senderId: from, urgency }], alias };
 }
 
 function judge(context: Context, tx: Transaction, senderOf: SenderOf, now: number): Judge {

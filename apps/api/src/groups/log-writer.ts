@@ -51,5 +51,7 @@ export async function publishEntry(
   const lastFor = departed.length > 0 ? await deviceIdsOf(tx, departed) : undefined;
   const shown = subjectsOf(entry.change, outcome.joined).slice(0, NAMES_PER_LINE);
   const profiles = await seatProfiles(context, tx, groupId, [entry.author, ...shown]);
-  await relay.append(tx, [groupId], entryLogged, { ...logged, profiles }, { lastFor });
+  // A sleeping phone may still show what this deletes, in a notification.
+  const urgency = ['wipe', 'deletePost'].includes(entry.change.type) ? 'silent' : undefined;
+  await relay.append(tx, [groupId], entryLogged, { ...logged, profiles }, { lastFor, urgency });
 }
