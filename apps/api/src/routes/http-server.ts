@@ -31,6 +31,11 @@ export async function createHttpServer({ settings, log }: Context) {
     reply.header('cache-control', 'no-store');
     done();
   });
+  // Or a connection that is busy as we close would then be kept alive, and hold us for a minute.
+  app.addHook('preClose', (done) => {
+    app.server.keepAliveTimeout = 1;
+    done();
+  });
   await app.register(helmet);
   return { app };
 }
