@@ -18,12 +18,13 @@ import { mapInSlices } from './slices';
 async function admissible({ parts }: GroupContext, holding: Holding, listed: Newcomer[]) {
   const { primitives } = parts;
   const allowed = listed.filter((newcomer) => mayAdmit(holding, holding.seat, newcomer));
-  const unseated: Newcomer[] = [];
-  for (const newcomer of await keepVouched(primitives, holding, allowed)) {
-    const { id } = await seatFor(primitives, newcomer);
-    if ((await holding.seats.find([id])).length === 0) unseated.push(newcomer);
-  }
-  return unseated;
+  const vouched = await keepVouched(primitives, holding, allowed);
+  const arriving = await Promise.all(
+    vouched.map(async (newcomer) => ({ newcomer, ...(await seatFor(primitives, newcomer)) })),
+  );
+  const seated = await holding.seats.find(arriving.map(({ id }) => id));
+  const taken = new Set(seated.map(({ id }) => id));
+  return arriving.filter(({ id }) => !taken.has(id)).map(({ newcomer }) => newcomer);
 }
 
 /** Seats as many of the listed as there is room for. */
