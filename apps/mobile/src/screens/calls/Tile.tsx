@@ -32,7 +32,7 @@ export function Tile({
   const styles = useStyles();
   const { Video } = usePlatform().callMedia;
   return (
-    <View role="group" aria-label={name} style={styles.tile}>
+    <View role="group" aria-label={name} style={[styles.tile, video.inset && styles.inset]}>
       {picture ? <Video picture={picture} {...video} /> : children}
       {connecting && (
         <Text variant="small" tone="quiet" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
@@ -69,6 +69,7 @@ const useStyles = themedStyles((theme) => ({
     overflow: 'hidden',
     backgroundColor: theme.surface,
   },
+  inset: { borderWidth: 2, borderColor: theme.canvas },
   speaking: { borderWidth: 2, borderColor: fills.accent },
   tag: {
     position: 'absolute',
