@@ -10,5 +10,13 @@ export async function buildPages(outDir: string, { watch = false } = {}) {
     logLevel: 'error',
     build: { outDir, emptyOutDir: true, minify: false, watch: watch ? {} : null },
   });
+  // A watcher is handed over before its first build.
+  if ('on' in built) {
+    await new Promise<void>((done) => {
+      built.on('event', ({ code }) => {
+        if (code === 'END') done();
+      });
+    });
+  }
   return { close: () => ('close' in built ? built.close() : undefined) };
 }
