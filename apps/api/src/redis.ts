@@ -10,6 +10,8 @@ export async function connectRedis(url: string, log: Logger) {
     enableAutoPipelining: true,
     maxRetriesPerRequest: 0,
     commandTimeout: 1000,
+    // Or what we publish to a Redis that hangs would pile up here.
+    socketTimeout: 10_000,
   });
   redis.on('error', (err) => log.warn({ err }, 'cannot reach Redis'));
   // It keeps trying by itself.

@@ -5,6 +5,7 @@ import { connect } from './db/connection';
 import { transact } from './db/transaction';
 import { groupGate } from './groups/gate';
 import { schedule } from './jobs';
+import { dropAttachmentsBetween } from './media/discard';
 import { serveHealth } from './operations/health';
 import { createMetrics } from './operations/metrics';
 import type { ServerParts } from './parts';
@@ -22,9 +23,15 @@ import { jobsOf, serveSubjects } from './subjects';
 import { SocketRequests } from './ws/requests';
 import { serveSockets } from './ws/socket-server';
 
+/** Holds the devices of a process that has just died, where Node's 511 would turn most away. */
+const LISTEN_BACKLOG = 16_384;
+
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
-async function openContext(settings: Settings, { clock, log, pushGateways = {} }: ServerParts) {
+export async function openContext(
+  settings: Settings,
+  { clock, log, pushGateways = {} }: Pick<ServerParts, 'clock' | 'log' | 'pushGateways'>,
+) {
   const db = connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
   const redis = settings.REDIS_URL ? await connectRedis(settings.REDIS_URL, log) : undefined;
   const bus = new Bus(redis);
@@ -33,7 +40,7 @@ async function openContext(settings: Settings, { clock, log, pushGateways = {} }
     clock,
     log,
     db,
-    transact: (work) => transact(db, work),
+    transact: (work) => transact(db.$client, work),
     relay: new Relay(bus, clock),
     limiter: new RateLimiter(redis),
     pushGateways,
@@ -46,11 +53,20 @@ async function openContext(settings: Settings, { clock, log, pushGateways = {} }
   return { context, bus, pool: db.$client, disconnect };
 }
 
-/** Direct chats and groups commit apart, so that a long change to a roster delays no direct chat. */
-function commitByAddressee(context: Context, bus: Bus): Commit {
-  const toDevices = createCommitter(context, bus, directGate);
+/**
+ * Direct chats and groups commit apart, each on a connection of its own, so that neither a long
+ * change to a roster nor a rush of requests delays a direct chat.
+ */
+function openCommitters(shared: Context, bus: Bus) {
+  const pool = connect(shared.settings.DATABASE_URL, 2, shared.log).$client;
+  const context: Context = { ...shared, transact: (work) => transact(pool, work) };
+  const toDevices = createCommitter(context, bus, (tx, submissions) =>
+    directGate(tx, submissions, dropAttachmentsBetween),
+  );
   const toGroup = createCommitter(context, bus, groupGate(context));
-  return (submission) => (submission.envelope.post ? toGroup(submission) : toDevices(submission));
+  const commit: Commit = (submission) =>
+    (submission.envelope.post ? toGroup : toDevices)(submission);
+  return { commit, close: () => pool.end() };
 }
 
 export async function startServer(settings: Settings, parts: ServerParts) {
@@ -65,11 +81,12 @@ export async function startServer(settings: Settings, parts: ServerParts) {
   metrics.timeRequests(app);
   serveHealth(app, context, draining.signal);
   serveSubjects({ context, parts, requests, router: createRouter(app, context, authenticate) });
-  const url = await app.listen({ host: HOST, port: PORT });
+  const url = await app.listen({ host: HOST, port: PORT, backlog: LISTEN_BACKLOG });
 
   const hub = new Hub(context, bus);
-  const commit = metrics.timeCommits(commitByAddressee(context, bus));
-  const sockets = serveSockets(app.server, { context, hub, requests, commit, authenticate });
+  const committers = openCommitters(context, bus);
+  const commit = metrics.timeCommits(committers.commit);
+  const sockets = serveSockets(app.server, { context, hub, requests, commit });
   const jobs = jobsOf(context, parts);
   const schedules = jobs.map((job) => schedule(context, job));
 
@@ -93,7 +110,7 @@ export async function startServer(settings: Settings, parts: ServerParts) {
     async close() {
       const stopping = schedules.map((stop) => stop());
       await Promise.all([sockets.close(), app.close(), exporter?.close(), ...stopping]);
-      await hub.close();
+      await Promise.all([hub.close(), committers.close()]);
       await disconnect();
     },
   };

@@ -13,6 +13,9 @@ export function connect(url: string, poolSize: number, log: Logger) {
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: 30 * SECOND_MS,
+    // Finds a database that has vanished without a word, as in a failover.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND_MS,
     // A process that hangs while it holds a stream's lock must not stop that stream for good.
     idle_in_transaction_session_timeout: 60 * SECOND_MS,
     // Compiling a plan takes longer than any of our queries runs.

@@ -1,5 +1,7 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
 import { retry } from 'es-toolkit';
 import pg from 'pg';
+import { oneFor } from '../one-for';
 import type { Database } from './connection';
 
 export interface Transaction extends Database {
@@ -14,12 +16,18 @@ const DEADLOCK_RETRIES = 3;
 export const databaseErrorOf = (error: unknown) =>
   error instanceof Error && error.cause instanceof pg.DatabaseError ? error.cause : undefined;
 
+const databaseOn = oneFor((client: pg.PoolClient) => drizzle(client));
+
 /** Runs `work` again if PostgreSQL picks it to break a deadlock. */
-export function transact<Result>(db: Database, work: (tx: Transaction) => Promise<Result>) {
+export function transact<Result>(pool: pg.Pool, work: (tx: Transaction) => Promise<Result>) {
   const attempt = async () => {
     const effects: (() => void)[] = [];
     const afterCommit = (effect: () => void) => void effects.push(effect);
-    const result = await db.transaction((tx) => work(Object.assign(tx, { afterCommit })));
+    // Given the pool itself, Drizzle never returns a connection that dies at BEGIN.
+    const client = await pool.connect();
+    const result = await databaseOn(client)
+      .transaction((tx) => work(Object.assign(tx, { afterCommit })))
+      .finally(() => client.release());
     for (const effect of effects) effect();
     return result;
   };

@@ -40,8 +40,9 @@ export class AckBook {
 
   async save(tx: Transaction) {
     if (this.added.length === 0) return;
+    // One id sent to two streams at once meets no lock, and must not fail a whole batch.
     await tx.execute(sql`
       INSERT INTO acks (sender_id, id, sent_at, alias)
-      SELECT * FROM ${given(this.added, ACK_TYPES)}`);
+      SELECT * FROM ${given(this.added, ACK_TYPES)} ON CONFLICT DO NOTHING`);
   }
 }

@@ -8,12 +8,14 @@ export interface Row {
   lastFor?: readonly string[] | null;
 }
 
+export type DeviceChange = 'follows-changed' | 'signed-out' | 'replaced';
+
 /** Word to the sockets that read a stream. It may be lost: PostgreSQL holds what matters. */
 export type WakeUp =
   | { type: 'rows'; rows: Row[] }
   | { type: 'notice'; frame: string; sample?: number }
-  | { type: 'follows-changed' }
-  | { type: 'signed-out' };
+  | { type: 'moved'; head: number }
+  | { type: DeviceChange };
 
 type Listener = (wakeUp: WakeUp) => void;
 

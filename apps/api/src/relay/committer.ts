@@ -1,16 +1,21 @@
 import { Refusal } from '@waxwing/shared/errors';
 import type { AckFrame } from '@waxwing/shared/relay/frames';
+import { sumBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { batched } from '../db/batcher';
 import type { Transaction } from '../db/transaction';
 import { asRefusal } from '../refusals';
 import { AckBook } from './ack-book';
 import type { Bus } from './bus';
-import { addresseesOf, type Gate, type Submission } from './gate';
+import { addresseesOf, copiesOf, type Gate, type Submission } from './gate';
 import { StreamWriter } from './stream-writer';
 
 /** More envelopes share a commit's cost; fewer hold their streams' locks for less time. */
 const MAX_BATCH_ENVELOPES = 500;
+
+/** A large envelope counts as several, which keeps a batch's statement to a few megabytes. */
+const weightOf = ({ envelope }: Submission) =>
+  Math.max(1, sumBy(copiesOf(envelope), ({ ciphertext }) => ciphertext.length) / 8192);
 
 /** Answers with an ack once the envelope is committed, or with the reason that it was not. */
 export type Commit = (submission: Submission) => Promise<AckFrame | Refusal>;
@@ -51,12 +56,14 @@ export function createCommitter(context: Context, bus: Bus, gate: Gate): Commit 
     return answers;
   }
 
-  return batched(MAX_BATCH_ENVELOPES, async (submissions: Submission[]) => {
+  async function answerAll(submissions: Submission[]) {
     try {
       return await context.transact((tx) => commit(tx, submissions));
     } catch (error) {
       const refusal = asRefusal(error, context.log);
       return submissions.map(() => refusal);
     }
-  });
+  }
+
+  return batched(MAX_BATCH_ENVELOPES, answerAll, weightOf);
 }

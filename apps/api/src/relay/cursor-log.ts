@@ -11,29 +11,46 @@ interface Position {
   seq: number;
 }
 
+const keyOf = ({ deviceId, streamId }: Position) => deviceId + streamId;
+
 /** Gathers devices' acks and stores them together. A device's own rows go as it acks them. */
 export class CursorLog {
   private readonly unsaved = new Map<string, Position>();
   private saving = Promise.resolve();
+  private timer: NodeJS.Timeout | undefined;
 
   constructor(private readonly context: Context) {}
 
   record(position: Position) {
-    if (this.unsaved.size === 0) setTimeout(() => void this.flush(), FLUSH_AFTER_MS).unref();
-    this.unsaved.set(position.deviceId + position.streamId, position);
+    this.timer ??= setTimeout(() => void this.flush(), FLUSH_AFTER_MS);
+    this.unsaved.set(keyOf(position), position);
   }
 
-  flush() {
-    this.saving = this.saving
-      .then(() => this.save())
-      .catch((err: unknown) => this.context.log.warn({ err }, 'could not store cursors'));
-    return this.saving;
+  async close() {
+    await this.flush();
+    clearTimeout(this.timer);
   }
 
-  private async save() {
+  private flush() {
+    return (this.saving = this.saving.then(() => this.saveOrKeep()));
+  }
+
+  /** A row whose ack was dropped would later be reported to its sender as undelivered. */
+  private async saveOrKeep() {
     const positions = [...this.unsaved.values()];
-    if (positions.length === 0) return;
     this.unsaved.clear();
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    try {
+      if (positions.length > 0) await this.save(positions);
+    } catch (err) {
+      this.context.log.warn({ err }, 'could not store cursors');
+      for (const position of positions)
+        if (!this.unsaved.has(keyOf(position))) this.record(position);
+    }
+  }
+
+  private async save(positions: readonly Position[]) {
     await this.context.db.execute(sql`
       WITH moved AS (
         UPDATE cursors SET seq = given.seq

@@ -1,11 +1,18 @@
 import { Refusal } from '@waxwing/shared/errors';
+import type { OutgoingEnvelope } from '@waxwing/shared/relay/frames';
+import { MAX_LASTING_BYTES } from '@waxwing/shared/relay/limits';
 import { and, eq, inArray, ne, not, sql } from 'drizzle-orm';
 import { given } from '../db/many';
 import { envelopes } from '../db/schema/relay';
 import type { Transaction } from '../db/transaction';
-import { dropAttachmentsBetween } from '../media/discard';
-import { addresseesOf, type Gate, type Submission } from './gate';
+import { addresseesOf, copiesOf, type Judge, type Submission } from './gate';
+import { ALWAYS_FITTING_ROWS, measureQueues } from './queue-room';
 import type { Delivery } from './stream-writer';
+
+const MAX_LASTING_BASE64 = (MAX_LASTING_BYTES / 3) * 4;
+
+/** Deletes whatever else the server holds of the chat between two accounts. */
+type OnWipe = (tx: Transaction, oneId: string, otherId: string) => Promise<void>;
 
 /** How a sender stands with the account that owns the device in `to`. */
 interface Standing extends Record<string, unknown> {
@@ -16,18 +23,29 @@ interface Standing extends Record<string, unknown> {
   senderView: string | null;
   recipientView: string | null;
   lastHeardAt: string | null;
+  /** The most rows that any of the addressees has yet to ack. */
+  longestQueue: string;
 }
 
+const ASKED_TYPES = {
+  index: 'integer',
+  userId: 'uuid',
+  deviceId: 'uuid',
+  to: 'uuid',
+  addressees: 'uuid[]',
+};
+
 async function readStandings(tx: Transaction, submissions: readonly Submission[]) {
-  const asked = submissions.map(({ caller, envelope: { to } }, index) => ({
+  const asked = submissions.map(({ caller, envelope }, index) => ({
     index,
-    to,
+    to: envelope.to,
+    addressees: addresseesOf(envelope),
     ...caller,
   }));
   const { rows } = await tx.execute<Standing>(sql`
     WITH pairs AS MATERIALIZED (
       SELECT given.*, (SELECT user_id FROM devices WHERE id = given."to") AS "recipientId"
-      FROM ${given(asked, { index: 'integer', userId: 'uuid', deviceId: 'uuid', to: 'uuid' })}
+      FROM ${given(asked, ASKED_TYPES)}
     )
     SELECT index, "recipientId",
       to_json(ARRAY(SELECT id FROM devices WHERE user_id = "userId")) AS "senderDevices",
@@ -36,7 +54,14 @@ async function readStandings(tx: Transaction, submissions: readonly Submission[]
         AS "senderView",
       (SELECT state FROM contacts WHERE owner_id = "recipientId" AND contact_id = "userId")
         AS "recipientView",
-      (SELECT last_sent_at FROM streams WHERE id = "deviceId") AS "lastHeardAt"
+      (SELECT last_sent_at FROM streams WHERE id = "deviceId") AS "lastHeardAt",
+      (
+        SELECT max(
+          (SELECT head FROM streams WHERE id = devices.id) -
+          (SELECT seq FROM cursors WHERE device_id = devices.id AND stream_id = devices.id)
+        )
+        FROM devices WHERE id = ANY(addressees)
+      ) AS "longestQueue"
     FROM pairs WHERE "recipientId" IS NOT NULL`);
   return new Map(rows.map((row) => [submissions[row.index], row]));
 }
@@ -54,14 +79,23 @@ function checkAddressees({ caller, envelope }: Submission, standing: Standing) {
   if (!allListed || (unreached.size > 0 && !envelope.partial)) throw new Refusal('STALE_DEVICES');
 }
 
+const isLasting = ({ lasting, kind }: OutgoingEnvelope) => lasting ?? kind === 'wipe';
+
+function checkSize({ envelope }: Submission) {
+  if (!isLasting(envelope)) return;
+  if (copiesOf(envelope).every(({ ciphertext }) => ciphertext.length <= MAX_LASTING_BASE64)) return;
+  const message = `A lasting envelope holds at most ${MAX_LASTING_BYTES} bytes.`;
+  throw new Refusal('TOO_LARGE', { message });
+}
+
 function deliveriesOf({ caller, envelope }: Submission, standing: Standing): Delivery[] {
-  const { id, kind, copies = [] } = envelope;
+  const { id, kind } = envelope;
   const { userId: from, deviceId: fromDevice } = caller;
   const blocked = standing.recipientView === 'blocked';
-  const lasting = envelope.lasting ?? kind === 'wipe';
+  const lasting = isLasting(envelope);
   // What lasts is a wipe, an unsend, a setting or a key: it needs the app, but not its owner.
   const urgency = lasting ? 'silent' : kind === 'msg' ? 'alert' : undefined;
-  return [envelope, ...copies]
+  return copiesOf(envelope)
     .filter(({ to }) => !blocked || standing.senderDevices.includes(to))
     .map(({ to, ciphertext, nonce }) => ({
       stream: to,
@@ -90,8 +124,16 @@ function dropQueuedMessages(tx: Transaction, senderId: string, standing: Standin
 }
 
 /** Admits envelopes between contacts. A blocked sender gets the usual ack, so learns nothing. */
-export const directGate: Gate = async (tx, submissions) => {
+export async function directGate(
+  tx: Transaction,
+  submissions: readonly Submission[],
+  onWipe: OnWipe,
+): Promise<Judge> {
   const standings = await readStandings(tx, submissions);
+  const crowded = submissions
+    .filter((submission) => Number(standings.get(submission)?.longestQueue) > ALWAYS_FITTING_ROWS)
+    .flatMap(({ envelope }) => addresseesOf(envelope));
+  const claimRoom = crowded.length > 0 ? await measureQueues(tx, crowded) : undefined;
   const wipes: [senderId: string, Standing][] = [];
   return {
     admit(submission) {
@@ -99,18 +141,21 @@ export const directGate: Gate = async (tx, submissions) => {
       if (!standing) throw new Refusal('STALE_DEVICES');
       checkContact(submission, standing);
       checkAddressees(submission, standing);
+      checkSize(submission);
+      const deliveries = deliveriesOf(submission, standing);
+      claimRoom?.(deliveries, submission.envelope.ciphertext.length);
       if (submission.envelope.kind === 'wipe' && standing.recipientView !== 'blocked') {
         wipes.push([submission.caller.userId, standing]);
       }
       // An answer must sort after what it answers, which went through the sender's own stream.
       const sentAfter = Number(standing.lastHeardAt);
-      return { deliveries: deliveriesOf(submission, standing), sentAfter };
+      return { deliveries, sentAfter };
     },
     async finish() {
       for (const [senderId, standing] of wipes) {
         await dropQueuedMessages(tx, senderId, standing);
-        await dropAttachmentsBetween(tx, senderId, standing.recipientId);
+        await onWipe(tx, senderId, standing.recipientId);
       }
     },
   };
-};
+}

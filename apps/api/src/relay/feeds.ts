@@ -1,11 +1,11 @@
 import { sampleSize } from 'es-toolkit';
-import type { Bus, Row, WakeUp } from './bus';
+import type { Bus, DeviceChange, Row, WakeUp } from './bus';
 import { asMessage, type Feed, type Pump, type Reader } from './pump';
 
 interface FeedListener {
   /** A pump could not take rows as they came, and must fetch them. */
   onBehind: (pump: Pump) => void;
-  onDeviceChanged: (deviceId: string, change: 'follows-changed' | 'signed-out') => void;
+  onDeviceChanged: (deviceId: string, change: DeviceChange) => void;
 }
 
 /** The streams that this process holds. It hears of those alone, and fans their rows out. */
@@ -36,8 +36,14 @@ export class Feeds {
 
   private wake(feed: Feed, wakeUp: WakeUp) {
     if (wakeUp.type === 'rows') this.fanOut(feed, wakeUp.rows);
+    else if (wakeUp.type === 'moved') this.catchUp(feed, wakeUp.head);
     else if (wakeUp.type === 'notice') tell(feed, wakeUp.frame, wakeUp.sample);
     else this.listener.onDeviceChanged(feed.id, wakeUp.type);
+  }
+
+  private catchUp(feed: Feed, head: number) {
+    feed.head = Math.max(feed.head, head);
+    for (const { pump } of feed.readers) this.listener.onBehind(pump);
   }
 
   private fanOut(feed: Feed, rows: readonly Row[]) {

@@ -25,7 +25,6 @@ export interface Judge {
 /** Reads what decides a batch of envelopes. Their streams are locked by then. */
 export type Gate = (tx: Transaction, submissions: readonly Submission[]) => Promise<Judge>;
 
-export const addresseesOf = ({ to, copies = [] }: OutgoingEnvelope) => [
-  to,
-  ...copies.map((copy) => copy.to),
-];
+export const copiesOf = (envelope: OutgoingEnvelope) => [envelope, ...(envelope.copies ?? [])];
+
+export const addresseesOf = (envelope: OutgoingEnvelope) => copiesOf(envelope).map(({ to }) => to);

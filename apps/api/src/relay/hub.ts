@@ -3,7 +3,7 @@ import type { ServerFrame } from '@waxwing/shared/relay/frames';
 import { SECOND_MS } from '@waxwing/shared/time';
 import type { Context } from '../context';
 import { batched } from '../db/batcher';
-import type { Bus } from './bus';
+import type { Bus, DeviceChange } from './bus';
 import { CursorLog } from './cursor-log';
 import { Feeds } from './feeds';
 import { createPageReader } from './pages';
@@ -27,7 +27,7 @@ export class Hub {
 
   constructor(
     private readonly context: Context,
-    bus: Bus,
+    private readonly bus: Bus,
   ) {
     this.cursors = new CursorLog(context);
     this.readPage = createPageReader(context);
@@ -35,21 +35,14 @@ export class Hub {
     this.headOf = batched(MAX_IDS_PER_QUERY, (ids: string[]) => readHeads(context.db, ids));
     this.feeds = new Feeds(bus, {
       onBehind: (pump) => this.fill(pump),
-      onDeviceChanged: (deviceId, change) => {
-        const pump = this.pumps.get(deviceId);
-        if (change === 'signed-out') pump?.outlet.close(new Refusal('UNAUTHORIZED'));
-        else if (pump) this.inBackground(this.load(pump).then(() => this.fill(pump)));
-      },
+      onDeviceChanged: (deviceId, change) => this.onDeviceChanged(deviceId, change),
     });
     this.timer = setTimeout(() => this.recheckAll(), RECHECK_EVERY_MS);
   }
 
-  /** Greets a device and starts on its backlog. Its earlier socket, if we hold one, is closed. */
+  /** Greets a device and starts on its backlog. Its earlier socket, in any process, is closed. */
   async attach(deviceId: string, outlet: Outlet) {
-    const earlier = this.pumps.get(deviceId)?.outlet;
-    if (earlier) this.detach(deviceId, earlier);
-    earlier?.close(new Refusal('REPLACED'));
-
+    this.bus.publish(deviceId, { type: 'replaced' });
     const pump = new Pump(deviceId, outlet);
     this.pumps.set(deviceId, pump);
     await this.load(pump);
@@ -81,7 +74,18 @@ export class Hub {
 
   async close() {
     clearTimeout(this.timer);
-    await this.cursors.flush();
+    await this.cursors.close();
+  }
+
+  private onDeviceChanged(deviceId: string, change: DeviceChange) {
+    const pump = this.pumps.get(deviceId);
+    if (!pump) return;
+    if (change === 'follows-changed') {
+      this.inBackground(this.load(pump).then(() => this.fill(pump)));
+    } else {
+      this.detach(deviceId, pump.outlet);
+      pump.outlet.close(new Refusal(change === 'replaced' ? 'REPLACED' : 'UNAUTHORIZED'));
+    }
   }
 
   private async load(pump: Pump) {

@@ -63,20 +63,24 @@ export class Pump {
   async fill(readPage: ReadPage) {
     if (this.filling) return;
     this.filling = true;
+    // A stream that was erased under its reader must not hold up the others.
+    const erased = new Set<Reader>();
     try {
-      for (let reader = this.nextToFill(); reader; reader = this.nextToFill()) {
+      for (let reader = this.nextToFill(erased); reader; reader = this.nextToFill(erased)) {
         const from = reader.sent;
         const page = await readPage(reader.feed, from);
-        if (page.length === 0) return;
-        if (reader.sent === from) await this.sendPage(reader, page);
+        if (page.length === 0) erased.add(reader);
+        else if (reader.sent === from) await this.sendPage(reader, page);
       }
     } finally {
       this.filling = false;
     }
   }
 
-  private nextToFill() {
-    return [...this.readers.values()].find((reader) => isBehind(reader) && hasRoom(reader));
+  private nextToFill(skipped: ReadonlySet<Reader>) {
+    return [...this.readers.values()].find(
+      (reader) => isBehind(reader) && hasRoom(reader) && !skipped.has(reader),
+    );
   }
 
   private async sendPage(reader: Reader, page: readonly Row[]) {

@@ -1,10 +1,14 @@
 import type { Urgency } from '@waxwing/shared/push/message';
 import type { EventFrame, IncomingEnvelope } from '@waxwing/shared/relay/frames';
 import { desc, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
 import { given, isAnyOf } from '../db/many';
 import { streams, type envelopes } from '../db/schema/relay';
 import type { Transaction } from '../db/transaction';
 import type { Bus } from './bus';
+
+/** More than this is fetched by the page, or it would swell Redis's buffers and slow readers'. */
+const MAX_WAKE_UP_BYTES = 1024 * 1024;
 
 type Unplaced<Frame> = Omit<Frame, 'stream' | 'seq' | 'sentAt'>;
 
@@ -110,8 +114,9 @@ export class StreamWriter {
 }
 
 function announce(bus: Bus, moved: readonly Head[]) {
-  for (const { id, added } of moved) {
+  for (const { id, head, added } of moved) {
     const rows = added.map(({ seq, frame, lastFor }) => ({ seq, frame, lastFor }));
-    bus.publish(id, { type: 'rows', rows });
+    const fits = sumBy(rows, ({ frame }) => frame.length) <= MAX_WAKE_UP_BYTES;
+    bus.publish(id, fits ? { type: 'rows', rows } : { type: 'moved', head });
   }
 }

@@ -6,6 +6,7 @@ import { SECOND_MS } from '@waxwing/shared/time';
 import { attempt } from 'es-toolkit';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
+import { callerOf, findSession, readSession } from '../auth/authenticate';
 import type { Caller, Context } from '../context';
 import { asRefusal, parseOrRefuse } from '../refusals';
 import type { Commit } from '../relay/committer';
@@ -13,6 +14,7 @@ import type { Hub } from '../relay/hub';
 import { Allowance } from './allowance';
 import type { SocketRequests } from './requests';
 import { errorFrame, SocketOutlet } from './socket-outlet';
+import { Workload } from './workload';
 
 const HELLO_TIMEOUT_MS = 30 * SECOND_MS;
 
@@ -23,16 +25,17 @@ export interface SocketServices {
   hub: Hub;
   requests: SocketRequests;
   commit: Commit;
-  authenticate: (token: string) => Promise<Caller>;
 }
 
 /** Reads one socket's frames and answers each. A bad frame costs only itself. */
 export class Connection {
   /** Whether the peer has shown life since the last heartbeat. */
-  heard = true;
+  private heard = true;
   private readonly outlet;
+  private readonly workload;
   private readonly allowance = new Allowance();
   private caller: Caller | undefined;
+  private sessionId: string | undefined;
   private helloTimer: NodeJS.Timeout | undefined;
 
   constructor(
@@ -40,29 +43,54 @@ export class Connection {
     private readonly services: SocketServices,
   ) {
     this.outlet = new SocketOutlet(socket);
+    this.workload = new Workload(socket);
     this.helloTimer = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS);
   }
 
   onMessage(message: Buffer) {
     if (this.socket.readyState !== this.socket.OPEN) return;
-    this.heard = true;
     const [, parsed] = attempt((): unknown => JSON.parse(message.toString()));
     const frames: unknown[] = Array.isArray(parsed) ? parsed : [parsed];
-    const now = this.services.context.clock();
-    const flood = this.allowance.spend(now, Math.max(frames.length, 1), message.length);
-    if (flood) {
-      this.outlet.close(flood);
-    } else if (frames.length > MAX_FRAMES_PER_MESSAGE) {
+    if (!this.hear(Math.max(frames.length, 1), message.length)) return;
+    if (frames.length > MAX_FRAMES_PER_MESSAGE) {
       const message = `A message holds at most ${MAX_FRAMES_PER_MESSAGE} frames.`;
       this.outlet.send(errorFrame(new Refusal('TOO_LARGE', { message })));
     } else {
-      for (const frame of frames) void this.onFrame(frame);
+      const answers = frames.map((frame) => this.onFrame(frame));
+      void this.workload.carry(answers, message.length);
     }
+  }
+
+  onPing(data: Buffer) {
+    if (this.hear(1, data.length) && !this.outlet.congested) this.socket.pong(data);
+  }
+
+  onPong() {
+    this.hear(1, 0);
+  }
+
+  /** Also checks the session again, in case word of its end was lost with Redis. */
+  onHeartbeat() {
+    if (this.heard) this.socket.ping();
+    else this.socket.terminate();
+    this.heard = false;
+    if (!this.sessionId) return;
+    readSession(this.services.context, this.sessionId).catch((error: unknown) => {
+      if (error instanceof Refusal) this.outlet.close(error);
+    });
   }
 
   onClose() {
     clearTimeout(this.helloTimer);
     if (this.caller) this.services.hub.detach(this.caller.deviceId, this.outlet);
+  }
+
+  /** Counts what has arrived, and says whether the socket may go on. */
+  private hear(frames: number, bytes: number) {
+    this.heard = true;
+    const flood = this.allowance.spend(this.services.context.clock(), frames, bytes);
+    if (flood) this.outlet.close(flood);
+    return !flood;
   }
 
   private async onFrame(input: unknown) {
@@ -102,15 +130,17 @@ export class Connection {
   }
 
   private async greet(token: string): Promise<undefined> {
-    const { context, hub, authenticate } = this.services;
+    const { context, hub } = this.services;
     if (!this.helloTimer) throw new Refusal('BAD_FRAME', { message: 'Say hello only once.' });
     clearTimeout(this.helloTimer);
     this.helloTimer = undefined;
 
-    const caller = await authenticate(token);
+    const session = await findSession(context, token);
+    const caller = callerOf(session);
     await context.limiter.spend('connect', caller.deviceId, CONNECT_RATE);
     if (this.socket.readyState !== this.socket.OPEN) return;
     this.caller = caller;
+    this.sessionId = session.id;
     await hub
       .attach(caller.deviceId, this.outlet)
       .catch((error: unknown) => this.outlet.close(asRefusal(error, context.log)));

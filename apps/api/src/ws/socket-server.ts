@@ -18,6 +18,8 @@ export function serveSockets(server: Server, services: SocketServices) {
     server,
     path: SOCKET_PATH,
     maxPayload: MAX_SOCKET_MESSAGE_BYTES,
+    // Or pongs would pile up for a peer that pings and never reads.
+    autoPong: false,
   });
 
   // ws repeats the HTTP server's errors, and has answered a socket's own with a close code.
@@ -26,7 +28,8 @@ export function serveSockets(server: Server, services: SocketServices) {
     connections.add(connection);
     socket
       .on('message', (message: Buffer) => connection.onMessage(message))
-      .on('pong', () => (connection.heard = true))
+      .on('ping', (data) => connection.onPing(data))
+      .on('pong', () => connection.onPong())
       .on('error', noop)
       .on('close', () => {
         connections.delete(connection);
@@ -35,11 +38,7 @@ export function serveSockets(server: Server, services: SocketServices) {
   });
 
   const heartbeat = setInterval(() => {
-    for (const connection of connections) {
-      if (connection.heard) connection.socket.ping();
-      else connection.socket.terminate();
-      connection.heard = false;
-    }
+    for (const connection of connections) connection.onHeartbeat();
   }, HEARTBEAT_MS);
 
   return {

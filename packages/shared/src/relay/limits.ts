@@ -8,6 +8,12 @@ export const ENVELOPE_LIFETIME_MS = 7 * DAY_MS;
 /** Holds the longest text, even if every grapheme is a long emoji sequence. */
 export const MAX_CIPHERTEXT_BYTES = 384 * 1024;
 
+/** Holds all the keys of a seat. What never expires must not be a way to store anything larger. */
+export const MAX_LASTING_BYTES = 96 * 1024;
+
+/** What one side of a chat may have waiting for a device: a very busy week, but not a full disk. */
+export const QUEUE_ROOM = { rows: 20_000, bytes: 64 * 1024 * 1024 };
+
 /** Holds the largest ciphertext once for every device of two accounts. */
 export const MAX_SOCKET_MESSAGE_BYTES = 5 * 1024 * 1024;
 

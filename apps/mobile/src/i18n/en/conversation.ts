@@ -138,6 +138,7 @@ export const conversationErrors = {
   BAD_FRAME: 'This could not be sent. Update Waxwing and try again.',
   STALE_DEVICES: 'Their devices have just changed. Try again.',
   OUT_OF_ORDER: 'An earlier message has to be sent first.',
+  QUEUE_FULL: 'Too many messages are waiting for a device that is offline. Try again later.',
   REPLACED: 'The connection was interrupted. Try again.',
   EXPIRED: 'Their phone stayed offline for too long.',
   MESSAGE_GONE: 'That message has been deleted.',

@@ -1,6 +1,6 @@
 import { signalSent, type sendSignal } from '@waxwing/shared/messages/signals';
 import type { z } from 'zod';
-import { contactStateOf } from '../contacts/queries';
+import { contactStateOf } from './queries';
 import type { Caller, Context } from '../context';
 import { deviceIdsOf } from '../users/queries';
 
