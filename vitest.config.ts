@@ -20,7 +20,12 @@ export default defineConfig({
       project('unit', ['{apps,packages}/*/src/**/*.test.ts']),
       project('system', ['test/system/**/*.test.ts']),
       project('browser', ['test/browser/**/*.test.ts'], BUILD_PHONE),
-      project('deployment', ['test/deployment/**/*.test.ts'], BUILD_PHONE),
+      project(
+        'deployment',
+        ['test/deployment/**/*.test.ts'],
+        ['test/deployment/build-server.ts'],
+        BUILD_PHONE,
+      ),
     ],
   },
 });

@@ -33,7 +33,7 @@ export async function runSql<Row extends pg.QueryResultRow>(url: string, stateme
   }
 }
 
-async function createIfMissing(url: string) {
+export async function createIfMissing(url: string) {
   try {
     await runSql(url, 'SELECT');
   } catch (error) {

@@ -3,11 +3,11 @@ import { databaseUrl, prepareDatabase, runSql, siblingUrl } from '@waxwing/dev/d
 import { sql } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 
-/** A migrated database of its own, on the server that DATABASE_URL names. */
-export async function createThrowawayDatabase() {
+/** A database of its own, usually migrated, on the server that DATABASE_URL names. */
+export async function createThrowawayDatabase(create = prepareDatabase) {
   const name = `waxwing_test_${randomBytes(6).toString('hex')}`;
   const url = siblingUrl(databaseUrl(), name);
-  await prepareDatabase(url);
+  await create(url);
   const drop = (how = '') => runSql(siblingUrl(url, 'postgres'), `DROP DATABASE ${name} ${how}`);
   // Force ends a killed server's connections, but fails on autovacuum, which a plain drop stops.
   return { url, drop: () => drop().catch(() => drop('WITH (FORCE)')) };

@@ -14,7 +14,14 @@ interface Options {
   parts?: Partial<ServerParts>;
 }
 
-const AUTH_SECRET = randomBytes(32).toString('hex');
+export const TEST_SETTINGS = {
+  PORT: '0',
+  PEOPLE_PER_ADDRESS: '100000',
+  AUTH_SECRET: randomBytes(32).toString('hex'),
+  SMTP_URL: 'smtp://unused.invalid',
+  MAIL_FROM: 'codes@waxwing.test',
+  CONTACT_EMAIL: 'hello@waxwing.test',
+};
 
 /** Takes the place of both the mail server and the SMS gateway. */
 const courierTo = (inbox: Inbox) => ({
@@ -38,16 +45,7 @@ export async function startTestServer({ settings = {}, parts }: Options = {}) {
   const clock = () => Date.now() + skippedMs;
 
   const server = await startServer(
-    readSettings({
-      DATABASE_URL: database?.url,
-      PORT: '0',
-      PEOPLE_PER_ADDRESS: '100000',
-      AUTH_SECRET,
-      SMTP_URL: 'smtp://unused.invalid',
-      MAIL_FROM: 'codes@waxwing.test',
-      CONTACT_EMAIL: 'hello@waxwing.test',
-      ...settings,
-    }),
+    readSettings({ ...TEST_SETTINGS, DATABASE_URL: database?.url, ...settings }),
     { clock, log: createLog('debug', { write }), mail: courier, sms: courier, ...parts },
   );
 
