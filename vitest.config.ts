@@ -7,6 +7,8 @@ const project = (name: string, include: string[], globalSetup: string[] = []) =>
 
 const BUILD_PHONE = ['test/support/browser/global-setup.ts'];
 
+const CLUSTER_TESTS = 'test/deployment/{cluster,faults}/*.test.ts';
+
 export default defineConfig({
   test: {
     // Generous, because no test measures time and a small machine runs several at once.
@@ -20,12 +22,8 @@ export default defineConfig({
       project('unit', ['{apps,packages}/*/src/**/*.test.ts']),
       project('system', ['test/system/**/*.test.ts']),
       project('browser', ['test/browser/**/*.test.ts'], BUILD_PHONE),
-      project(
-        'deployment',
-        ['test/deployment/**/*.test.ts'],
-        ['test/deployment/build-server.ts'],
-        BUILD_PHONE,
-      ),
+      project('deployment', ['test/deployment/**/*.test.ts', `!${CLUSTER_TESTS}`], BUILD_PHONE),
+      project('cluster', [CLUSTER_TESTS], ['test/deployment/build-server.ts']),
     ],
   },
 });
