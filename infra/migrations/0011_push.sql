@@ -1,5 +1,6 @@
+-- A token lasts only as long as its device is signed in.
 CREATE TABLE push_tokens (
-  device_id uuid PRIMARY KEY REFERENCES devices ON DELETE CASCADE,
+  device_id uuid PRIMARY KEY REFERENCES sessions (device_id) ON DELETE CASCADE,
   address text NOT NULL UNIQUE,
   token jsonb NOT NULL,
   muted_until jsonb NOT NULL

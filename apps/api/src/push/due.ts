@@ -3,7 +3,7 @@ import type { PushToken } from '@waxwing/shared/push/token';
 import { MINUTE_MS, SECOND_MS } from '@waxwing/shared/time';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { isUnmuted } from './tokens';
+import { isUnmuted, mayConnect } from './tokens';
 
 /** A connected device has acked a row by this age. Shorter is prompter, and wakes slow ones. */
 const DIRECT_PATIENCE_MS = 1.5 * SECOND_MS;
@@ -54,7 +54,7 @@ const unannounced = (now: number) => sql`
   FROM news
   JOIN cursors ON cursors.stream_id = news.stream_id AND cursors.seq < news.seq AND until IS NULL
   JOIN push_tokens ON push_tokens.device_id = cursors.device_id
-  JOIN sessions ON sessions.device_id = cursors.device_id AND expires_at > ${now}
+  JOIN sessions ON sessions.device_id = cursors.device_id AND ${mayConnect(now)}
   WHERE (
       news.urgency = 'silent' AND group_size = 0
       OR user_id IS DISTINCT FROM author_id AND ${isUnmuted(sql`chat_id`, sql`sent_at`)}

@@ -1,10 +1,10 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { isAnyOf } from '../db/many';
 import { sessions } from '../db/schema/accounts';
 import { pushTokens } from '../db/schema/push';
 import { sendPush } from './send';
-import { isUnmuted } from './tokens';
+import { isUnmuted, mayConnect } from './tokens';
 
 interface Ring {
   callId: string;
@@ -22,7 +22,7 @@ async function ring(context: Context, { callId, userIds, groupId }: Ring) {
     .where(
       and(
         isAnyOf(sessions.userId, userIds),
-        gt(sessions.expiresAt, now),
+        mayConnect(now),
         groupId ? isUnmuted(groupId, now) : undefined,
       ),
     );

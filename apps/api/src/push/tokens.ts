@@ -1,7 +1,9 @@
 import type { PushRegistration } from '@waxwing/shared/push/endpoints';
 import { and, eq, ne, or, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Caller, Context } from '../context';
+import { sessions } from '../db/schema/accounts';
 import { pushTokens } from '../db/schema/push';
+import { suspensions } from '../db/schema/support';
 
 export async function saveToken(
   { db, transact, pushGateways }: Context,
@@ -29,6 +31,10 @@ export async function saveToken(
   });
   return { reachable: true };
 }
+
+/** A condition on `sessions`: the woken device would be let in. */
+export const mayConnect = (now: number) => sql`${sessions.expiresAt} > ${now}
+  AND NOT EXISTS (SELECT FROM ${suspensions} WHERE ${suspensions.userId} = ${sessions.userId})`;
 
 /** A condition on `push_tokens`. */
 export const isUnmuted = (chatId: SQLWrapper | string, at: SQLWrapper | number) =>

@@ -5,7 +5,7 @@ import axios, { type AxiosResponse } from 'axios';
 import { clamp } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { RequestFilteringHttpsAgent } from 'request-filtering-agent';
-import webPush from 'web-push';
+import { encrypt, getVapidHeaders } from 'web-push';
 import type { Settings } from '../../settings';
 import {
   ANSWER_TIMEOUT_MS,
@@ -47,7 +47,7 @@ function authorizations({ AUTH_SECRET, CONTACT_EMAIL }: WebPushSettings) {
     max: 1000,
     ttl: HOUR_MS,
     memoMethod: (origin) =>
-      webPush.getVapidHeaders(origin, subject, publicKey, privateKey, ENCODING).Authorization,
+      getVapidHeaders(origin, subject, publicKey, privateKey, ENCODING).Authorization,
   });
 }
 
@@ -71,7 +71,7 @@ export function webPushGateway(
 
   return {
     async send({ address, publicKey, authSecret }, message) {
-      const sealed = webPush.encrypt(publicKey, authSecret, JSON.stringify(message), ENCODING);
+      const sealed = encrypt(publicKey, authSecret, JSON.stringify(message), ENCODING);
       const answer = await http.post(address, sealed.cipherText, {
         signal: AbortSignal.timeout(ANSWER_TIMEOUT_MS),
         headers: {

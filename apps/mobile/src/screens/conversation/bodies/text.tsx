@@ -3,8 +3,6 @@ import { Bubble } from '../Bubble';
 import { RichText } from '../RichText';
 import type { BodyProps, MessageType } from './message-type';
 
-export { asOneLine };
-
 function TextBody({ message }: BodyProps<'text'>) {
   return (
     <Bubble message={message}>
