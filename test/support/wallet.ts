@@ -3,5 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { TestServer } from './server';
 
 /** Credits coins as a checked receipt does. */
-export const giveCoins = ({ context }: TestServer, { userId }: { userId: string }, coins: number) =>
-  context.transact((tx) => creditPurchase(context, tx, { key: randomUUID(), userId, coins }));
+export const giveCoins = (
+  { context }: Pick<TestServer, 'context'>,
+  { userId }: { userId: string },
+  coins: number,
+) => context.transact((tx) => creditPurchase(context, tx, { key: randomUUID(), userId, coins }));

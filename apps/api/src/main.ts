@@ -15,6 +15,7 @@ const PAGES = fileURLToPath(new URL('../../backoffice/dist', import.meta.url));
 try {
   const settings = readSettings(process.env);
   const log = createLog(settings.LOG_LEVEL);
+  if (!settings.TURN_URLS) log.warn('TURN_URLS is not set, so no phone can connect a call');
   await migrate(settings.DATABASE_URL, MIGRATIONS);
   const server = await startServer(settings, {
     clock: Date.now,

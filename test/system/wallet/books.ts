@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import type { TestServer } from '../../support/server';
 
 /** Adds the ledger up afresh, and compares it with every table that follows from it. */
-export async function expectBalancedBooks({ db }: TestServer) {
+export async function expectBalancedBooks({ db }: Pick<TestServer, 'db'>) {
   const { rows: faults } = await db.execute(sql`
     WITH entries (owner, account, coins) AS (
       SELECT from_owner, from_account, -coins FROM ledger

@@ -6,12 +6,11 @@ import { claimShare } from '@waxwing/shared/wallet/endpoints';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { chunk, sum, sumBy, uniq } from 'es-toolkit';
 import fc from 'fast-check';
-import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { expect, onTestFinished, test } from 'vitest';
 import { seatOf } from '../../support/groups';
 import { openRawSocket } from '../../support/raw-socket';
+import { startServerProcess } from '../../support/server-process';
 import { holds, ITEMS, presentsIn, startWallets } from './setup';
 
 const SEED = 520;
@@ -42,14 +41,10 @@ const anyMove = fc.record({
 });
 
 async function startDoomedServer() {
-  const { DATABASE_URL, AUTH_SECRET } = context.settings;
-  const child = fork(new URL('doomed-server.ts', import.meta.url), {
-    execArgv: ['--import', 'tsx'],
-    env: { ...process.env, DATABASE_URL, AUTH_SECRET },
-  });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  const [url] = await once(child, 'message');
-  return { url, kill: () => child.kill('SIGKILL') && once(child, 'exit') };
+  const { DATABASE_URL } = context.settings;
+  const doomed = await startServerProcess('source', { DATABASE_URL });
+  onTestFinished(doomed.kill);
+  return doomed;
 }
 
 /** Makes moves as the players, against one of the servers. */

@@ -18,6 +18,9 @@ import { Workload } from './workload';
 
 const HELLO_TIMEOUT_MS = 30 * SECOND_MS;
 
+/** A stranger must not make us parse more than a token. */
+const MAX_HELLO_BYTES = 4096;
+
 const identified = z.object({ id: uuid });
 
 export interface SocketServices {
@@ -49,6 +52,10 @@ export class Connection {
 
   onMessage(message: Buffer) {
     if (this.socket.readyState !== this.socket.OPEN) return;
+    if (!this.caller && message.length > MAX_HELLO_BYTES) {
+      this.outlet.close(new Refusal('TOO_LARGE'));
+      return;
+    }
     const [, parsed] = attempt((): unknown => JSON.parse(message.toString()));
     const frames: unknown[] = Array.isArray(parsed) ? parsed : [parsed];
     if (!this.hear(Math.max(frames.length, 1), message.length)) return;
