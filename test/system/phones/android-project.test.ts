@@ -22,6 +22,16 @@ test('every resource that is referred to exists', () => {
   expect(referred.filter((name) => !defined.includes(name))).toEqual([]);
 });
 
+test('every class of ours that the manifest names exists', () => {
+  const ours = [application, ...application.activity, ...application.service]
+    .filter(({ name }) => name.startsWith('.'))
+    .map(({ name }) => `${name.slice(1).replaceAll('.', '/')}.kt`);
+  expect(ours).toContain('calls/CallActivity.kt');
+  expect(ours.flatMap((file) => findFiles(`${MAIN}/java/app/waxwing`, file))).toHaveLength(
+    ours.length,
+  );
+});
+
 test.each(['cloud-backup', 'device-transfer'])('nothing leaves the phone by %s', (route) => {
   expect(application).toMatchObject({
     allowBackup: 'false',
@@ -35,6 +45,6 @@ test.each(['cloud-backup', 'device-transfer'])('nothing leaves the phone by %s',
 });
 
 test('the app opens waxwing:// links', () => {
-  const filters = application.activity.flatMap((activity) => activity['intent-filter']);
+  const filters = application.activity.flatMap((activity) => activity['intent-filter'] ?? []);
   expect(filters.flatMap(({ data }) => data ?? [])).toEqual([{ scheme: 'waxwing' }]);
 });

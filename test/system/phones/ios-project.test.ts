@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse as parseProject } from '@bacons/xcode/json';
@@ -62,7 +63,20 @@ test("both configurations carry the app's id and version", () => {
   ]);
 });
 
-test('the app opens waxwing:// links and allows no cleartext to the internet', () => {
+test('the app opens waxwing:// links', () => {
   expect(info.CFBundleURLTypes).toMatchObject([{ CFBundleURLSchemes: ['waxwing'] }]);
-  expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+});
+
+test('only a debug build is given an exception from TLS', () => {
+  const { shellScript } = Object.values(objects).find((phase) =>
+    phase.shellScript?.includes('NSAppTransportSecurity'),
+  );
+  const editsFor = (CONFIGURATION) =>
+    execFileSync('/bin/sh', ['-c', `plutil() { echo "$@"; }\n${shellScript}`], {
+      env: { CONFIGURATION },
+      encoding: 'utf8',
+    });
+  expect(info.NSAppTransportSecurity).toBeUndefined();
+  expect(editsFor('Release')).toBe('');
+  expect(editsFor('Debug')).toContain('{"NSAllowsLocalNetworking":true}');
 });

@@ -33,12 +33,13 @@ const xmlParser = new XMLParser({
 /** Every element becomes a list, and attributes lose their `android:` or `tools:` prefix. */
 export const parseXml = (text: string): unknown => xmlParser.parse(text);
 
-/** What CocoaPods and Gradle are told to link. */
-export function autolink() {
+export function runCli(...words: string[]) {
   const cli = path.join(APP, '../../node_modules/react-native/cli.js');
-  const output = execFileSync(process.execPath, [cli, 'config'], { cwd: APP, encoding: 'utf8' });
-  return JSON.parse(output) as Autolinking;
+  return execFileSync(process.execPath, [cli, ...words], { cwd: APP, encoding: 'utf8' });
 }
+
+/** What CocoaPods and Gradle are told to link. */
+export const autolink = () => JSON.parse(runCli('config')) as Autolinking;
 
 /** The text of a library's Android manifests, with those inside the archives that it ships. */
 export function manifestsOf({ root }: LinkedLibrary) {

@@ -4,6 +4,10 @@ import { fromBase64, toBase64 } from '@waxwing/shared/bytes';
 
 export function createFiles(fs: typeof FileSystem): Files {
   const at = (path: string) => `${fs.DocumentDirectoryPath}/${path}`;
+  async function remove(path: string) {
+    if (await fs.exists(at(path))) await fs.unlink(at(path));
+  }
+
   return {
     read: async (path) =>
       (await fs.exists(at(path))) ? fromBase64(await fs.readFile(at(path), 'base64')) : undefined,
@@ -14,11 +18,11 @@ export function createFiles(fs: typeof FileSystem): Files {
         NSURLIsExcludedFromBackupKey: true,
       });
       await fs.writeFile(partial, toBase64(bytes), 'base64');
+      // iOS moves nothing onto a file that exists.
+      await remove(path);
       await fs.moveFile(partial, at(path));
     },
     list: async (folder) => ((await fs.exists(at(folder))) ? fs.readdir(at(folder)) : []),
-    async remove(folder) {
-      if (await fs.exists(at(folder))) await fs.unlink(at(folder));
-    },
+    remove,
   };
 }
