@@ -2,12 +2,12 @@ import { callSessions } from '@waxwing/api/db/schema/calls';
 import { budgetFor } from '@waxwing/client/calls/budget';
 import { expect, test } from 'vitest';
 import { startPhones } from '../../support/browser';
-import { allDecode, flowsOf, gatherGroup } from '../../support/browser/calls';
+import { allDecode, flowsOf, gatherGroup, SLOW_CAMERA } from '../../support/browser/calls';
 import { befriend, type BrowserPerson } from '../../support/browser/people';
 import { reviewScreen } from '../access';
 import { button, choose, message, openChat, send, startChat, words } from '../gestures';
 
-const phones = await startPhones();
+const phones = await startPhones({ flags: [SLOW_CAMERA] });
 const [ana, ben] = await Promise.all([
   phones.signUp('Ana'),
   phones.signUp('Benedikta Oyelaran', {

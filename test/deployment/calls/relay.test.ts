@@ -4,7 +4,14 @@ import { SECOND_MS } from '@waxwing/shared/time';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { button, words } from '../../browser/gestures';
 import { startPhones } from '../../support/browser';
-import { allDecode, flowsOf, hangUp, reaches, startVideoCall } from '../../support/browser/calls';
+import {
+  allDecode,
+  flowsOf,
+  hangUp,
+  reaches,
+  SLOW_CAMERA,
+  startVideoCall,
+} from '../../support/browser/calls';
 import { befriend } from '../../support/browser/people';
 import { ITSELF_AS_PEER, prepareCoturn } from './coturn';
 
@@ -14,7 +21,7 @@ afterAll(coturn.close);
 const phones = await startPhones({
   settings: { TURN_URLS: coturn.urls.tcp, TURN_SECRET: coturn.secret },
   // The relay's certificate is signed by nobody.
-  flags: ['--ignore-certificate-errors'],
+  flags: ['--ignore-certificate-errors', SLOW_CAMERA],
 });
 const [ana, ben] = await Promise.all([phones.signUp('Ana'), phones.signUp('Ben')]);
 await befriend(ana, ben);

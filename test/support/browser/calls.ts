@@ -3,6 +3,9 @@ import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import type { BrowserPerson } from './people';
 import type { BrowserPhone } from './phone';
 
+/** A flag for Chromium that spares a small machine three quarters of the encoding. */
+export const SLOW_CAMERA = '--use-fake-device-for-media-stream=fps=5';
+
 interface Report {
   id: string;
   type: string;

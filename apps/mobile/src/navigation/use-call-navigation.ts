@@ -21,7 +21,10 @@ export function useCallNavigation(navigation: ReturnType<typeof useLinkNavigatio
   });
 
   useEffect(() => {
-    if (!liveId) return explain();
+    if (!liveId) {
+      explain();
+      return;
+    }
     Keyboard.dismiss();
     closePrompt();
     stopPlaying();

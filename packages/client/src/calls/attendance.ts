@@ -127,7 +127,7 @@ export class Attendance {
   private async checkStanding() {
     const { chat } = this.call;
     const standing = await myStanding(this.context, chat);
-    if (!standing && this.mesh) return this.end(chat.kind === 'group' ? 'removed' : 'completed');
+    if (!standing && this.mesh) this.end(chat.kind === 'group' ? 'removed' : 'completed');
     const { mutedUntil = 0 } = standing ?? {};
     const isMuted = this.context.now() < mutedUntil;
     this.update({ mutedUntil: isMuted ? mutedUntil : undefined });

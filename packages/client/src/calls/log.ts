@@ -27,7 +27,10 @@ export function keepCallLog(
   handlers.onEvent(callLogged, async (tx, call, { sentAt }) => {
     const { id, chat, ending } = call;
     tx.afterCommit(() => onLogged(call));
-    if (!ending) return tx.put(liveCalls, call);
+    if (!ending) {
+      tx.put(liveCalls, call);
+      return;
+    }
 
     await forget(tx, call);
     const me =

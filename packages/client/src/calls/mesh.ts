@@ -111,14 +111,17 @@ export class Mesh {
 
   private async review(leg: Leg, offers: boolean) {
     const standing = await vet(this.context, this.place.chat, leg);
-    if (!standing) return this.drop(leg.id);
+    const isRenamed = (this.byLeg.get(leg.id) ?? leg).member !== leg.member;
+    if (!standing || isRenamed) {
+      this.drop(leg.id);
+      return;
+    }
     const line = await this.lineTo(leg);
     if (this.closed) return;
 
     const { now, inBackground } = this.context;
     const host = { now, inBackground, onChange: this.onChange, connect: this.connect };
     const link = this.byLeg.get(leg.id) ?? new Link(host, line, leg.member, offers);
-    if (link.member !== leg.member) return this.drop(leg.id);
     this.byLeg.set(leg.id, link);
     link.mutedUntil = standing.mutedUntil ?? 0;
     link.dialler.dialIfDue();

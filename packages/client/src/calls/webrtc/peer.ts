@@ -39,7 +39,10 @@ export class WebRtcPeer implements Peer {
     listener: PeerListener,
   ) {
     const connection = engine.connect(configuration, (feed) => {
-      if (this.closed) return feed.release();
+      if (this.closed) {
+        feed.release();
+        return;
+      }
       this.received.push(feed);
       this.setAudible(this.audible);
       if (feed.track.kind === 'video') listener.onPicture(feed.picture);
