@@ -2,7 +2,8 @@
 -- and is kept only so that a wipe can find it.
 CREATE TABLE attachments (
   id uuid PRIMARY KEY,
-  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- Null for what a deleted account sent to a group.
+  owner_id uuid REFERENCES users ON DELETE CASCADE,
   conversation_id uuid NOT NULL,
   part_count integer NOT NULL,
   created_at bigint NOT NULL

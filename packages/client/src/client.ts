@@ -5,6 +5,7 @@ import { applyForLink, withdraw } from './account/applying';
 import { followLink } from './account/follow-link';
 import { settleIn } from './account/inheriting';
 import { closeAccount, signOut } from './account/leaving';
+import { randomId } from './account/random-id';
 import type { SessionContext } from './account/session';
 import {
   askForCode,
@@ -34,6 +35,7 @@ export function createClient(parts: ClientParts) {
     http: createHttp(parts),
     onExpired: (session) => void expire(context, machine, session).catch(reportFault),
   };
+  const askerId = randomId(parts.primitives);
   void start(context, machine);
   void followLink(context, machine);
 
@@ -60,9 +62,9 @@ export function createClient(parts: ClientParts) {
 
   return {
     state: machine.state,
-    requestCode: (typedAddress: string) => askForCode(context, typedAddress),
-    verifyCode: (typedAddress: string, typedCode: string) =>
-      machine.from(['signedOut'], () => checkCode(context, typedAddress, typedCode)),
+    requestCode: (address: string) => askForCode(context, { address, askerId }),
+    verifyCode: (address: string, code: string) =>
+      machine.from(['signedOut'], () => checkCode(context, { address, askerId, code })),
     switchAccount: () =>
       machine
         .from(['otherAccount'], ({ verified }) => installAndRegister(context, verified))

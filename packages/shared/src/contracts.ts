@@ -56,6 +56,9 @@ export type Answer<Output extends z.ZodType> = Eventually<
 
 export const DEFAULT_MAX_BODY_BYTES = 16 * 1024;
 
+/** Holds a rekey of the largest group, at three values a seal. */
+export const MAX_BODY_VALUES = 40_000;
+
 export const BINARY_CONTENT_TYPE = 'application/octet-stream';
 
 export const defineEndpoint = <Input extends z.ZodType, Output extends z.ZodType>(

@@ -35,6 +35,23 @@ export const base64UpTo = (maxBytes: number) => base64Between(0, maxBytes);
 
 export const base64Of = (bytes: number) => base64Between(bytes, bytes);
 
+/** Far deeper than anything of ours, and far too shallow to overflow a stack. */
+export const MAX_NESTING = 32;
+
+const isContainer = (value: unknown): value is object =>
+  typeof value === 'object' && value !== null && !ArrayBuffer.isView(value);
+
+/** Goes before a schema, which would otherwise take the time to fault each of a million values. */
+export const valuesUpTo = (maxValues: number) =>
+  z.unknown().refine((whole) => {
+    let counted = 0;
+    const fits = (value: unknown, depth: number): boolean =>
+      ++counted <= maxValues &&
+      (!isContainer(value) ||
+        (depth < MAX_NESTING && Object.values(value).every((inner) => fits(inner, depth + 1))));
+    return fits(whole, 0);
+  }, `Expected at most ${maxValues} values, nested at most ${MAX_NESTING} deep`);
+
 export const bytesUpTo = (maxBytes: number) =>
   z.custom<Uint8Array>(
     (value) => value instanceof Uint8Array && value.length > 0 && value.length <= maxBytes,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { signInCodes } from '@waxwing/api/db/schema/accounts';
 import {
   CODE_LIFETIME_MS,
-  HOURLY_CODES_PER_ADDRESS,
+  HOURLY_CODES_PER_NETWORK,
   MAX_CODE_GUESSES,
 } from '@waxwing/shared/accounts/limits';
 import { countBy, range } from 'es-toolkit';
@@ -67,7 +67,7 @@ describe('an address', () => {
 
   it('gets a limited number of codes, however it is spelled', async () => {
     const address = newAddress();
-    await Promise.all(range(HOURLY_CODES_PER_ADDRESS.count).map(() => codeFor(address)));
+    await Promise.all(range(HOURLY_CODES_PER_NETWORK.count).map(() => codeFor(address)));
     expect(await ask('POST /auth/request-code', { address: address.toUpperCase() })).toMatchObject({
       code: 'RATE_LIMITED',
       retryAfterMs: expect.any(Number),

@@ -4,7 +4,8 @@ import {
   CODE_DIGITS,
   CODE_LIFETIME_MS,
   DAILY_CODES_PER_ADDRESS,
-  HOURLY_CODES_PER_ADDRESS,
+  DAILY_CODES_PER_NETWORK,
+  HOURLY_CODES_PER_NETWORK,
   MAX_CODE_GUESSES,
 } from '@waxwing/shared/accounts/limits';
 import { Refusal, type ErrorCode } from '@waxwing/shared/errors';
@@ -15,15 +16,33 @@ import { signInCodes } from '../db/schema/accounts';
 /** A code opens only what it was asked for, so that one given away for less cannot do more. */
 export type CodePurpose = 'sign-in' | 'back office' | 'deletion';
 
+/** Holds one code at a time. */
+interface Slot {
+  purpose: CodePurpose;
+  address: Address;
+  askerId?: string;
+}
+
 /** Keyed, because a plain hash of six digits or of a phone number is undone by trying them all. */
 const digest = ({ settings }: Context, ...parts: string[]) =>
   createHmac('sha256', settings.AUTH_SECRET).update(JSON.stringify(parts)).digest('base64');
 
-/** Makes a code that replaces any earlier one for the address and purpose. */
-export async function issueCode(context: Context, purpose: CodePurpose, address: Address) {
-  const addressHash = digest(context, 'address', address.value);
-  await context.limiter.spend('hourly codes', addressHash, HOURLY_CODES_PER_ADDRESS);
-  await context.limiter.spend('daily codes', addressHash, DAILY_CODES_PER_ADDRESS);
+const keyOf = (context: Context, { purpose, address, askerId = '' }: Slot) =>
+  digest(context, purpose, address.value, askerId);
+
+/** The network's share comes first, so that what it is refused costs the address nothing. */
+async function countCode(context: Context, address: Address, network: string) {
+  const { limiter } = context;
+  const fromNetwork = digest(context, 'address', address.value, network);
+  await limiter.spend('hourly codes', fromNetwork, HOURLY_CODES_PER_NETWORK);
+  await limiter.spend('daily codes', fromNetwork, DAILY_CODES_PER_NETWORK);
+  const fromAnywhere = digest(context, 'address', address.value);
+  await limiter.spend('all codes', fromAnywhere, DAILY_CODES_PER_ADDRESS);
+}
+
+export async function issueCode(context: Context, slot: Slot, network: string) {
+  const { address } = slot;
+  await countCode(context, address, network);
 
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
   const fresh = {
@@ -34,19 +53,14 @@ export async function issueCode(context: Context, purpose: CodePurpose, address:
   };
   await context.db
     .insert(signInCodes)
-    .values({ addressHash: digest(context, purpose, address.value), ...fresh })
+    .values({ addressHash: keyOf(context, slot), ...fresh })
     .onConflictDoUpdate({ target: signInCodes.addressHash, set: fresh });
   return code;
 }
 
-export async function spendCode(
-  context: Context,
-  purpose: CodePurpose,
-  address: Address,
-  code: string,
-  attemptId: string,
-) {
-  const ofAddress = eq(signInCodes.addressHash, digest(context, purpose, address.value));
+export async function spendCode(context: Context, slot: Slot, code: string, attemptId: string) {
+  const { address } = slot;
+  const ofAddress = eq(signInCodes.addressHash, keyOf(context, slot));
 
   // The fault is thrown after the commit, or a wrong guess would be rolled back uncounted.
   const fault = await context.transact(async (tx): Promise<ErrorCode | undefined> => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { parseAddress } from '@waxwing/shared/accounts/address';
-import type { Verified } from '@waxwing/shared/accounts/endpoints';
+import type { CodeRequest, Verified } from '@waxwing/shared/accounts/endpoints';
 import { parseCode } from '@waxwing/shared/accounts/typed';
 import { Refusal } from '@waxwing/shared/errors';
 import { eq } from 'drizzle-orm';
@@ -11,8 +11,9 @@ import { issueCode, spendCode, type CodePurpose } from './codes';
 import { courierFor, type Couriers } from './delivery';
 import { startSession } from './sessions';
 
-interface CodeAttempt {
-  address: string;
+export type Asking = CodeRequest & { network: string };
+
+interface CodeAttempt extends CodeRequest {
   code: string;
   attemptId?: string;
 }
@@ -22,11 +23,11 @@ export async function sendCode(
   context: Context,
   couriers: Couriers,
   purpose: CodePurpose,
-  typedAddress: string,
+  { address: typedAddress, askerId, network }: Asking,
 ) {
   const address = parseAddress(typedAddress);
   const deliver = courierFor(couriers, purpose, address);
-  const code = await issueCode(context, purpose, address);
+  const code = await issueCode(context, { purpose, address, askerId }, network);
   try {
     await deliver(code);
   } catch (error) {
@@ -39,9 +40,9 @@ export async function sendCode(
 
 /** Spends the code, and answers with the address that it shows the caller to hold. */
 export async function proveAddress(context: Context, purpose: CodePurpose, attempt: CodeAttempt) {
-  const { code, attemptId = randomUUID() } = attempt;
+  const { code, askerId, attemptId = randomUUID() } = attempt;
   const address = parseAddress(attempt.address);
-  await spendCode(context, purpose, address, parseCode(code), attemptId);
+  await spendCode(context, { purpose, address, askerId }, parseCode(code), attemptId);
   return address;
 }
 

@@ -1,8 +1,9 @@
 import { ATTACHMENT_LIFETIME_MS } from '@waxwing/shared/media/limits';
 import { MINUTE_MS } from '@waxwing/shared/time';
-import { and, eq, exists, inArray, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/connection';
+import { groups } from '../db/schema/groups';
 import { attachments } from '../db/schema/media';
 import { acks } from '../db/schema/relay';
 import type { Job } from '../jobs';
@@ -18,7 +19,7 @@ async function dropSent(db: Database, which: SQL | undefined) {
     .select()
     .from(acks)
     .where(and(eq(acks.senderId, attachments.ownerId), eq(acks.id, attachments.id)));
-  await db.delete(attachments).where(and(which, exists(itsAck)));
+  await db.delete(attachments).where(and(which, or(exists(itsAck), isNull(attachments.ownerId))));
 }
 
 const wentFrom = (senderId: string, recipientId: string) =>
@@ -29,6 +30,15 @@ export const dropAttachmentsBetween = (db: Database, oneId: string, otherId: str
 
 export const dropGroupAttachments = (db: Database, groupId: string) =>
   dropSent(db, eq(attachments.conversationId, groupId));
+
+/** An anonymous image that vanished with an account would show whose it was. */
+export async function disownGroupAttachments(db: Database, userId: string) {
+  const itsGroup = db.select().from(groups).where(eq(groups.id, attachments.conversationId));
+  await db
+    .update(attachments)
+    .set({ ownerId: null })
+    .where(and(eq(attachments.ownerId, userId), exists(itsGroup)));
+}
 
 async function dropExpired({ db, clock }: Context) {
   const dueBeforeNextSweep = db

@@ -6,7 +6,9 @@ import type { Context } from '../context';
 import type { Router } from './router';
 
 export function serveAuth(router: Router, context: Context, couriers: Couriers) {
-  router.anyone(requestCode, ({ address }) => sendCode(context, couriers, 'sign-in', address));
+  router.anyone(requestCode, (input, visitor) =>
+    sendCode(context, couriers, 'sign-in', { ...input, ...visitor }),
+  );
   router.anyone(verifyCode, (input) => signIn(context, input));
   router.anyone(refreshTokens, (input) => rotateSession(context, input));
 }

@@ -17,8 +17,8 @@ import { changeTicket, countOpen } from '../support/tickets';
 import { bearerTokenOf, routeOf, type Router } from './router';
 
 export function serveOperators(router: Router, context: Context, couriers: Couriers) {
-  router.anyone(endpoints.requestOperatorCode, ({ address }) =>
-    sendOperatorCode(context, couriers, address),
+  router.anyone(endpoints.requestOperatorCode, (input, visitor) =>
+    sendOperatorCode(context, couriers, { ...input, ...visitor }),
   );
   router.anyone(endpoints.startOperatorSession, (entered) => signOperatorIn(context, entered));
 

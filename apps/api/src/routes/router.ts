@@ -1,20 +1,27 @@
 import {
   DEFAULT_MAX_BODY_BYTES,
+  MAX_BODY_VALUES,
   type Answer,
   type Endpoint,
   type Rate,
 } from '@waxwing/shared/contracts';
 import { Refusal } from '@waxwing/shared/errors';
+import { valuesUpTo } from '@waxwing/shared/fields';
+import { isPlainObject } from 'es-toolkit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Caller, Context } from '../context';
 import { parseOrRefuse } from '../refusals';
+import { networkOf } from './network';
+
+/** An object, because a text or a list would spread into a field for each of its parts. */
+const anyBody = valuesUpTo(MAX_BODY_VALUES).refine(isPlainObject, 'Expected an object');
 
 /** Finds out who is asking and counts the request against their rate, or refuses. */
 export type Guard<Who> = (request: FastifyRequest, rate: Rate) => Promise<Who>;
 
 export interface Visitor {
-  ip: string;
+  network: string;
 }
 
 export type Router = ReturnType<typeof createRouter>;
@@ -35,8 +42,9 @@ export function createRouter(
 ) {
   const admitAnyone: Guard<Visitor> = async (request, rate) => {
     const count = rate.count * settings.PEOPLE_PER_ADDRESS;
-    await limiter.spend(routeOf(request), request.ip, { ...rate, count });
-    return { ip: request.ip };
+    const network = networkOf(request.ip);
+    await limiter.spend(routeOf(request), network, { ...rate, count });
+    return { network };
   };
 
   const admitDevice: Guard<Caller> = async (request, rate) => {
@@ -59,7 +67,8 @@ export function createRouter(
         onRequest: async (request) =>
           request.setDecorator('who', await guard(request, endpoint.rate)),
         handler: async (request) => {
-          const fields = Object.assign({}, request.query, request.body, request.params);
+          const body = parseOrRefuse(anyBody, request.body ?? {});
+          const fields = Object.assign({}, request.query, body, request.params);
           const input = parseOrRefuse(endpoint.input, fields);
           const output = await answer(input, request.getDecorator<Who>('who'));
           return endpoint.output.parse(output ?? {});

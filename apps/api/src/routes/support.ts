@@ -18,8 +18,8 @@ export function serveSupport(router: Router, context: Context, couriers: Courier
   router.device(sendReport, (report, caller) => saveReport(context, caller, report));
 
   router.anyone(getContactAddress, () => ({ email: context.settings.CONTACT_EMAIL }));
-  router.anyone(requestDeletionCode, ({ address }) =>
-    sendCode(context, couriers, 'deletion', address),
+  router.anyone(requestDeletionCode, (input, visitor) =>
+    sendCode(context, couriers, 'deletion', { ...input, ...visitor }),
   );
   router.anyone(deleteAccountByCode, (entered) => eraseByCode(context, entered));
 }

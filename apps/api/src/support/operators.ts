@@ -5,7 +5,7 @@ import type { EnteredCode } from '@waxwing/shared/support/endpoints';
 import { OPERATOR_SESSION_LIFETIME_MS } from '@waxwing/shared/support/limits';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Couriers } from '../auth/delivery';
-import { proveAddress, sendCode } from '../auth/sign-in';
+import { proveAddress, sendCode, type Asking } from '../auth/sign-in';
 import type { Context } from '../context';
 import { operatorSessions } from '../db/schema/support';
 import { record, type Operator } from './audit';
@@ -17,9 +17,9 @@ const isOperator = ({ settings }: Context, email: string) =>
   settings.OPERATOR_EMAILS.includes(email);
 
 /** Any address gets its code, so that only its holder can learn whether it is an operator's. */
-export async function sendOperatorCode(context: Context, couriers: Couriers, typed: string) {
-  if (parseAddress(typed).kind !== 'email') throw new Refusal('BAD_EMAIL');
-  await sendCode(context, couriers, 'back office', typed);
+export async function sendOperatorCode(context: Context, couriers: Couriers, asking: Asking) {
+  if (parseAddress(asking.address).kind !== 'email') throw new Refusal('BAD_EMAIL');
+  await sendCode(context, couriers, 'back office', asking);
 }
 
 export async function signOperatorIn(context: Context, entered: EnteredCode) {

@@ -7,6 +7,7 @@ import type { Caller, Context } from '../context';
 import { devices, users } from '../db/schema/accounts';
 import { acks } from '../db/schema/relay';
 import { forgetMember } from '../groups/forget-member';
+import { disownGroupAttachments } from '../media/discard';
 import { primitives } from '../primitives';
 import { closeDevices } from '../relay/discard';
 import { deviceIdsOf, lockUser, watcherDeviceIds } from './queries';
@@ -19,6 +20,7 @@ export function eraseAccount(context: Context, userId: string) {
   return context.transact(async (tx) => {
     await lockUser(tx, userId);
     await forgetMember(context, tx, userId);
+    await disownGroupAttachments(tx, userId);
     await closeDevices(context, tx, await deviceIdsOf(tx, [userId]));
     const watchers = await watcherDeviceIds(tx, userId);
     await context.relay.append(tx, watchers, contactChanged, { userId, contact: null });

@@ -1,3 +1,4 @@
+import type { CodeRequest } from '@waxwing/shared/accounts/endpoints';
 import type { EnteredCode } from '@waxwing/shared/support/endpoints';
 import { useState } from 'react';
 import { Form } from './Form';
@@ -6,16 +7,17 @@ interface CodeStepsProps {
   addressLabel: string;
   action: string;
   destructive?: boolean;
-  sendCode: (address: string) => Promise<unknown>;
+  sendCode: (request: CodeRequest) => Promise<unknown>;
   onCode: (entered: EnteredCode) => Promise<unknown>;
 }
 
 /** Asks for an address, then for the code that was sent to it. */
 export function CodeSteps({ addressLabel, action, destructive, sendCode, onCode }: CodeStepsProps) {
   const [{ address, isSent }, setStep] = useState({ address: '', isSent: false });
+  const [askerId] = useState(() => crypto.randomUUID());
 
   async function send(typed: string) {
-    await sendCode(typed);
+    await sendCode({ address: typed, askerId });
     setStep({ address: typed, isSent: true });
   }
 
@@ -46,7 +48,7 @@ export function CodeSteps({ addressLabel, action, destructive, sendCode, onCode 
         label="Code"
         inputMode="numeric"
         autoComplete="one-time-code"
-        onSubmit={(code) => onCode({ address, code })}
+        onSubmit={(code) => onCode({ address, askerId, code })}
       >
         {(busy) => (
           <>

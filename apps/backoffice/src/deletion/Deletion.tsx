@@ -11,7 +11,7 @@ export function Deletion() {
         destructive
         addressLabel="Phone number or e-mail"
         action="Delete for good"
-        sendCode={(address) => call(requestDeletionCode, { address })}
+        sendCode={(request) => call(requestDeletionCode, request)}
         onCode={(entered) => call(deleteAccountByCode, entered).then(setOutcome)}
       />
     );

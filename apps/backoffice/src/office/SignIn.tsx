@@ -14,7 +14,7 @@ export function SignIn() {
       <CodeSteps
         addressLabel="E-mail"
         action="Sign in"
-        sendCode={(address) => call(requestOperatorCode, { address })}
+        sendCode={(request) => call(requestOperatorCode, request)}
         onCode={async (entered) =>
           useSession.setState({ session: await call(startOperatorSession, entered) })
         }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { handoverSlot } from '@waxwing/client/devices/giving';
 import { deviceNames } from '@waxwing/client/devices/names';
-import { pins } from '@waxwing/client/devices/pins';
+import { linkedElsewhere, pins } from '@waxwing/client/devices/pins';
 import { useMessenger } from '../hooks/services';
 import { useLocalQuery } from '../hooks/use-local-query';
 
@@ -11,6 +11,13 @@ export const useOwnDevices = () =>
     shelves: [pins, deviceNames],
     read: ({ ownDevices }) => ownDevices.list(),
   });
+
+export const useNewlyLinkedCount = () =>
+  useLocalQuery({
+    key: ['newly-linked'],
+    shelves: [linkedElsewhere],
+    read: ({ ownDevices }) => ownDevices.countNewlyLinked(),
+  }).data;
 
 /** By device. Only the server knows, so offline there is none. */
 export function useLastSeen(deviceIds: string[]) {

@@ -5,6 +5,7 @@ import {
   registerDevice,
   requestCode,
   verifyCode,
+  type CodeRequest,
   type Verified,
 } from '@waxwing/shared/accounts/endpoints';
 import { parseCode } from '@waxwing/shared/accounts/typed';
@@ -17,19 +18,22 @@ import { AccountSession, type SessionContext } from './session';
 import { openSession } from './signed-in';
 import type { Attempt, ClientState } from './state';
 
-export async function askForCode({ http }: SessionContext, typedAddress: string): Promise<Address> {
-  const address = parseAddress(typedAddress);
-  await http.send(requestCode, { address: address.value });
+export async function askForCode({ http }: SessionContext, typed: CodeRequest): Promise<Address> {
+  const address = parseAddress(typed.address);
+  await http.send(requestCode, { ...typed, address: address.value });
   return address;
 }
 
 export async function checkCode(
   context: SessionContext,
-  typedAddress: string,
-  typedCode: string,
+  typed: CodeRequest & { code: string },
 ): Promise<ClientState> {
   const { parts, http } = context;
-  const input = { address: parseAddress(typedAddress).value, code: parseCode(typedCode) };
+  const input = {
+    ...typed,
+    address: parseAddress(typed.address).value,
+    code: parseCode(typed.code),
+  };
   // Read first, so that a locked keychain does not waste the code.
   const installation = await loadInstallation(parts);
   const verified = await http.send(verifyCode, { ...input, attemptId: randomId(parts.primitives) });

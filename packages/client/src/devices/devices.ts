@@ -19,7 +19,14 @@ import { memoize } from 'es-toolkit';
 import { acquaintances } from '../contacts/shelf';
 import type { Core } from '../core';
 import type { Transaction } from '../store/transaction';
-import { readFormerDevices, readOwnChain, readPin, stalePins, writePin } from './pins';
+import {
+  linkedElsewhere,
+  readFormerDevices,
+  readOwnChain,
+  readPin,
+  stalePins,
+  writePin,
+} from './pins';
 
 /** Our reading of the server's clock may lag the times that it puts on envelopes. */
 const CLOCK_SLACK_MS = MINUTE_MS;
@@ -146,6 +153,9 @@ export class Devices {
 
     await store.write(async (tx) => {
       if (change === 'replaced') await this.announceChange(tx, userId, changedAt);
+      if (userId === identity.userId && before) {
+        for (const { id } of chain.devices) if (!isListed(before, id)) tx.put(linkedElsewhere, id);
+      }
       await this.pin(tx, userId, chain);
     });
     return chain;

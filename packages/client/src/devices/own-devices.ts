@@ -16,6 +16,7 @@ import { STORE_FORMAT } from '../store/migrations';
 import type { Devices } from './devices';
 import { handoverSlot, handOverWhenLinked, pledgeSlot } from './giving';
 import { asDeviceName, deviceNames, hearNames, shareNames } from './names';
+import { linkedElsewhere } from './pins';
 
 /** A device that waits to be linked, and that showed this code. */
 export type Applicant = LinkOffer & { code: Uint8Array };
@@ -98,6 +99,10 @@ export function createOwnDevices(core: Core, devices: Devices, groups: Groups) {
       const names = await store.getMany(deviceNames, ids);
       return ids.map((id) => ({ id, isThis: id === identity.deviceId, name: names.get(id)?.name }));
     },
+    /** Those that another device has linked since I last took note, even if they are gone again. */
+    countNewlyLinked: () => store.count(linkedElsewhere),
+    noteNewlyLinked: () => store.write((tx) => tx.clear(linkedElsewhere)),
+
     lastSeen: async () => (await api.call(getDeviceActivity, {})).lastSeenAt,
 
     findApplicant: (typedCode: string) => findApplicant(core, typedCode),

@@ -38,6 +38,9 @@ export const departures: Shelf<{ deviceId: string; noticedAt: number }> = {
   rankOf: ({ noticedAt }) => noticedAt,
 };
 
+/** Devices that another of mine has linked, until I have taken note. */
+export const linkedElsewhere: Shelf<string> = { name: 'linked-elsewhere', keyOf: (id) => id };
+
 const loadDevice = ({ id, signingKey, agreementKey }: StoredDevice): PublicDevice => ({
   id,
   signingKey: fromBase64(signingKey),

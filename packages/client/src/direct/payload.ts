@@ -1,5 +1,5 @@
 import { bytes, bytesOf, HASH_BYTES } from '@waxwing/crypto/encoding';
-import { uuid } from '@waxwing/shared/fields';
+import { uuid, valuesUpTo } from '@waxwing/shared/fields';
 import type { EnvelopeKind } from '@waxwing/shared/relay/frames';
 import { z } from 'zod';
 
@@ -20,7 +20,7 @@ export const payload = z.object({
   /** The hash of each account's newest device list, as the sender knows it. */
   fromList: bytesOf(HASH_BYTES),
   toList: bytesOf(HASH_BYTES),
-  body,
+  body: valuesUpTo(2 * MAX_UNOPENED_IDS).pipe(body),
 });
 export type Payload = z.infer<typeof payload>;
 

@@ -1,6 +1,8 @@
 import { CryptoError } from '@waxwing/crypto/errors';
 import { fromUtf8 } from '@waxwing/shared/bytes';
 import type { StreamEvent } from '@waxwing/shared/contracts';
+import { valuesUpTo } from '@waxwing/shared/fields';
+import { MAX_CONTENT_VALUES } from '@waxwing/shared/messages/limits';
 import type { EventFrame, GapFrame } from '@waxwing/shared/relay/frames';
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
@@ -15,7 +17,8 @@ type Handler<Value, Source> = (
 
 export type ContentSchema = z.ZodObject<{ type: z.ZodLiteral<string> }>;
 
-const anyContent = z.looseObject({ type: z.string() });
+/** Unknown content is stored whole, and one too deep to serialise would stop its stream for good. */
+const anyContent = valuesUpTo(MAX_CONTENT_VALUES).pipe(z.looseObject({ type: z.string() }));
 
 function parse<Schema extends z.ZodType>(schema: Schema, value: unknown) {
   const parsed = schema.safeParse(value);

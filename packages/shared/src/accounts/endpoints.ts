@@ -9,10 +9,17 @@ import { typedText } from './typed';
 export const tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokens>;
 
+export const codeRequest = z.object({
+  address: typedText,
+  /** Random, and sent again with the code, so that nobody else can replace it or guess at it. */
+  askerId: uuid.optional(),
+});
+export type CodeRequest = z.infer<typeof codeRequest>;
+
 export const requestCode = defineEndpoint({
   method: 'POST',
   path: '/auth/request-code',
-  input: z.object({ address: typedText }),
+  input: codeRequest,
   output: nothing,
   rate: { count: 20, perMs: HOUR_MS },
 });
@@ -21,8 +28,7 @@ export const requestCode = defineEndpoint({
 export const verifyCode = defineEndpoint({
   method: 'POST',
   path: '/auth/verify',
-  input: z.object({
-    address: typedText,
+  input: codeRequest.extend({
     code: typedText,
     /** Random. A repeat after a lost answer carries the same, and is no second use of the code. */
     attemptId: uuid.optional(),

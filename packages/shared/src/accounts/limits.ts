@@ -6,11 +6,14 @@ export const CODE_DIGITS = 6;
 /** Long enough for slow mail. */
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 
-/** With the daily rate below, a day of guessing succeeds once in 20,000. */
+/** With `DAILY_CODES_PER_ADDRESS`, a day of guessing succeeds once in 10,000. */
 export const MAX_CODE_GUESSES = 5;
 
-export const HOURLY_CODES_PER_ADDRESS: Rate = { count: 5, perMs: HOUR_MS };
-export const DAILY_CODES_PER_ADDRESS: Rate = { count: 10, perMs: DAY_MS };
+// For one address. They leave its owner most of its codes, whatever a stranger asks for.
+export const HOURLY_CODES_PER_NETWORK: Rate = { count: 5, perMs: HOUR_MS };
+export const DAILY_CODES_PER_NETWORK: Rate = { count: 8, perMs: DAY_MS };
+
+export const DAILY_CODES_PER_ADDRESS: Rate = { count: 20, perMs: DAY_MS };
 
 /** Bounds the use of a leaked token, at the cost of one refresh in each such span. */
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { requestCode, verifyCode } from '../accounts/endpoints';
+import { codeRequest, requestCode, verifyCode } from '../accounts/endpoints';
 import { typedText } from '../accounts/typed';
 import { defineEndpoint, type Rate } from '../contracts';
 import { base64UpTo, nothing, uuid } from '../fields';
@@ -48,7 +48,7 @@ export const sendReport = defineEndpoint({
 });
 export type NewReport = z.infer<typeof sendReport.input>;
 
-export const enteredCode = z.object({ address: typedText, code: typedText });
+export const enteredCode = codeRequest.extend({ code: typedText });
 export type EnteredCode = z.infer<typeof enteredCode>;
 
 export const requestDeletionCode = defineEndpoint({

@@ -3,7 +3,7 @@ import { bytea, wholeNumber } from './columns';
 
 export const attachments = pgTable('attachments', {
   id: uuid('id').primaryKey(),
-  ownerId: uuid('owner_id').notNull(),
+  ownerId: uuid('owner_id'),
   conversationId: uuid('conversation_id').notNull(),
   partCount: integer('part_count').notNull(),
   createdAt: wholeNumber('created_at').notNull(),

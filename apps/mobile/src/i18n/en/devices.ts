@@ -30,6 +30,14 @@ export const devices = {
     linked: '{{name}} is linked',
   },
 
+  newlyLinked: {
+    title_one: 'A new device was linked',
+    title_other: '{{count}} new devices were linked',
+    message: 'A linked device can read your chats. If this was not you, remove it now.',
+    review: 'Review devices',
+    dismiss: 'That was me',
+  },
+
   applying: {
     title: 'Enter this code on your other device',
     where: 'There, open Me → Settings → Devices → Link a device.',

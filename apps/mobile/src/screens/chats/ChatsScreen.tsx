@@ -10,6 +10,7 @@ import { useNow } from '../../hooks/use-now';
 import { CHAT_PAGE_SIZE, useConversations } from '../../queries/conversations';
 import { showMenu } from '../../store/prompt';
 import { size, space } from '../../theme/tokens';
+import { NewDeviceCallout } from '../devices/NewDeviceCallout';
 import { PendingJoins } from '../groups/joining/PendingJoins';
 import { FirstObstacle } from '../notifications/ObstacleCallout';
 import { ChatRow } from './ChatRow';
@@ -42,6 +43,7 @@ export function ChatsScreen() {
 function Notices({ hasChats }: { hasChats: boolean }) {
   return (
     <>
+      <NewDeviceCallout />
       {hasChats && <FirstObstacle />}
       <PendingJoins />
     </>
