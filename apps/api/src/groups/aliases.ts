@@ -50,7 +50,7 @@ export async function drawAlias(
   };
 }
 
-/** The answer is the same whether or not the author is already muted, or still a member. */
+/** The answer is the same whether the author is already muted, has left or has been deleted. */
 export async function muteAlias(
   { db, clock }: Context,
   caller: Caller,
@@ -58,6 +58,7 @@ export async function muteAlias(
 ) {
   const { groupId, alias, sentAt, durationMs } = mute;
   await requireAdmin(db, groupId, caller);
+  if (dayOf(sentAt) <= dayOf(clock()) - ALIAS_LIFETIME_DAYS) throw new Refusal('ALIAS_EXPIRED');
   const [author] = await db
     .select({ userId: groupAliases.userId })
     .from(groupAliases)
@@ -68,7 +69,7 @@ export async function muteAlias(
         lte(groupAliases.day, dayOf(Math.min(sentAt, clock()))),
       ),
     );
-  if (!author) throw new Refusal('ALIAS_EXPIRED');
+  if (!author) return;
   await db
     .update(groupMembers)
     .set({
