@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { PromptHost } from './components/PromptHost';
 import { ToastHost } from './components/ToastHost';
+import { ScriptProvider } from './i18n/ScriptProvider';
 import { ThemeProvider } from './theme/ThemeProvider';
 
 /** The screens, and what floats above all of them. */
@@ -13,9 +14,11 @@ export function Shell({ children }: PropsWithChildren) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeProvider>
-            {children}
-            <PromptHost />
-            <ToastHost />
+            <ScriptProvider>
+              {children}
+              <PromptHost />
+              <ToastHost />
+            </ScriptProvider>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

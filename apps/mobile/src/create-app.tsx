@@ -8,8 +8,9 @@ import type { Client } from '@waxwing/client/client';
 import { createPhoneClient } from '@waxwing/client/push/phone-client';
 import type { ComponentType } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { messengerOf, ServicesContext } from './hooks/services';
+import { messengerOf, ServicesContext, type Services } from './hooks/services';
 import { createI18n } from './i18n/create-i18n';
+import { chooseLocale } from './i18n/locale';
 import { notificationWording } from './i18n/notification-wording';
 import { CallNavigator } from './navigation/CallNavigator';
 import { Navigator } from './navigation/Navigator';
@@ -23,9 +24,10 @@ import { closePrompt } from './store/prompt';
 
 /** The client starts here and not in a component, so that it also works with no screen. */
 export function createApp(platform: Platform) {
-  const i18n = createI18n();
+  const preferences = createPreferences(platform.settingsStore);
+  const i18n = followLanguage(platform, preferences);
   const client = createPhoneClient(platform, notificationWording(i18n.t));
-  const services = { platform, client, preferences: createPreferences(platform.settingsStore) };
+  const services = { platform, client, preferences };
   const queryClient = createQueryClient();
   followSessions(client, queryClient);
   onlineManager.setEventListener(platform.network.watch);
@@ -51,6 +53,18 @@ export function createApp(platform: Platform) {
     };
 
   return { App: rootFor(Navigator), CallApp: rootFor(CallNavigator), client };
+}
+
+/** The phone's languages can change while the app is away, so each return reads them again. */
+function followLanguage({ locales, lifecycle }: Platform, preferences: Services['preferences']) {
+  const wanted = () => chooseLocale(preferences.getState().language, locales.preferred());
+  const i18n = createI18n(wanted());
+  const follow = () => {
+    if (wanted() !== i18n.language) void i18n.changeLanguage(wanted());
+  };
+  preferences.subscribe(follow);
+  lifecycle.watch(follow);
+  return i18n;
 }
 
 /** Ties what the screens hold to one session, so that none of it reaches the next. */

@@ -1,5 +1,6 @@
 import type { Billing } from '@waxwing/client/billing/billing';
 import type { PhoneParts } from '@waxwing/client/push/phone-client';
+import type { Locales } from './i18n/locale';
 import type { CallParts } from './media/call-parts';
 import type { MediaParts } from './media/parts';
 
@@ -31,6 +32,7 @@ export interface Platform extends Omit<PhoneParts, 'permissions'>, MediaParts {
   callMedia: CallParts;
   clipboard: Clipboard;
   links: Links;
+  locales: Locales;
   haptics: Haptics;
   deviceInfo: DeviceInfo;
 }

@@ -12,6 +12,7 @@ import { imagePicker } from '../parts/image-picker';
 import { indexedFiles } from '../parts/indexed-files';
 import { indexedStore } from '../parts/indexed-store';
 import { links } from '../parts/links';
+import { locales } from '../parts/locales';
 import { opfsSql } from '../parts/opfs-sql';
 import { switchablePermissions } from '../parts/permissions';
 import { browserSystem } from '../parts/system';
@@ -42,6 +43,7 @@ export async function browserPlatform(device: string): Promise<BrowserPlatform> 
     callMedia,
     clipboard,
     links,
+    locales,
     haptics,
     permissions: switchablePermissions(),
     billing: new LocalBilling(remoteCounter('/store'), indexedStore(`${storageName}/store`)),

@@ -1,6 +1,10 @@
+import { languageOf, type Language } from '@waxwing/shared/languages';
 import { textDirection } from '@waxwing/shared/text';
-import { createInstance } from 'i18next';
+import { mapValues } from 'es-toolkit';
+import { createInstance, type i18n as I18n } from 'i18next';
 import { english } from './english';
+import type { Direction } from './locale';
+import ar from './translations/ar.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -8,22 +12,29 @@ declare module 'i18next' {
   }
 }
 
-const resources = { en: { translation: english } };
+export const WORDS = { en: english, ar };
 
-/** Follows the phone's locale where we speak its language, so that en-GB gets a 24-hour clock. */
-export function createI18n(locale = new Intl.DateTimeFormat().resolvedOptions().locale) {
+const RIGHT_TO_LEFT_MARK = '\u200f';
+
+/**
+ * A name that runs the other way would reorder the sentence around it. The mark keeps an Arabic
+ * sentence that starts with such a name from being taken for a left-to-right one.
+ */
+function isolate(value: string, sentence: Direction) {
+  if (!/\p{L}/u.test(value) || textDirection(value) === sentence) return value;
+  return `${sentence === 'rtl' ? RIGHT_TO_LEFT_MARK : ''}\u2068${value}\u2069`;
+}
+
+export const languageIn = ({ language }: I18n): Language => languageOf(language) ?? 'en';
+
+export function createI18n(locale = 'en') {
   const i18n = createInstance();
-  // A name that runs the other way would otherwise reorder the sentence around it.
-  const isolate = (value: string) =>
-    /\p{L}/u.test(value) && textDirection(value) !== i18n.dir() ? `\u2068${value}\u2069` : value;
   void i18n.init({
     lng: locale,
     fallbackLng: 'en',
-    supportedLngs: Object.keys(resources),
-    nonExplicitSupportedLngs: true,
-    resources,
+    resources: mapValues(WORDS, (translation) => ({ translation })),
     initAsync: false,
-    interpolation: { escape: isolate },
+    interpolation: { escape: (value) => isolate(value, i18n.dir()) },
   });
   return i18n;
 }

@@ -17,6 +17,7 @@ import { haptics } from './haptics';
 import { createImagePicker } from './image-picker';
 import { createKeyStore } from './key-store';
 import { links } from './links';
+import { locales } from './locales';
 import { createNetwork } from './network';
 import { permissions } from './permissions';
 import { primitives } from './primitives';
@@ -40,6 +41,7 @@ export function createPhonePlatform(serverUrl: string): Platform {
     callMedia,
     clipboard,
     links,
+    locales,
     haptics,
     deviceInfo,
     permissions,

@@ -1,6 +1,7 @@
 import type { TextStore } from '@waxwing/client/parts';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { LanguageChoice } from '../i18n/locale';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
@@ -9,6 +10,8 @@ export type Appearance = (typeof APPEARANCES)[number];
 export interface Preferences {
   appearance: Appearance;
   setAppearance: (appearance: Appearance) => void;
+  language: LanguageChoice;
+  setLanguage: (language: LanguageChoice) => void;
   dismissedHints: string[];
   dismissHint: (hint: string) => void;
 }
@@ -19,6 +22,8 @@ export const createPreferences = ({ get, set, remove }: TextStore) =>
       (update) => ({
         appearance: 'system',
         setAppearance: (appearance) => void update({ appearance }),
+        language: 'system',
+        setLanguage: (language) => void update({ language }),
         dismissedHints: [],
         dismissHint: (hint) =>
           void update(({ dismissedHints }) => ({ dismissedHints: [...dismissedHints, hint] })),

@@ -106,5 +106,21 @@ export const typeScale = {
   },
 } as const;
 
+/**
+ * For the scripts that our typeface lacks. Their letters need taller lines, have no capitals,
+ * and in Arabic come apart when they are spaced.
+ */
+export const systemTypeScale = {
+  title: { fontWeight: '600', fontSize: 22, lineHeight: 32 },
+  subtitle: { fontWeight: '500', fontSize: 17, lineHeight: 25 },
+  body: { fontWeight: '400', fontSize: 15, lineHeight: 22 },
+  strong: { fontWeight: '500', fontSize: 15, lineHeight: 22 },
+  button: { fontWeight: '600', fontSize: 15, lineHeight: 22 },
+  caption: { fontWeight: '400', fontSize: 13, lineHeight: 19 },
+  strongCaption: { fontWeight: '500', fontSize: 13, lineHeight: 19 },
+  small: { fontWeight: '400', fontSize: 11, lineHeight: 16 },
+  label: { fontWeight: '500', fontSize: 12, lineHeight: 17 },
+} as const satisfies Record<keyof typeof typeScale, object>;
+
 /** How far text in a bar grows with the phone's setting before it would crowd out the content. */
 export const MAX_BAR_FONT_SCALE = 1.4;

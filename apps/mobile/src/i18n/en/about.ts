@@ -1,10 +1,3 @@
-import {
-  DAILY_FEEDBACK,
-  DAILY_REPORTS,
-  MAX_WORDS_GRAPHEMES,
-  MIN_FEEDBACK_GRAPHEMES,
-} from '@waxwing/shared/support/limits';
-
 export const about = {
   title: 'About',
   version: 'Version {{version}}',
@@ -68,10 +61,10 @@ export const about = {
 } as const;
 
 export const supportErrors = {
-  FEEDBACK_TOO_SHORT: `Write at least ${MIN_FEEDBACK_GRAPHEMES} characters.`,
-  WORDS_TOO_LONG: `Keep it to ${MAX_WORDS_GRAPHEMES.toLocaleString('en')} characters.`,
+  FEEDBACK_TOO_SHORT: 'Write at least {{limit, number}} characters.',
+  WORDS_TOO_LONG: 'Keep it to {{limit, number}} characters.',
   REASON_NEEDED: 'Tell us in a few words what is wrong.',
-  FEEDBACK_LIMIT: `You can send feedback ${DAILY_FEEDBACK} times a day.`,
-  REPORT_LIMIT: `You can send ${DAILY_REPORTS} reports a day.`,
+  FEEDBACK_LIMIT: 'You can send feedback {{limit, number}} times a day.',
+  REPORT_LIMIT: 'You can send {{limit, number}} reports a day.',
   ACCOUNT_SUSPENDED: 'This account is suspended. The terms of use say how to appeal.',
 } as const;

@@ -1,5 +1,3 @@
-import { MAX_MENTIONS, MAX_TEXT_GRAPHEMES } from '@waxwing/shared/messages/limits';
-
 export const conversation = {
   anonymous: 'Anonymous #{{alias}}',
   anonymousMessage: 'Anonymous post',
@@ -143,7 +141,8 @@ export const conversationErrors = {
   EXPIRED: 'Their phone stayed offline for too long.',
   MESSAGE_GONE: 'That message has been deleted.',
   TOO_LATE_TO_EDIT: 'This message is too old to edit.',
-  TOO_MANY_MENTIONS: `A message can mention up to ${MAX_MENTIONS} people.`,
+  TOO_MANY_MENTIONS: 'A message can mention up to {{limit, number}} people.',
   TEXT_EMPTY: 'Write something first.',
-  TEXT_TOO_LONG: `A message holds up to ${MAX_TEXT_GRAPHEMES.toLocaleString('en')} characters. Shorten it, or send it in parts.`,
+  TEXT_TOO_LONG:
+    'A message holds up to {{limit, number}} characters. Shorten it, or send it in parts.',
 } as const;

@@ -1,9 +1,3 @@
-import {
-  MAX_DESCRIPTION_GRAPHEMES,
-  MAX_GROUP_NAME_GRAPHEMES,
-  MAX_GROUPS_PER_ACCOUNT,
-} from '@waxwing/shared/groups/limits';
-
 export const groupErrors = {
   ADMINS_ONLY: 'Only an admin can do this.',
   ALIAS_EXPIRED: 'That alias is too old to mute.',
@@ -11,9 +5,9 @@ export const groupErrors = {
   ALREADY_A_MEMBER: 'Already a member of this group.',
   ANONYMOUS_OFF: 'Anonymous chat is off in this group.',
   BAD_ENTRY: 'The group did not accept this change. Try again.',
-  BAD_GROUP_NAME: `Enter a name of 1 to ${MAX_GROUP_NAME_GRAPHEMES} characters.`,
+  BAD_GROUP_NAME: 'Enter a name of 1 to {{limit, number}} characters.',
   BAD_LINK: 'This is not a whole invite link. Copy it again.',
-  DESCRIPTION_TOO_LONG: `A description holds up to ${MAX_DESCRIPTION_GRAPHEMES} characters.`,
+  DESCRIPTION_TOO_LONG: 'A description holds up to {{limit, number}} characters.',
   DISSOLVED: 'This group was dissolved.',
   FULL: 'Group is full',
   LINK_REVOKED: 'This invite link no longer works. Ask for a new one.',
@@ -33,6 +27,6 @@ export const groupErrors = {
   SLOW_MODE: 'Slow mode is on. Wait before you post again.',
   STALE_KEY: 'The group has just changed its key. Try again.',
   STALE_ROSTER: 'The group has just changed. Try again.',
-  TOO_MANY_GROUPS: `An account can be in up to ${MAX_GROUPS_PER_ACCOUNT} groups.`,
+  TOO_MANY_GROUPS: 'An account can be in up to {{limit, number}} groups.',
   TOO_MANY_LINKS: 'Revoke an invite link before you make another.',
 } as const;

@@ -43,4 +43,6 @@ export const me = {
   thisPhone: 'This phone',
   appearance: 'Appearance',
   appearances: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
+  language: 'Language',
+  phoneLanguage: 'Phone’s language',
 } as const;

@@ -1,11 +1,3 @@
-import {
-  MAX_ATTACHMENT_BYTES,
-  MAX_IMAGE_MEGAPIXELS,
-  MAX_VOICE_NOTE_MS,
-  MEGABYTE,
-} from '@waxwing/shared/media/limits';
-import { MINUTE_MS } from '@waxwing/shared/time';
-
 export const media = {
   attach: 'Add a photo',
   choosePhoto: 'Choose a photo',
@@ -54,11 +46,11 @@ export const permissions = {
 } as const;
 
 export const mediaErrors = {
-  FILE_TOO_LARGE: `That file is larger than ${MAX_ATTACHMENT_BYTES / MEGABYTE} MB.`,
-  IMAGE_TOO_LARGE: `That image is larger than ${MAX_IMAGE_MEGAPIXELS} megapixels.`,
+  FILE_TOO_LARGE: 'That file is larger than {{limit, number}} MB.',
+  IMAGE_TOO_LARGE: 'That image is larger than {{limit, number}} megapixels.',
   NOT_AN_IMAGE: 'That file is not an image. Choose a JPEG, PNG, WebP or GIF.',
   IMAGE_DAMAGED: 'That image is damaged and cannot be opened.',
-  VOICE_NOTE_TOO_LONG: `A voice note can last ${MAX_VOICE_NOTE_MS / MINUTE_MS} minutes at most.`,
+  VOICE_NOTE_TOO_LONG: 'A voice note can last {{limit, number}} minutes at most.',
   VOICE_NOTE_ANONYMOUS: 'A voice note cannot be anonymous.',
   QUOTA_EXCEEDED: 'You have sent too many photos and voice notes this week. Try again later.',
   ATTACHMENT_GONE: 'No longer available. Ask for it again.',

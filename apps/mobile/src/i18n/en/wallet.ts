@@ -1,5 +1,3 @@
-import { MAX_BAG_COINS, MAX_BAG_SHARES, MAX_NOTE_GRAPHEMES } from '@waxwing/shared/wallet/limits';
-
 export const wallet = {
   coins_one: '{{count, number}} coin',
   coins_other: '{{count, number}} coins',
@@ -34,8 +32,8 @@ export const wallet = {
 
 export const walletErrors = {
   AMBIGUOUS_NUMBER: 'That mark could be a decimal point. Type the digits alone.',
-  BAD_BAG_COINS: `A bag holds 1 to ${MAX_BAG_COINS.toLocaleString('en')} coins.`,
-  BAD_BAG_SHARES: `A bag has 1 to ${MAX_BAG_SHARES} shares.`,
+  BAD_BAG_COINS: 'A bag holds 1 to {{limit, number}} coins.',
+  BAD_BAG_SHARES: 'A bag has 1 to {{limit, number}} shares.',
   BAG_NOT_FOR_YOU: 'This bag is for those who have been members since it was sent.',
   FEWER_COINS_THAN_SHARES: 'Each share needs at least 1 coin.',
   GIFT_RESERVED: 'This gift needs a higher membership.',
@@ -46,5 +44,5 @@ export const walletErrors = {
   NOT_A_WHOLE_NUMBER: 'Enter a whole number, in digits.',
   NOT_ENOUGH_COINS: 'You do not have enough coins.',
   NOT_REVERSIBLE: 'This cannot be reversed.',
-  NOTE_TOO_LONG: `A note holds up to ${MAX_NOTE_GRAPHEMES} characters.`,
+  NOTE_TOO_LONG: 'A note holds up to {{limit, number}} characters.',
 } as const;

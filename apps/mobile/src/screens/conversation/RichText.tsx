@@ -20,7 +20,7 @@ export function RichText({ message }: { message: Message }) {
     Linking.openURL(href).catch(() => showToast(t('conversation.cannotOpenLink'), 'failed'));
   }
   return (
-    <Text tone={tonesOn(message).text} style={{ writingDirection: textDirection(words.body) }}>
+    <Text tone={tonesOn(message).text} direction={textDirection(words.body)}>
       {toSpans(words).map((span, index) => {
         switch (span.kind) {
           case 'plain':

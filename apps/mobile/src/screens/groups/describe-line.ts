@@ -29,6 +29,20 @@ function subjectsOf(line: GroupLine) {
 
 export const seatsIn = (line: GroupLine) => compact([actorOf(line), ...subjectsOf(line)]);
 
+/** Lets a language conjugate the verb, where putting "you" in place of a name is not enough. */
+function contextOf(line: GroupLine, mySeatId = '') {
+  const subjects = subjectsOf(line);
+  if (actorOf(line) === mySeatId) return 'byMe';
+  if (subjects.includes(mySeatId)) return subjects.length > 1 ? 'toUs' : 'toMe';
+  return subjects.length > 1 ? 'several' : undefined;
+}
+
+interface Cast {
+  by: string;
+  who: string;
+  context: ReturnType<typeof contextOf>;
+}
+
 export function describeLine(line: GroupLine, wording: Wording): string {
   const { t, mySeatId, nameOf } = wording;
   const call = (seatId: string, me: string) => (seatId === mySeatId ? me : nameOf(seatId));
@@ -37,6 +51,7 @@ export function describeLine(line: GroupLine, wording: Wording): string {
   const me = t(actor ? 'common.youAsObject' : 'common.you');
   const names = subjectsOf(line).map((seatId) => call(seatId, me));
   const who = listNames(t, names, 'count' in line ? line.count - names.length : 0);
+  const cast: Cast = { by, who, context: contextOf(line, mySeatId) };
 
   switch (line.kind) {
     case 'turnover':
@@ -45,21 +60,18 @@ export function describeLine(line: GroupLine, wording: Wording): string {
         line.left > 0 && t('groups.lines.manyLeft', { count: line.left }),
       ]).join(t('groups.comma'));
     case 'roleChanged':
-      return t(`groups.lines.roleChanged.${line.role}`, { by, who });
+      return t(`groups.lines.roleChanged.${line.role}`, cast);
     case 'muted':
-      return t('groups.lines.muted', { by, who, time: wording.until(line.until) });
+      return t('groups.lines.muted', { ...cast, time: wording.until(line.until) });
     case 'settingsChanged':
-      return describeSettings(line.settings, by, wording);
+      return describeSettings(line.settings, cast, wording);
     case 'startedOver':
-      return t(`groups.lines.${line.awaitsAdmin ? 'keyClaimed' : 'startedOver'}`, { who });
+      return t(`groups.lines.${line.awaitsAdmin ? 'keyClaimed' : 'startedOver'}`, cast);
     case 'keyConfirmed':
     case 'keyVetoed':
-      return t(`groups.lines.${line.kind}.${line.by === line.seatId ? 'own' : 'other'}`, {
-        by,
-        who,
-      });
+      return t(`groups.lines.${line.kind}.${line.by === line.seatId ? 'own' : 'other'}`, cast);
     default:
-      return t(`groups.lines.${line.kind}`, { by, who });
+      return t(`groups.lines.${line.kind}`, cast);
   }
 }
 
@@ -72,17 +84,17 @@ function listNames(t: TFunction, names: string[], unnamed: number): string {
     : last;
 }
 
-function describeSettings(settings: Partial<GroupSettings>, by: string, { t, duration }: Wording) {
+function describeSettings(settings: Partial<GroupSettings>, cast: Cast, { t, duration }: Wording) {
   const switched = SWITCHES.map((name) => {
     const value = settings[name];
     const setting = t(`groups.switches.${name}`);
     if (value === undefined) return undefined;
-    if (!value) return t('groups.lines.turnedOff', { by, setting });
+    if (!value) return t('groups.lines.turnedOff', { ...cast, setting });
     return value === true
-      ? t('groups.lines.turnedOn', { by, setting })
-      : t('groups.lines.setTo', { by, setting, value: duration(value) });
+      ? t('groups.lines.turnedOn', { ...cast, setting })
+      : t('groups.lines.setTo', { ...cast, setting, value: duration(value) });
   });
   const renamed =
-    settings.name && t('groups.lines.renamed', { by, name: cleanName(settings.name) });
+    settings.name && t('groups.lines.renamed', { ...cast, name: cleanName(settings.name) });
   return compact([renamed, ...switched]).join('\n');
 }

@@ -10,6 +10,7 @@ import { useReadReceipts } from '../../queries/account';
 import { APPEARANCES } from '../../store/preferences';
 import { showMenu } from '../../store/prompt';
 import { AccountRows } from '../devices/AccountRows';
+import { LanguageRow } from './LanguageRow';
 
 function ReadReceiptsRow() {
   const { t } = useTranslation();
@@ -84,6 +85,7 @@ export function SettingsScreen() {
         onPress={() => navigation.navigate('Notifications')}
       />
       <AppearanceRow />
+      <LanguageRow />
       <AccountRows />
     </Screen>
   );

@@ -11,11 +11,16 @@ export function ActWords({ chat, message: { status }, act }: MessageProps & { ac
   const { t } = useTranslation();
   const formats = useFormats();
   const by = useSpeakerName(chat, act.by);
+  const context = act.by.mine ? 'byMe' : undefined;
   if (status === 'failed') return t(`conversation.lines.${act.kind}Failed`);
   if (act.kind === 'wiped') {
     if (status === 'sending') return t('conversation.lines.wiping');
-    return t('conversation.lines.wiped', { by: act.by.mine ? t('common.youAsObject') : by });
+    return t('conversation.lines.wiped', {
+      by: act.by.mine ? t('common.youAsObject') : by,
+      context,
+    });
   }
-  if (act.lifetimeMs === 0) return t('conversation.lines.lifetimeOff', { by });
-  return t('conversation.lines.lifetimeOn', { by, lifetime: formats.duration(act.lifetimeMs) });
+  if (act.lifetimeMs === 0) return t('conversation.lines.lifetimeOff', { by, context });
+  const lifetime = formats.duration(act.lifetimeMs);
+  return t('conversation.lines.lifetimeOn', { by, lifetime, context });
 }

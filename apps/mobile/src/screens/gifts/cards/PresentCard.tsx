@@ -43,7 +43,7 @@ export function PresentCard({
       <View style={styles.face}>
         {art}
         <View style={styles.words}>
-          <Text variant="subtitle" tone="cream" style={{ writingDirection: textDirection(title) }}>
+          <Text variant="subtitle" tone="cream" direction={textDirection(title)}>
             {title}
           </Text>
           <Text variant="caption" tone="cream">
@@ -52,7 +52,7 @@ export function PresentCard({
         </View>
       </View>
       {note ? (
-        <Text tone="cream" style={[styles.note, { writingDirection: textDirection(note) }]}>
+        <Text tone="cream" direction={textDirection(note)} style={styles.note}>
           {note}
         </Text>
       ) : null}

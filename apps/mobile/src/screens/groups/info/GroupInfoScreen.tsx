@@ -49,7 +49,8 @@ function GroupInfo({ group }: { group: Group }) {
           <Text
             centered
             selectable
-            style={[styles.description, { writingDirection: textDirection(description) }]}
+            direction={textDirection(description)}
+            style={styles.description}
           >
             {description}
           </Text>
