@@ -15,7 +15,6 @@ CREATE TABLE pushes (
   rests_until bigint NOT NULL,
   PRIMARY KEY (device_id, stream_id, urgency)
 ) WITH (fillfactor = 70);
-CREATE INDEX pushes_by_stream ON pushes (stream_id);
 
 -- With envelopes_by_age this covers every row, at no cost to an ordinary message.
 CREATE INDEX lasting_envelopes_by_age ON envelopes (sent_at) WHERE lasting;

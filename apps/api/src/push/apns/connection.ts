@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { connect, type ClientHttp2Session, type OutgoingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
 import { noop } from 'es-toolkit';
@@ -20,8 +19,12 @@ export class Connection {
     try {
       const signal = AbortSignal.timeout(ANSWER_TIMEOUT_MS);
       const stream = session.request({ ...headers, ':method': 'POST' }, { signal }).end(body);
-      const [answer] = (await once(stream, 'response', { signal })) as [{ ':status': number }];
-      return { status: answer[':status'], body: await text(stream) };
+      const answer: { status?: number } = {};
+      stream.on('response', (fields) => (answer.status = fields[':status']));
+      const complaint = await text(stream);
+      // A stream whose connection is dropped can end with neither an answer nor an error.
+      if (!answer.status) throw new Error('The connection ended before an answer.');
+      return { status: answer.status, body: complaint };
     } catch (error) {
       session.close();
       throw error;
