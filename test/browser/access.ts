@@ -8,7 +8,7 @@ export async function reviewScreen(
   name: string,
 ) {
   await screenshot(name);
-  await page.evaluate(axe.source);
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>(
     'axe.run({ resultTypes: ["violations"] })',
   );

@@ -8,6 +8,7 @@ import type { SwitchableNetwork } from '../../stand-ins/switchable-network';
 import type { LocalBilling } from '../../stores/local-billing';
 import type { BrowserCallMedia } from '../parts/call-media';
 import type { SwitchablePermissions } from '../parts/permissions';
+import type { screens } from './screens';
 
 export interface BrowserPlatform extends Platform {
   network: SwitchableNetwork;
@@ -25,6 +26,7 @@ export interface BrowserPlatform extends Platform {
 export interface PhoneHandle {
   client: Client;
   platform: BrowserPlatform;
+  screens: typeof screens;
   signUp: (login: Omit<Login, 'readCode'>) => Promise<SignedIn>;
   signedIn: () => SignedIn;
   befriend: (publicId: string) => Promise<void>;

@@ -31,12 +31,16 @@ async function start() {
     LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
   ]);
   // Skia reads CanvasKit as it is imported, so the app loads second.
-  const { createApp } = await import('@waxwing/mobile/app');
+  const [{ createApp }, { screens }] = await Promise.all([
+    import('@waxwing/mobile/app'),
+    import('./screens'),
+  ]);
   performance.mark('code loaded');
   const { App, client } = createApp(platform);
   window.phone = {
     client,
     platform,
+    screens,
     signUp: (login) => signUp(client, { ...login, readCode: fetchCode }),
     signedIn: () => signedIn(client),
     befriend: (publicId) => befriend(signedIn(client), { publicId }),

@@ -1,13 +1,12 @@
-import { useNavigationContainerRef } from '@react-navigation/native';
 import { idInLink } from '@waxwing/shared/accounts/id-link';
 import { useEffect } from 'react';
 import { useClientState } from '../hooks/services';
 import { forgetOpenedLink, useOpenedLink } from '../store/opened-link';
 import { closePrompt } from '../store/prompt';
+import { navigationRef as navigation } from './navigation-ref';
 
 /** Shows an opened link as soon as someone is signed in. Answers the ref for the navigator. */
 export function useLinkNavigation() {
-  const navigation = useNavigationContainerRef();
   const { link } = useOpenedLink();
   const isSignedIn = useClientState(({ status }) => status === 'signedIn');
   useEffect(() => {
@@ -17,6 +16,6 @@ export function useLinkNavigation() {
     const publicId = idInLink(link);
     if (publicId) navigation.navigate('IdLink', { publicId });
     else navigation.navigate('Invitation', { link });
-  }, [navigation, link, isSignedIn]);
+  }, [link, isSignedIn]);
   return navigation;
 }
