@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsTab } from '../hooks/use-is-tab';
+import { useSystemBack } from '../hooks/use-system-back';
 import { themedStyles } from '../theme/theme';
 import { MAX_BAR_FONT_SCALE, size, space } from '../theme/tokens';
 import { IconButton } from './IconButton';
@@ -24,6 +25,7 @@ export function AppBar({ title, actions, onBack }: AppBarProps) {
   const { key } = useRoute();
   const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);
   const hasBack = onBack !== undefined || (!isTab && !isFirst);
+  useSystemBack(onBack);
   return (
     <View style={[styles.bar, title !== undefined && styles.ruled]}>
       {hasBack && (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -24,6 +24,9 @@ interface SheetProps {
 /** The library takes a duration of 0 for "use the default". */
 const INSTANT_MS = 1;
 
+/** `onModalHide` comes before iOS has taken the sheet down, which a picker would go down with. */
+const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
+
 /** A dark sheet is lighter than the screen under it, so what sits on it is darker. */
 const DARK_SHEET = { ...themes.dark, canvas: themes.dark.surface, surface: themes.dark.canvas };
 
@@ -42,7 +45,7 @@ export function Sheet({ visible, title, header, children, footer, onClose, onHid
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalWillShow={() => Keyboard.dismiss()}
-      onModalHide={() => onHidden?.()}
+      {...{ [HIDDEN_EVENT]: () => onHidden?.() }}
       animationInTiming={inMs}
       animationOutTiming={outMs}
       backdropTransitionInTiming={inMs}

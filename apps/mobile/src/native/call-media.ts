@@ -2,10 +2,21 @@ import type { Engine, Feed } from '@waxwing/client/calls/webrtc/engine';
 import { webRtcMedia } from '@waxwing/client/calls/webrtc/rig';
 import { invariant } from 'es-toolkit';
 import { createElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import DeviceInfo from 'react-native-device-info';
+import InCallManager from 'react-native-incall-manager';
+import * as Permissions from 'react-native-permissions';
 import { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
 import type { CallParts } from '../media/call-parts';
-import { openSound, ring } from './call-sound';
+import { createCallSound } from './call-sound';
+import { nativeCallKit } from './specs/NativeCallKitIOS';
+
+const isIos = Platform.OS === 'ios';
+
+const { openSound, ring } = createCallSound(
+  { manager: InCallManager, device: DeviceInfo, permissions: Permissions },
+  { isIos, hasCallKit: isIos && nativeCallKit().isAvailable() },
+);
 
 /** A received track belongs to its connection, which frees it. */
 function feedOf(stream: MediaStream): Feed {

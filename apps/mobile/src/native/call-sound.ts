@@ -3,10 +3,9 @@ import { reportFault } from '@waxwing/client/faults';
 import { RING_TIMEOUT_MS } from '@waxwing/shared/calls/limits';
 import { SECOND_MS } from '@waxwing/shared/time';
 import { noop } from 'es-toolkit';
-import { Platform } from 'react-native';
-import DeviceInfo from 'react-native-device-info';
-import InCallManager from 'react-native-incall-manager';
-import { PERMISSIONS, request } from 'react-native-permissions';
+import type DeviceInfo from 'react-native-device-info';
+import type InCallManager from 'react-native-incall-manager';
+import type * as Permissions from 'react-native-permissions';
 
 /** Pauses and buzzes by turns, for as long as a call rings. */
 const VIBRATION_MS = Array<number>(RING_TIMEOUT_MS / SECOND_MS).fill(SECOND_MS);
@@ -14,29 +13,48 @@ const VIBRATION_MS = Array<number>(RING_TIMEOUT_MS / SECOND_MS).fill(SECOND_MS);
 /** Anything but a boolean leaves the route to the system. False would pass over a headset. */
 const SYSTEM_ROUTE = null as unknown as boolean;
 
-/** On iOS the system's own call screen rings. */
-export function ring() {
-  if (Platform.OS === 'ios') return noop;
-  InCallManager.startRingtone('_DEFAULT_', VIBRATION_MS, 'default', RING_TIMEOUT_MS / SECOND_MS);
-  return () => InCallManager.stopRingtone();
+interface Libraries {
+  manager: typeof InCallManager;
+  device: typeof DeviceInfo;
+  permissions: typeof Permissions;
 }
 
-/** Android keeps a call off a Bluetooth headset without this, so only those who wear one are asked. */
-async function askForBluetooth() {
-  if (Platform.OS === 'android' && (await DeviceInfo.isBluetoothHeadphonesConnected())) {
-    await request(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT);
+export function createCallSound(
+  { manager, device, permissions }: Libraries,
+  { isIos, hasCallKit }: { isIos: boolean; hasCallKit: boolean },
+) {
+  function ring() {
+    if (hasCallKit) return noop;
+    manager.startRingtone('_DEFAULT_', VIBRATION_MS, 'default', RING_TIMEOUT_MS / SECOND_MS);
+    return () => manager.stopRingtone();
   }
-}
 
-export function openSound(): Sound {
-  const asked = askForBluetooth().catch(reportFault);
-  const inOrder = (step: () => void) => void asked.then(step).catch(reportFault);
-  inOrder(() => InCallManager.start({ media: 'audio' }));
-  return {
-    hasHeadset: DeviceInfo.isHeadphonesConnectedSync(),
-    setSpeaker: (on) => inOrder(() => InCallManager.setForceSpeakerphoneOn(on || SYSTEM_ROUTE)),
-    setRingback: (on) =>
-      inOrder(() => (on ? InCallManager.startRingback('_DTMF_') : InCallManager.stopRingback())),
-    close: () => inOrder(() => InCallManager.stop()),
-  };
+  /** Android keeps a call off a Bluetooth headset without this, so those who wear one are asked. */
+  async function askForBluetooth() {
+    if (!isIos && (await device.isBluetoothHeadphonesConnected())) {
+      await permissions.request(permissions.PERMISSIONS.ANDROID.BLUETOOTH_CONNECT);
+    }
+  }
+
+  function setSpeaker(on: boolean) {
+    manager.setForceSpeakerphoneOn(on || SYSTEM_ROUTE);
+    // Whatever the route, iOS would blank a video call for a hand that comes near.
+    if (on) manager.stopProximitySensor();
+    else manager.startProximitySensor();
+  }
+
+  function openSound(): Sound {
+    const asked = askForBluetooth().catch(reportFault);
+    const inOrder = (step: () => void) => void asked.then(step).catch(reportFault);
+    inOrder(() => manager.start({ media: 'audio' }));
+    return {
+      hasHeadset: device.isHeadphonesConnectedSync(),
+      setSpeaker: (on) => inOrder(() => setSpeaker(on)),
+      setRingback: (on) =>
+        inOrder(() => (on ? manager.startRingback('_DTMF_') : manager.stopRingback())),
+      close: () => inOrder(() => manager.stop()),
+    };
+  }
+
+  return { ring, openSound };
 }

@@ -6,6 +6,8 @@ export interface NativeCallAction {
 }
 
 export interface Spec extends TurboModule {
+  /** False in mainland China and in the simulator, where the rest does nothing. */
+  isAvailable: () => boolean;
   /** Begins to emit `onAction`, starting with what came before JavaScript ran. */
   start: () => void;
   /** Rings, or names a call that already rings for a push. */

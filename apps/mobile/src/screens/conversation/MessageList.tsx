@@ -69,6 +69,7 @@ function Stretch({ chat, unread, ...reach }: StretchProps) {
             autoscrollToTopThreshold: hasLatest ? FOLLOW_DISTANCE : undefined,
           }}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
           ListFooterComponent={older.mayHaveMore ? undefined : EncryptionNotice}
           ListFooterComponentStyle={styles.beginning}
           contentContainerStyle={styles.content}

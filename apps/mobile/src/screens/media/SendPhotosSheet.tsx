@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { NewImage } from '@waxwing/client/media/media';
 import { toBase64 } from '@waxwing/shared/bytes';
 import { memo, useState } from 'react';
@@ -9,6 +10,7 @@ import { TextField } from '../../components/TextField';
 import { useMessenger } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
 import { jpegUri } from '../../queries/media';
+import { usePromptStore } from '../../store/prompt';
 import { radius, space } from '../../theme/tokens';
 import type { ComposerProps } from './composer-props';
 import { frameOf } from './photo-frame';
@@ -33,6 +35,7 @@ export function SendPhotosSheet({
   const { t } = useTranslation();
   const { media } = useMessenger();
   const [visible, setVisible] = useState(true);
+  const hasTurn = useHasTurn();
   const [sentCount, setSentCount] = useState(0);
 
   const send = useAction(
@@ -55,10 +58,10 @@ export function SendPhotosSheet({
 
   return (
     <Sheet
-      visible={visible}
+      visible={visible && hasTurn}
       title={t('media.sendPhotos', { count: photos.length })}
       onClose={() => setVisible(false)}
-      onHidden={onHidden}
+      onHidden={visible ? undefined : onHidden}
     >
       <Previews photos={photos} />
       <View style={styles.form}>
@@ -77,6 +80,12 @@ export function SendPhotosSheet({
       </View>
     </Sheet>
   );
+}
+
+/** The sheet makes way for a call, and waits for a menu, since iOS shows no sheet over another. */
+function useHasTurn() {
+  const isAlone = usePromptStore(({ phase }) => phase === 'closed');
+  return useIsFocused() && isAlone;
 }
 
 const Previews = memo(function Previews({ photos }: { photos: NewImage[] }) {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import { useClient } from '../../hooks/services';
+import { useClient, usePlatform } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
 import { showToast } from '../../store/toast';
 import { size } from '../../theme/tokens';
@@ -16,6 +16,7 @@ const WAIT_SECONDS = 30;
 export function ResendButton({ address, onSent }: { address: Address; onSent: () => void }) {
   const { t } = useTranslation();
   const client = useClient();
+  const { clock } = usePlatform();
   const [seconds, setSeconds] = useState(WAIT_SECONDS);
   const isWaiting = seconds > 0;
   const resend = useAction(() => client.requestCode(address.value), {
@@ -28,9 +29,12 @@ export function ResendButton({ address, onSent }: { address: Address; onSent: ()
 
   useEffect(() => {
     if (!isWaiting) return undefined;
-    const timer = setInterval(() => setSeconds((left) => left - 1), SECOND_MS);
+    // Ticks are not counted, because they stop while the person looks for the code in another app.
+    const endsAt = clock() + WAIT_SECONDS * SECOND_MS;
+    const tick = () => setSeconds(Math.round((endsAt - clock()) / SECOND_MS));
+    const timer = setInterval(tick, SECOND_MS);
     return () => clearInterval(timer);
-  }, [isWaiting]);
+  }, [clock, isWaiting]);
 
   if (!isWaiting) {
     return (

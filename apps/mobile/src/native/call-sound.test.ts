@@ -1,0 +1,56 @@
+import { delay } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { createCallSound } from './call-sound';
+
+function phone({ isIos = false, hasCallKit = false, wearsBluetooth = false }) {
+  const told = [];
+  const prompts = [];
+  const note = (name, ...values) => told.push([name, ...values]);
+  const libraries = {
+    manager: new Proxy({}, { get: (_, name) => note.bind(null, name) }),
+    device: {
+      isBluetoothHeadphonesConnected: async () => wearsBluetooth,
+      isHeadphonesConnectedSync: () => wearsBluetooth,
+    },
+    permissions: {
+      PERMISSIONS: { ANDROID: {} },
+      request: () => new Promise((answer) => prompts.push(answer)),
+    },
+  };
+  const names = () => told.map(([name]) => name);
+  return { told, names, prompts, ...createCallSound(libraries, { isIos, hasCallKit }) };
+}
+
+test('the screen blanks at the ear only off the speaker, where a headset keeps the sound', async () => {
+  const { openSound, told, prompts } = phone({ isIos: true, wearsBluetooth: true });
+  const sound = openSound();
+  sound.setSpeaker(true);
+  sound.setSpeaker(false);
+  await expect
+    .poll(() => told.slice(1))
+    .toEqual([
+      ['setForceSpeakerphoneOn', true],
+      ['stopProximitySensor'],
+      ['setForceSpeakerphoneOn', null],
+      ['startProximitySensor'],
+    ]);
+  expect(prompts).toEqual([]);
+});
+
+test('a call that ends while Android asks for Bluetooth leaves no sound open', async () => {
+  const { openSound, names, prompts } = phone({ wearsBluetooth: true });
+  openSound().close();
+  await delay(0);
+  expect(names()).toEqual([]);
+  prompts[0]('denied');
+  await expect.poll(names).toEqual(['start', 'stop']);
+});
+
+test.each([
+  [false, ['startRingtone', 'stopRingtone']],
+  [true, []],
+])('the app rings by itself unless CallKit does (%s)', (hasCallKit, expected) => {
+  const { ring, names } = phone({ isIos: true, hasCallKit });
+  ring()();
+  expect(names()).toEqual(expected);
+});
