@@ -7,7 +7,7 @@ import {
 import type { Client } from '@waxwing/client/client';
 import { createPhoneClient } from '@waxwing/client/push/phone-client';
 import type { ComponentType } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { I18nextProvider, setI18n } from 'react-i18next';
 import { messengerOf, ServicesContext, type Services } from './hooks/services';
 import { createI18n } from './i18n/create-i18n';
 import { chooseLocale } from './i18n/locale';
@@ -59,6 +59,8 @@ export function createApp(platform: Platform) {
 function followLanguage({ locales, lifecycle }: Platform, preferences: Services['preferences']) {
   const wanted = () => chooseLocale(preferences.getState().language, locales.preferred());
   const i18n = createI18n(wanted());
+  // For the phone's parts, which word channels and call buttons with no screen.
+  setI18n(i18n);
   const follow = () => {
     if (wanted() !== i18n.language) void i18n.changeLanguage(wanted());
   };

@@ -1,6 +1,7 @@
 import { getAccount, updateAccount, type AccountChanges } from '@waxwing/shared/accounts/endpoints';
 import type { Account } from '@waxwing/shared/accounts/profile';
 import { isRefusal } from '@waxwing/shared/errors';
+import type { Language } from '@waxwing/shared/languages';
 import { applyForLink, withdraw } from './account/applying';
 import { followLink } from './account/follow-link';
 import { settleIn } from './account/inheriting';
@@ -62,7 +63,8 @@ export function createClient(parts: ClientParts) {
 
   return {
     state: machine.state,
-    requestCode: (address: string) => askForCode(context, { address, askerId }),
+    requestCode: (address: string, language?: Language) =>
+      askForCode(context, { address, askerId, language }),
     verifyCode: (address: string, code: string) =>
       machine.from(['signedOut'], () => checkCode(context, { address, askerId, code })),
     switchAccount: () =>

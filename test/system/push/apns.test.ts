@@ -55,7 +55,7 @@ test('an alert is signed, names nobody, and replaces the one before it', async (
   const [{ headers, payload }] = requests;
   expect(payload).toEqual({
     type: 'alert',
-    aps: { alert: 'New message', sound: 'default', 'content-available': 1 },
+    aps: { alert: { 'loc-key': 'New message' }, sound: 'default', 'content-available': 1 },
   });
   expect(headers).toMatchObject({
     ':method': 'POST',
@@ -85,7 +85,7 @@ test('a call goes to the VoIP token and soon expires, or without one comes as an
   });
   expect(requests[1]).toMatchObject({
     headers: { 'apns-push-type': 'alert' },
-    payload: { ...CALL, aps: { alert: 'Incoming call' } },
+    payload: { ...CALL, aps: { alert: { 'loc-key': 'Incoming call' } } },
   });
 });
 

@@ -7,6 +7,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { suspensions } from '../db/schema/support';
 import { findOrCreateUser } from '../users/sign-up';
+import { codeWording } from './code-wording';
 import { issueCode, spendCode, type CodePurpose } from './codes';
 import { courierFor, type Couriers } from './delivery';
 import { startSession } from './sessions';
@@ -23,10 +24,10 @@ export async function sendCode(
   context: Context,
   couriers: Couriers,
   purpose: CodePurpose,
-  { address: typedAddress, askerId, network }: Asking,
+  { address: typedAddress, askerId, language, network }: Asking,
 ) {
   const address = parseAddress(typedAddress);
-  const deliver = courierFor(couriers, purpose, address);
+  const deliver = courierFor(couriers, codeWording(purpose, language), address);
   const code = await issueCode(context, { purpose, address, askerId }, network);
   try {
     await deliver(code);

@@ -5,6 +5,10 @@ import { createInstance, type i18n as I18n } from 'i18next';
 import { english } from './english';
 import type { Direction } from './locale';
 import ar from './translations/ar.json';
+import es from './translations/es.json';
+import ja from './translations/ja.json';
+import pt from './translations/pt.json';
+import zh from './translations/zh.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,7 +16,7 @@ declare module 'i18next' {
   }
 }
 
-export const WORDS = { en: english, ar };
+export const WORDS = { en: english, es, pt, ar, zh, ja } satisfies Record<Language, object>;
 
 const RIGHT_TO_LEFT_MARK = '\u200f';
 

@@ -11,6 +11,8 @@ export type Tokens = z.infer<typeof tokens>;
 
 export const codeRequest = z.object({
   address: typedText,
+  /** What to word the mail or text in. It is not stored, and one that we lack means English. */
+  language: z.string().max(35).optional(),
   /** Random, and sent again with the code, so that nobody else can replace it or guess at it. */
   askerId: uuid.optional(),
 });

@@ -3,7 +3,8 @@ import type { ApnsToken } from '@waxwing/shared/push/token';
 import { BUNDLE_ID } from '../../billing/settings';
 import { inSeconds, lifetimeOf } from '../gateway';
 
-const PLACEHOLDERS = { alert: 'New message', call: 'Incoming call' };
+/** Keys of the app's Localizable.xcstrings, so that we need not know the phone's language. */
+const PLACEHOLDERS = { alert: { 'loc-key': 'New message' }, call: { 'loc-key': 'Incoming call' } };
 
 export function requestFor({ address, voipAddress }: ApnsToken, message: PushMessage, now: number) {
   const usual = {

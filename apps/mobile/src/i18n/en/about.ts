@@ -55,7 +55,7 @@ export const about = {
     title: 'Your account is suspended',
     message:
       'Our team suspended it under the terms of use. You can still read the chats on this phone. If you think that this is a mistake, write to us with your ID, {{publicId}}.',
-    billing: 'A subscription goes on until you cancel it in the store',
+    billing: 'A subscription continues until you cancel it in the store',
     deleteAccount: 'Delete account',
   },
 } as const;

@@ -1,5 +1,3 @@
-import { MAX_CALL_SIZE } from '@waxwing/shared/calls/limits';
-
 export const calls = {
   kind: { voice: 'Voice call', video: 'Video call' },
   incoming: { voice: 'Incoming voice call', video: 'Incoming video call' },
@@ -18,7 +16,7 @@ export const calls = {
   minimise: 'Minimise call',
   return: 'Return to call',
   join: 'Join',
-  places: `{{size}} of ${MAX_CALL_SIZE} in the call`,
+  places: '{{size}} of {{limit, number}} in the call',
   speaking: 'Speaking',
   microphoneOff: 'Microphone off',
   videoPaused: 'Weak connection. Your video is paused so that your voice gets through.',
@@ -55,7 +53,7 @@ export const calls = {
 } as const;
 
 export const callErrors = {
-  CALL_FULL: `This call is full. It holds ${MAX_CALL_SIZE} people, so join when someone leaves.`,
+  CALL_FULL: 'This call is full. It holds {{limit, number}} people, so join when someone leaves.',
   CALL_OVER: 'This call has ended.',
   IN_CALL_ELSEWHERE: 'You are in this call on another device.',
   ALREADY_IN_CALL: 'End your call before you start another.',

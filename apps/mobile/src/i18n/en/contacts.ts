@@ -41,7 +41,7 @@ export const contacts = {
   noneBlockedMessage: 'To block someone, open their card from Contacts.',
 
   safetyCode: 'Safety code',
-  safetyCodeHint: 'Check that nobody is in between',
+  safetyCodeHint: 'Check that nobody is listening in',
   safetyCodeMessage:
     'Compare these digits with those on {{nickname}}’s phone, in person or on a call you trust. If they match, only the two of you can read this chat.',
   safetyCodeChanges: 'It changes when either of you starts over.',

@@ -54,7 +54,7 @@ export const conversation = {
   pinned: 'Pinned',
   postAnonymously: 'Post anonymously',
   reactions: {
-    count_one: '{{count}} reaction',
+    count_one: '{{count, number}} reaction',
     count_other: '{{count, number}} reactions',
     groups: {
       smileys: 'Smileys',
@@ -103,7 +103,7 @@ export const conversation = {
   typing: 'Typing…',
   unknownPerson: 'Someone',
   unpin: 'Unpin chat',
-  unread_one: '{{count}} unread message',
+  unread_one: '{{count, number}} unread message',
   unread_other: '{{count, number}} unread messages',
   unsend: {
     label: 'Delete for everyone',

@@ -1,5 +1,3 @@
-import { MAX_DEVICES } from '@waxwing/shared/accounts/limits';
-
 export const devices = {
   title: 'Devices',
   thisDevice: 'This device',
@@ -32,7 +30,7 @@ export const devices = {
 
   newlyLinked: {
     title_one: 'A new device was linked',
-    title_other: '{{count}} new devices were linked',
+    title_other: '{{count, number}} new devices were linked',
     message: 'A linked device can read your chats. If this was not you, remove it now.',
     review: 'Review devices',
     dismiss: 'That was me',
@@ -97,10 +95,10 @@ export const deviceErrors = {
   BAD_LINK_CODE: 'Enter the 16 letters and digits that the new device shows.',
   WRONG_LINK_CODE:
     'No device is waiting with that code. Check it, and that both use the same number or e-mail.',
-  TOO_MANY_DEVICES: `You have ${MAX_DEVICES} devices. Remove one first.`,
+  TOO_MANY_DEVICES: 'You have {{limit, number}} devices. Remove one first.',
   APP_VERSIONS_DIFFER: 'Update Waxwing on both devices, then try again.',
   HANDOVER_UNDER_WAY: 'Your chats are still going to another device. Wait for it, or remove it.',
-  HANDOVER_FULL: 'The new device has yet to catch up. Keep Waxwing open on it.',
+  HANDOVER_FULL: 'The new device is still catching up. Keep Waxwing open on it.',
   HANDOVER_ENDED: 'The transfer broke off.',
   PIECE_NOT_READY: 'Waiting for your other device. Keep Waxwing open on it.',
   UNOPENED: 'Their phone could not open it.',

@@ -11,7 +11,7 @@ export const gifts = {
   reservedChoice: '{{gift}}, $t(wallet.coins), needs membership',
   unlock: 'Unlock with membership',
   offline: 'Coins cannot be spent while you are offline.',
-  unanswered: 'No answer came. Send it again: you will be charged only once.',
+  unanswered: 'There was no answer. Send it again: you will be charged only once.',
   shortfall: {
     title: 'Not enough coins',
     message: 'This costs $t(wallet.coins), and you have {{balance, number}}.',

@@ -55,7 +55,7 @@ export const join = {
     'awaiting-approval': {
       status: 'Waiting for an admin',
       message:
-        'Your request is sent. You need not wait here: the group appears in Chats once you are let in.',
+        'Your request is sent. You can leave this screen: the group appears in Chats once you are let in.',
     },
     'awaiting-key': {
       status: 'Joining',

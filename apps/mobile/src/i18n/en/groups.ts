@@ -91,7 +91,7 @@ const lines = {
   },
   keyVetoed: {
     other: '{{by}} rejected a new key for {{who}}',
-    own: '{{by}} undid the Start over from an earlier device',
+    own: '{{by}} rejected the new key from an earlier device',
   },
 } as const;
 
@@ -123,7 +123,7 @@ export const groups = {
     protection: 'Members cannot see IDs or add each other',
     anonymousAllowed: 'Members may post under a daily alias',
     approveJoins: 'An admin lets each new member in',
-    onlyAdminsPost: 'Everyone else reads along',
+    onlyAdminsPost: 'Everyone else can only read',
     slowModeMs: 'Members wait between posts',
   },
   slowModeHint:

@@ -4,7 +4,7 @@ export const me = {
   nickname: 'Nickname',
   userId: 'User ID',
   idHint: 'People add you by this ID. You can change it once.',
-  idFixed: 'Your ID has been changed once, and now stays as it is.',
+  idFixed: 'You have changed your ID once, and cannot change it again.',
   copyId: 'Copy my ID',
   changeIdTitle: 'Change your ID to {{publicId}}?',
   changeIdMessage: 'You cannot change it again, and people will no longer find you by the old one.',
@@ -34,7 +34,7 @@ export const me = {
     nobody: 'My ID cannot be found. I can still add others',
   },
   readReceipts: 'Read receipts',
-  readReceiptsHint: 'When off, I neither send nor see them, or who is typing',
+  readReceiptsHint: 'When off, receipts and typing are hidden both ways',
   security: 'Security',
   fingerprint: 'Key fingerprint',
   fingerprintMessage:

@@ -4,7 +4,7 @@ export const media = {
   takePhoto: 'Take a photo',
   removePhoto: 'Remove photo',
   sendPhotos_one: 'Send photo',
-  sendPhotos_other: 'Send {{count}} photos',
+  sendPhotos_other: 'Send {{count, number}} photos',
   caption: 'Caption',
   stripped: 'Location and camera details have been removed.',
   photo: 'Photo',
@@ -37,11 +37,11 @@ export const permissions = {
   openSettings: 'Open settings',
   camera: {
     title: 'Allow the camera',
-    message: 'Waxwing may not use the camera. You can allow it in Settings.',
+    message: 'Waxwing is not allowed to use the camera. You can allow it in Settings.',
   },
   microphone: {
     title: 'Allow the microphone',
-    message: 'Waxwing may not use the microphone. You can allow it in Settings.',
+    message: 'Waxwing is not allowed to use the microphone. You can allow it in Settings.',
   },
 } as const;
 

@@ -16,13 +16,13 @@ export const notifications = {
   obstacles: {
     permission: {
       title: 'Notifications are off',
-      message: 'Turn them on to hear of messages and calls while Waxwing is closed.',
+      message: 'Turn them on to get messages and calls while Waxwing is closed.',
       action: 'Turn on notifications',
     },
     channel: {
       title: 'This phone rings only while Waxwing is open',
       message:
-        'No push service can wake it, so messages wait until you come back. On Android, a UnifiedPush app such as ntfy mends this.',
+        'No push service can wake it, so messages wait until you come back. On Android, a UnifiedPush app such as ntfy fixes this.',
     },
     fullScreen: {
       title: 'Calls may be easy to miss',

@@ -22,7 +22,7 @@ export const onboarding = {
   otherDeviceTitle: 'This account is on another device',
   otherDeviceMessage: 'Your chats and keys are there, and not on our servers.',
   ifAtHand:
-    'If you have it at hand, link this one. Both then get your messages, and your history can come along.',
+    'If you still have it, link this one. Both then get your messages, and your history can come along.',
   ifLost: 'If you lost it or reinstalled Waxwing, you can start over here with new keys.',
   link: 'Link this device',
   lost: 'I no longer have it',

@@ -6,13 +6,13 @@ export const wallet = {
       name: 'Coins',
       history: 'Coin history',
       about: 'Coins buy gifts and lucky bags. They cannot be cashed out.',
-      empty: 'No coins have come or gone yet',
+      empty: 'No coin history yet',
     },
     gifts: {
       name: 'Gifts received',
       history: 'Gifts received',
       about: 'What your gifts are worth. It is for show, and cannot be spent or cashed out.',
-      empty: 'Gifts that people send you gather here',
+      empty: 'Gifts that people send you appear here',
     },
   },
   inDebt:

@@ -1,5 +1,6 @@
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import type { LoggedCall } from '@waxwing/shared/calls/events';
+import { MAX_CALL_SIZE } from '@waxwing/shared/calls/limits';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
@@ -26,7 +27,7 @@ function JoinRow({ call }: { call: LoggedCall }) {
     <ListRow
       icon={KIND_ICONS[call.kind]}
       title={t(`calls.kind.${call.kind}`)}
-      subtitle={size ? t('calls.places', { size }) : undefined}
+      subtitle={size ? t('calls.places', { size, limit: MAX_CALL_SIZE }) : undefined}
       actions={
         <Button
           compact

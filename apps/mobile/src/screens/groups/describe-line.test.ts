@@ -50,7 +50,17 @@ test.each([
     byAna('keyConfirmed', { seatId: 'ana' }),
   ],
   ['Ana rejected a new key for you', byAna('keyVetoed', { seatId: 'me' })],
-  ['Ana undid the Start over from an earlier device', byAna('keyVetoed', { seatId: 'ana' })],
+  ['Ana rejected the new key from an earlier device', byAna('keyVetoed', { seatId: 'ana' })],
 ])('a line reads "%s"', (words, line) => {
   expect(describeLine(line, wording)).toBe(words);
+});
+
+test.each([
+  ['es', 'Creaste el grupo', { kind: 'founded', by: 'me' }],
+  ['es', 'Ana te añadió', byAna('added', { seatIds: ['me'], count: 1 })],
+  ['pt', 'Ana adicionou você', byAna('added', { seatIds: ['me'], count: 1 })],
+  ['pt', 'Ana e Ben entraram', { kind: 'joined', seatIds: ['ana', 'ben'], count: 2 }],
+  ['ar', 'انضم شخصان، غادر 11 شخصًا', { kind: 'turnover', joined: 2, left: 11 }],
+])('%s conjugates "%s"', (locale, words, line) => {
+  expect(describeLine(line, { ...wording, t: createI18n(locale).t })).toBe(words);
 });

@@ -38,7 +38,9 @@ export function CodeScreen({ route }: StaticScreenProps<{ address: Address }>) {
         title={t('onboarding.codeTitle')}
         message={t(`onboarding.codeSent.${address.kind}`)}
       >
-        <Text variant="strong">{address.display}</Text>
+        <Text variant="strong" style={styles.address}>
+          {address.display}
+        </Text>
       </StepHeading>
       <TextField
         label={t('onboarding.code')}
@@ -56,6 +58,7 @@ export function CodeScreen({ route }: StaticScreenProps<{ address: Address }>) {
 }
 
 const styles = StyleSheet.create({
+  address: { writingDirection: 'ltr' },
   code: {
     minHeight: 64,
     fontFamily: fonts.semiBold,

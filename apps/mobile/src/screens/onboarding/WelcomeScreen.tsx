@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useClient, useClientState } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
+import { languageIn } from '../../i18n/create-i18n';
 import { space } from '../../theme/tokens';
 import { Consent } from '../about/Consent';
 
@@ -29,12 +30,12 @@ export function WelcomeScreen() {
 }
 
 function AddressForm() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const client = useClient();
   const cause = useClientState((state) => (state.status === 'signedOut' ? state.cause : undefined));
   const [typed, setTyped] = useState('');
-  const send = useAction(() => client.requestCode(typed), {
+  const send = useAction(() => client.requestCode(typed, languageIn(i18n)), {
     inline: true,
     onSuccess: (address) => navigation.navigate('Code', { address }),
   });
