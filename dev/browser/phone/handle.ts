@@ -8,7 +8,6 @@ import type { SwitchableNetwork } from '../../stand-ins/switchable-network';
 import type { LocalBilling } from '../../stores/local-billing';
 import type { BrowserCallMedia } from '../parts/call-media';
 import type { SwitchablePermissions } from '../parts/permissions';
-import type { screens } from './screens';
 
 export interface BrowserPlatform extends Platform {
   network: SwitchableNetwork;
@@ -22,11 +21,18 @@ export interface BrowserPlatform extends Platform {
   dumpStorage: () => Promise<string>;
 }
 
+/** By the names of their routes. */
+export interface Screens {
+  all: string[];
+  current: () => string | undefined;
+  returnToChats: () => void;
+}
+
 /** What the dev page, tests and benchmarks reach a browser phone by. */
 export interface PhoneHandle {
   client: Client;
   platform: BrowserPlatform;
-  screens: typeof screens;
+  screens: Screens;
   signUp: (login: Omit<Login, 'readCode'>) => Promise<SignedIn>;
   signedIn: () => SignedIn;
   befriend: (publicId: string) => Promise<void>;
