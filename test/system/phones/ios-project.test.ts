@@ -24,13 +24,15 @@ test('the project compiles exactly the sources on disk', () => {
   expect(filesOfPhase('PBXSourcesBuildPhase').sort()).toEqual(onDisk.sort());
 });
 
-test('the project ships the privacy manifest, launch screen, images and listed fonts', () => {
+test('the project ships the privacy manifest, launch screen, images, strings and fonts', () => {
   expect(resources.filter((file) => !existsSync(file))).toEqual([]);
   expect(resources.map((file) => path.basename(file)).sort()).toEqual(
     [
       ...info.UIAppFonts,
       'Images.xcassets',
+      'InfoPlist.xcstrings',
       'LaunchScreen.storyboard',
+      'Localizable.xcstrings',
       'PrivacyInfo.xcprivacy',
     ].sort(),
   );

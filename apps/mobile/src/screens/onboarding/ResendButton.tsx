@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useClient, usePlatform } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
+import { languageIn } from '../../i18n/create-i18n';
 import { showToast } from '../../store/toast';
 import { size } from '../../theme/tokens';
 
@@ -14,12 +15,12 @@ import { size } from '../../theme/tokens';
 const WAIT_SECONDS = 30;
 
 export function ResendButton({ address, onSent }: { address: Address; onSent: () => void }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const client = useClient();
   const { clock } = usePlatform();
   const [seconds, setSeconds] = useState(WAIT_SECONDS);
   const isWaiting = seconds > 0;
-  const resend = useAction(() => client.requestCode(address.value), {
+  const resend = useAction(() => client.requestCode(address.value, languageIn(i18n)), {
     onSuccess: () => {
       setSeconds(WAIT_SECONDS);
       showToast(t('onboarding.resent'));
