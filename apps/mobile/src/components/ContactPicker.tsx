@@ -30,8 +30,9 @@ interface ContactPickerProps {
 export function ContactPicker({ children, ...props }: ContactPickerProps) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const wanted = foldForSearch(search.trim());
   const matches = ({ nickname, publicId }: Contact) =>
-    foldForSearch(`${nickname} @${publicId}`).includes(foldForSearch(search.trim()));
+    !wanted || foldForSearch(`${nickname} @${publicId}`).includes(wanted);
   const label = t('picker.search');
   return (
     <Loaded query={useContacts('accepted')}>

@@ -7,7 +7,11 @@ export interface Acquaintance extends Profile {
   state?: ContactState;
 }
 
-export const acquaintances: Shelf<Acquaintance> = { name: 'contacts', keyOf: ({ id }) => id };
+export const acquaintances: Shelf<Acquaintance> = {
+  name: 'contacts',
+  keyOf: ({ id }) => id,
+  warm: true,
+};
 
 /** Ids, so that the tab's badge is a count and opens no record. */
 export const incomingRequests: Shelf<string> = { name: 'contact-requests', keyOf: (id) => id };

@@ -1,10 +1,11 @@
 import type { Core } from '../core';
+import type { ConversationRef } from '../messaging/channel';
 import { createAmending } from './amending';
 import { createArrivals } from './arrivals';
 import { removeDisappearing } from './disappearing';
 import { textContent } from './message';
 import type { Receipts } from './receipts';
-import { createSearch } from './search';
+import { createSearch, holdSearch } from './search';
 import { createSending } from './sending';
 import { createTimeline } from './timeline';
 
@@ -21,5 +22,6 @@ export function createMessages(core: Core, receipts: Receipts) {
     ...createAmending(core),
     ...createTimeline(core.store),
     search: createSearch(core),
+    holdSearch: (typed: string, within?: ConversationRef) => holdSearch(core.store, typed, within),
   };
 }

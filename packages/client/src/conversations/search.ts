@@ -1,5 +1,5 @@
 import { holdsAll, searchTerms } from '@waxwing/shared/messages/search-text';
-import { sortBy } from 'es-toolkit';
+import { isEqual, sortBy } from 'es-toolkit';
 import type { Core } from '../core';
 import type { ConversationRef } from '../messaging/channel';
 import type { Place, Reader } from '../store/shelf';
@@ -32,8 +32,7 @@ async function findIds(reader: Reader, conversationId: string, terms: string[], 
   return ids.slice(0, limit);
 }
 
-async function searchChat(reader: Reader, chat: ConversationRef, terms: string[], limit: number) {
-  const ids = await findIds(reader, chat.id, terms, limit);
+async function resultsFor(reader: Reader, chat: ConversationRef, ids: string[]) {
   if (ids.length === 0) return [];
   const asShown = await withWaitingChanges(reader, chat.id);
   return [...(await reader.getMany(messagesOf(chat.id), ids)).values()]
@@ -42,22 +41,47 @@ async function searchChat(reader: Reader, chat: ConversationRef, terms: string[]
     .map((message) => ({ chat, message }));
 }
 
+interface Scope {
+  within?: ConversationRef;
+  limit: number;
+}
+
 /** Finds the newest messages that hold every typed word, whole or in part. */
+async function search(reader: Reader, typed: string, { within, limit }: Scope) {
+  const terms = searchTerms(typed);
+  let results: SearchResult[] = [];
+  if (terms.length === 0) return results;
+  const chats = within
+    ? [await readConversation(reader, within)]
+    : await reader.list(conversations);
+  for (const { kind, id, lastMessageAt } of sortBy(chats, [(chat) => -chat.lastMessageAt])) {
+    if (lastMessageAt < (results[limit - 1]?.message.sentAt ?? 0)) break;
+    const found = await resultsFor(reader, { kind, id }, await findIds(reader, id, terms, limit));
+    results = sortBy([...results, ...found], [({ message }) => -message.sentAt]).slice(0, limit);
+  }
+  return results;
+}
+
 export function createSearch({ store, history }: Pick<Core, 'store' | 'history'>) {
   keepSearchPages(history);
+  return (typed: string, scope: Scope) => search(store, typed, scope);
+}
 
-  return async (typed: string, { within, limit }: { within?: ConversationRef; limit: number }) => {
-    const terms = searchTerms(typed);
-    let results: SearchResult[] = [];
-    if (terms.length === 0) return results;
-    const chats = within
-      ? [await readConversation(store, within)]
-      : await store.list(conversations);
-    for (const { kind, id, lastMessageAt } of sortBy(chats, [(chat) => -chat.lastMessageAt])) {
-      if (lastMessageAt < (results[limit - 1]?.message.sentAt ?? 0)) break;
-      const found = await searchChat(store, { kind, id }, terms, limit);
-      results = sortBy([...results, ...found], [({ message }) => -message.sentAt]).slice(0, limit);
-    }
-    return results;
+async function allStand(reader: Reader, results: SearchResult[]) {
+  for (const { chat, message } of results) {
+    const [now] = await resultsFor(reader, chat, [message.id]);
+    if (!isEqual(now?.message, message)) return false;
+  }
+  return true;
+}
+
+/** For results that stay on screen. It scans again only for more, or once one of them has changed. */
+export function holdSearch(reader: Reader, typed: string, within?: ConversationRef) {
+  let last: { limit: number; results: SearchResult[] } | undefined;
+  return async (limit: number) => {
+    const held = last;
+    if (held?.limit === limit && (await allStand(reader, held.results))) return held.results;
+    last = { limit, results: await search(reader, typed, { within, limit }) };
+    return last.results;
   };
 }

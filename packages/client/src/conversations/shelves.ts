@@ -34,6 +34,7 @@ export const conversations: Shelf<Conversation> = {
   keyOf: ({ id }) => id,
   rankOf: ({ lastMessageAt, pinned, hidden }) =>
     hidden ? HIDDEN_RANK : lastMessageAt + (pinned ? PINNED_RANK : 0),
+  warm: true,
 };
 
 /** Ids, so that the tab's badge is a count and opens no record. */
@@ -43,6 +44,7 @@ export const messagesOf = (conversationId: string): Shelf<Message> => ({
   name: `messages/${conversationId}`,
   keyOf: ({ id }) => id,
   rankOf: ({ sentAt }) => sentAt,
+  warm: true,
 });
 
 /** What was deleted, so that a late copy does not bring it back. */

@@ -32,7 +32,11 @@ export interface Keyring {
   keys: HeldKeys;
 }
 
-export const keyrings: Shelf<Keyring> = { name: 'group-keys', keyOf: ({ groupId }) => groupId };
+export const keyrings: Shelf<Keyring> = {
+  name: 'group-keys',
+  keyOf: ({ groupId }) => groupId,
+  warm: true,
+};
 
 export const NO_KEYS: HeldKeys = { signing: [], sealing: [], links: [] };
 

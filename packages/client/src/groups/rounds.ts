@@ -44,12 +44,12 @@ async function adopt(context: GroupContext, groupId: string) {
   await store.write((tx) => tx.delete(adoptions, groupId));
 }
 
-async function visit(context: GroupContext, membership: Membership) {
+async function visit(context: GroupContext, membership: Membership, isAdopting: boolean) {
   const { store } = context;
   const { groupId, following, sealingKeyAgeMs, rekeyWanted } = membership;
   const record = await store.get(groupRecords, groupId);
   const isSettled = sealingKeyAgeMs > IN_FLIGHT_MS;
-  if (!following || (isSettled && !record?.seat) || (await store.get(adoptions, groupId))) {
+  if (!following || (isSettled && !record?.seat) || isAdopting) {
     await adopt(context, groupId);
   } else if (!record?.seat) {
     return;
@@ -91,6 +91,7 @@ export async function makeRounds(context: GroupContext) {
     await pruneKeys(tx, memberships, context.now());
   });
 
+  const adopting = new Set(await store.list(adoptions));
   const breathe = breather(parts.clock);
   let unfinished = false;
   for (const membership of memberships) {
@@ -98,7 +99,10 @@ export async function makeRounds(context: GroupContext) {
     await breathe();
     try {
       if (state === 'requested') context.inBackground(pursueJoin(context, groupId));
-      else await choreLock(groupId).runExclusive(() => visit(context, membership));
+      else
+        await choreLock(groupId).runExclusive(() =>
+          visit(context, membership, adopting.has(groupId)),
+        );
     } catch (error) {
       if (signal.aborted) return;
       reportFault(error);

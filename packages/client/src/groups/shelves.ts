@@ -41,6 +41,7 @@ export interface GroupRecord {
 export const groupRecords: Shelf<GroupRecord> = {
   name: 'groups',
   keyOf: ({ roster }) => roster.groupId,
+  warm: true,
 };
 
 export const seatShelvesOf = (groupId: string): Shelf<{ shelf: string; seats: Seat[] }> => ({

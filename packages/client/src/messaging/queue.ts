@@ -13,4 +13,5 @@ export const queueOf = (conversationId: string): Shelf<Queued> => ({
   name: `${OUTBOX}/${conversationId}`,
   keyOf: ({ id }) => id,
   rankOf: ({ position }) => position,
+  warm: true,
 });

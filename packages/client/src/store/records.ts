@@ -132,12 +132,16 @@ export class Records extends Reader {
     shelf: Shelf<Value>,
     clause: string,
     parameters: readonly SqlValue[],
-  ) {
+  ): Promise<Value[]> {
     const rows = await this.query<Row>(
       `SELECT key, sealed FROM records WHERE shelf = ? ${clause}`,
       [shelf.name, ...parameters],
     );
-    return Promise.all(rows.map((row) => this.open<Value>(shelf.name, row))).catch(failAsStorage);
+    return Promise.all(rows.map((row) => this.valueIn(shelf, row))).catch(failAsStorage);
+  }
+
+  protected valueIn<Value>(shelf: Shelf<Value>, row: Row) {
+    return this.open<Value>(shelf.name, row);
   }
 
   private async seal({ shelf, key, rank, value }: PlacedRecord, nonce: Uint8Array) {

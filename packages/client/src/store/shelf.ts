@@ -7,6 +7,8 @@ export interface Shelf<Value> {
   keyOf(value: Value): string;
   /** A whole number that orders the shelf. Keys order records of equal rank. */
   rankOf?(value: Value): number;
+  /** For records that are read over and over. They stay in memory until a write touches them. */
+  warm?: boolean;
 }
 
 export interface Place {

@@ -1,5 +1,6 @@
 import type { SqlStatement } from '../parts';
-import { Records, type PlacedRecord, type Row } from './records';
+import type { PlacedRecord, Row } from './records';
+import { WarmRecords } from './warm-records';
 
 /** Bounds one read where records are tiny. */
 const MAX_READ_ROWS = 1000;
@@ -15,7 +16,7 @@ export const DROP_SNAPSHOT: SqlStatement = ['DELETE FROM snapshot', []];
 export const familyOf = (shelf: string) => shelf.split('/', 1)[0];
 
 /** Moves whole families of shelves to another device, as they all stood at one moment. */
-export class PortableRecords extends Records {
+export class PortableRecords extends WarmRecords {
   /** Copies each section's families in one batch. Answers with how many records each section has. */
   async takeSnapshot(sections: readonly (readonly string[])[]) {
     const copies = sections.flatMap((families, section) =>
@@ -57,13 +58,15 @@ export class PortableRecords extends Records {
   /** Bypasses the writer and its listeners, so it is only for a store that no messenger has open. */
   async restore(records: readonly PlacedRecord[]) {
     await this.batch(await this.insertsFor(records));
+    this.forgetAll();
   }
 
   /** Undoes `restore`, on the same terms. */
-  discardFamilies(families: readonly string[]) {
-    return this.batch(
+  async discardFamilies(families: readonly string[]) {
+    await this.batch(
       families.map((family) => [`DELETE FROM records WHERE ${IN_FAMILY}`, boundsOf(family)]),
     );
+    this.forgetAll();
   }
 
   private async sizeOfSpan(from: number, count: number) {
