@@ -18,8 +18,12 @@ export const PHONE_DEFAULTS: PhoneOptions = {
   permissions: ['clipboard-read', 'clipboard-write'],
 };
 
+/** A small machine that runs several phones at once can be this slow. */
+const PATIENCE_MS = 60_000;
+
 /** A blank page, which owns the context and so its storage. */
 export async function openTab(context: BrowserContext) {
+  context.setDefaultTimeout(PATIENCE_MS);
   const page = await context.newPage();
   return {
     page,
