@@ -1,8 +1,6 @@
 import { MAX_TEXT_GRAPHEMES } from '@waxwing/shared/messages/limits';
 import { DAY_MS } from '@waxwing/shared/time';
 import { expect, test } from 'vitest';
-import { startPhones } from '../../support/browser';
-import { befriend } from '../../support/browser/people';
 import { reviewScreen } from '../access';
 import {
   button,
@@ -19,14 +17,9 @@ import {
   statusMark,
   words,
 } from '../gestures';
+import { startChattingPair } from '../pair';
 
-const phones = await startPhones();
-const [ana, ben] = await Promise.all([
-  phones.signUp('Ana', { viewport: { width: 320, height: 568 } }),
-  phones.signUp('Ben', { colorScheme: 'dark' }),
-]);
-await befriend(ana, ben);
-await Promise.all([startChat(ana, 'Ben'), startChat(ben, 'Ana')]);
+const { phones, ana, ben } = await startChattingPair();
 
 test('a message written offline waits under the banner, then is sent, delivered and read', async () => {
   await button(ben, 'Back').click();

@@ -1,6 +1,4 @@
 import { expect, test } from 'vitest';
-import { startPhones } from '../../support/browser';
-import { befriend } from '../../support/browser/people';
 import { reviewScreen } from '../access';
 import {
   button,
@@ -12,18 +10,12 @@ import {
   message,
   openChat,
   send,
-  startChat,
   words,
 } from '../gestures';
+import { startChattingPair } from '../pair';
 import { back, fromMessageMenu, gone, rowText } from './steps';
 
-const phones = await startPhones();
-const [ana, ben] = await Promise.all([
-  phones.signUp('Ana', { viewport: { width: 320, height: 568 } }),
-  phones.signUp('Ben', { viewport: { width: 430, height: 860 }, colorScheme: 'dark' }),
-]);
-await befriend(ana, ben);
-await Promise.all([startChat(ana, 'Ben'), startChat(ben, 'Ana')]);
+const { phones, ana, ben } = await startChattingPair();
 
 // One story: each test goes on from the one before.
 

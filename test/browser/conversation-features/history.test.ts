@@ -1,19 +1,8 @@
 import { MINUTE_MS } from '@waxwing/shared/time';
 import { expect, test } from 'vitest';
-import { startPhones } from '../../support/browser';
-import { befriend } from '../../support/browser/people';
 import { reviewScreen } from '../access';
-import {
-  button,
-  choose,
-  field,
-  history,
-  message,
-  openChat,
-  send,
-  startChat,
-  words,
-} from '../gestures';
+import { button, choose, field, history, message, openChat, send, words } from '../gestures';
+import { startChattingPair } from '../pair';
 import {
   back,
   directChat,
@@ -25,13 +14,7 @@ import {
   say,
 } from './steps';
 
-const phones = await startPhones();
-const [ana, ben] = await Promise.all([
-  phones.signUp('Ana', { viewport: { width: 320, height: 568 } }),
-  phones.signUp('Ben', { viewport: { width: 430, height: 860 }, colorScheme: 'dark' }),
-]);
-await befriend(ana, ben);
-await Promise.all([startChat(ana, 'Ben'), startChat(ben, 'Ana')]);
+const { phones, ana, ben } = await startChattingPair();
 
 const inSight = (phone, text) =>
   expect

@@ -10,11 +10,7 @@ interface Phone {
 
 export const GROUP = 'Night market';
 
-export const NARROW = { viewport: { width: 320, height: 568 } };
-export const WIDE_AND_DARK = {
-  viewport: { width: 430, height: 900 },
-  colorScheme: 'dark',
-} as const;
+export { NARROW, WIDE_AND_DARK } from '../pair';
 
 /** Phones with screens, and `people` with none for the parts that nobody watches. */
 export async function startCast() {
