@@ -6,7 +6,7 @@ import type { Caller, Context } from '../context';
 import { callParties } from '../db/schema/calls';
 import { dropParties } from './leaving';
 import { findSession, isOnDevice, partiesOf, readOwnCall, viewOf } from './queries';
-import { refusalFor, standingInCall } from './standing';
+import { refusalFor, standingInCall } from './place-in-chat';
 import { grantRelayAccess } from './turn';
 
 export async function stayInCall(context: Context, caller: Caller, callId: string) {

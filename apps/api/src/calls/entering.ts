@@ -18,7 +18,7 @@ import { leaveAbandoned } from './leaving';
 import { changeCall, holdConversation, partiesOf, type CallSession } from './queries';
 import { startRinging, stopRinging } from './ringing';
 import { settle } from './settle';
-import { refusalFor, standingIn, standingInCall } from './standing';
+import { refusalFor, standingIn, standingInCall } from './place-in-chat';
 import { grantRelayAccess } from './turn';
 
 interface Placing {

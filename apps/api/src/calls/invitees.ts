@@ -4,7 +4,7 @@ import { contacts } from '../db/schema/accounts';
 import { groupMembers } from '../db/schema/groups';
 import { isIn } from '../groups/membership';
 import type { CallSession, Party } from './queries';
-import type { Standing } from './standing';
+import type { Standing } from './place-in-chat';
 
 export type Invitee = Pick<Party, 'userId' | 'member'>;
 
