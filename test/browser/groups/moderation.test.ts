@@ -133,9 +133,9 @@ test('an admin mutes an alias and deletes its post, and its author can still pos
   await choose(ben, /^Delete/);
   await message(cleo, 'The dumpling stall is back').waitFor({ state: 'detached' });
 
-  await goToConversation(cleo);
-  await field(cleo, 'Message').fill('Still here');
+  await send(cleo, 'Who did that?');
   await words(cleo, /^Your anonymous posts are muted until/).waitFor();
+  await field(cleo, 'Message').fill('Still here');
   expect(await button(cleo, 'Send').isDisabled()).toBe(true);
   await reviewScreen(cleo, 'alias-muted');
   await toggle(cleo, 'Post anonymously').click();

@@ -23,8 +23,9 @@ export function AppBar({ title, actions, onBack }: AppBarProps) {
   const navigation = useNavigation();
   const isTab = useIsTab();
   const { key } = useRoute();
-  const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);
-  const hasBack = onBack !== undefined || (!isTab && !isFirst);
+  // Just after signing in or out, a screen is drawn before the navigator lists it.
+  const place = useNavigationState(({ routes }) => routes.findIndex((route) => route.key === key));
+  const hasBack = onBack !== undefined || (!isTab && place > 0);
   useSystemBack(onBack);
   return (
     <View style={[styles.bar, title !== undefined && styles.ruled]}>

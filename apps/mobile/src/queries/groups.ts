@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { messagesOf } from '@waxwing/client/conversations/shelves';
 import { groupRecords, lastPosts, nicknamesOf, pendingJoins } from '@waxwing/client/groups/shelves';
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import { useMessenger } from '../hooks/services';
@@ -47,12 +48,22 @@ export function useLinkPreview(link: string) {
   });
 }
 
+/** Nobody is told that their alias was muted, until the server refuses a post for it. */
+const useMutedPostId = ({ id }: ConversationRef, enabled: boolean) =>
+  useLocalQuery({
+    key: ['muted post', id],
+    shelves: [messagesOf(id)],
+    enabled,
+    read: async ({ messages }) =>
+      (await messages.page(id)).find(({ failure }) => failure === 'ALIAS_MUTED')?.id ?? null,
+  }).data ?? null;
+
 /** Asked for only while I wear the mask, and unknown while I am offline. */
 export function useMyAlias(chat: ConversationRef, anonymous: boolean) {
   const { groups } = useMessenger();
   const enabled = Boolean(useGroupOf(chat).data?.anonymousAllowed) && anonymous;
   const query = useQuery({
-    queryKey: ['alias', chat.id],
+    queryKey: ['alias', chat.id, useMutedPostId(chat, enabled)],
     queryFn: () => groups.myAlias(chat.id),
     enabled,
     gcTime: 0,

@@ -1,7 +1,7 @@
 import { isShared } from '@waxwing/client/conversations/amendment';
-import { useEffect, type PropsWithChildren } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -13,13 +13,20 @@ import { useReportAliasChoice } from '../about/use-report-alias-choice';
 import type { MessageProps } from './bodies/message-type';
 import { messageType } from './bodies/message-types';
 import { MessageMenu } from './MessageMenu';
+import { openLink } from './open-link';
+import { spokenActions, SpokenActionsContext } from './spoken-actions';
 import { useReplySwipe } from './use-reply-swipe';
 import { useVisitStore } from './visit';
 
 const LONG_PRESS_MS = 350;
 
+interface MessageActionsProps extends MessageProps {
+  quote: ReactNode;
+  children: ReactNode;
+}
+
 /** Holding a message opens its menu, and pulling it aside starts a reply. */
-export function MessageActions({ children, chat, message }: PropsWithChildren<MessageProps>) {
+export function MessageActions({ quote, children, chat, message }: MessageActionsProps) {
   const { t } = useTranslation();
   const visit = useVisitStore().getState();
   const { id, content } = message;
@@ -35,6 +42,10 @@ export function MessageActions({ children, chat, message }: PropsWithChildren<Me
     ),
   });
   useEffect(() => () => closeMenuAbout(id), [id, content.type]);
+  const spoken = spokenActions(text ?? '', {
+    menu: { label: t('common.more'), show: menu.show },
+    openLink: (href) => openLink(t, href),
+  });
 
   const swipe = useReplySwipe(isShared(message), () => visit.startReply(message));
   const longPress = useLongPressGesture({
@@ -44,12 +55,15 @@ export function MessageActions({ children, chat, message }: PropsWithChildren<Me
   });
   return (
     <GestureDetector gesture={useCompetingGestures(longPress, swipe.gesture)} touchAction="pan-y">
-      <Animated.View
-        accessible={!hasControls}
-        style={[styles.target, swipe.style]}
-        {...menu.accessibility}
-      >
-        {children}
+      <Animated.View style={[styles.target, swipe.style]}>
+        {quote}
+        {hasControls ? (
+          <SpokenActionsContext value={spoken}>{children}</SpokenActionsContext>
+        ) : (
+          <View accessible {...spoken}>
+            {children}
+          </View>
+        )}
       </Animated.View>
     </GestureDetector>
   );

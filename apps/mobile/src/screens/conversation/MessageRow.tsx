@@ -23,6 +23,7 @@ export const MessageRow = memo(function MessageRow({
 }: Row & { chat: ConversationRef }) {
   const { Body, isLine } = messageType(message.content.type);
   const body = <Body chat={chat} message={message} content={message.content} />;
+  const quote = message.content.replyTo !== undefined && <Quote chat={chat} reply={message} />;
   const isNamed = startsRun && chat.kind === 'group' && (!message.mine || message.anonymous);
   return (
     <View>
@@ -40,8 +41,7 @@ export const MessageRow = memo(function MessageRow({
         >
           <Spotlight id={message.id} />
           {isNamed && <Sender chat={chat} author={{ ...message, mine: false }} />}
-          <MessageActions chat={chat} message={message}>
-            {message.content.replyTo !== undefined && <Quote chat={chat} reply={message} />}
+          <MessageActions chat={chat} message={message} quote={quote}>
             {body}
           </MessageActions>
           {message.reactions && <ReactionTally chat={chat} message={message} />}

@@ -19,7 +19,7 @@ const DIRECTION_OVERRIDES = /[\u202A-\u202E\u2066-\u2069]/;
 const isLookalike = (address: string) =>
   address.split(/\P{L}/u).some((word) => /[a-z]/i.test(word) && /[\u0370-\u052F]/.test(word));
 
-function linksIn(text: string) {
+export function linksIn(text: string) {
   if (DIRECTION_OVERRIDES.test(text)) return [];
   return find(text, { defaultProtocol: 'https' }).filter(
     ({ href, value }) => OPENABLE.test(href) && !isLookalike(value),

@@ -75,6 +75,7 @@ function ImagePreview({ content }: BodyProps<'image'>) {
 export const imageMessage: MessageType<'image'> = {
   Body: ImageBody,
   Preview: ImagePreview,
+  hasControls: true,
   textToCopy: ({ body }) => body,
 };
 
