@@ -95,6 +95,13 @@ test('the Offline switch holds a message until it is turned off', async () => {
   await sees(first.mei, 'From the tunnel');
 });
 
+test('Test push brings a notification to a locked phone', async () => {
+  await profile.page.getByRole('button', { name: 'Test push' }).click();
+  await sees(first.mei.getByRole('dialog', { name: 'Lock screen' }), 'Did this wake your phone?');
+  await profile.screenshot('dev-page-push');
+  await profile.page.getByRole('switch', { name: 'Locked: Mei' }).uncheck();
+});
+
 test.each(['Ana@Example.com', '+447400123456'])(
   'a code for %s reaches the inbox',
   async (address) => {
