@@ -8,6 +8,7 @@ CREATE TABLE streams (
   last_sent_at bigint NOT NULL DEFAULT 0,
   revision integer NOT NULL DEFAULT 0
 ) WITH (fillfactor = 70);
+CREATE INDEX group_streams ON streams (kind) WHERE kind = 'group';
 
 -- No foreign key to streams: every writer already holds that row's lock.
 CREATE TABLE envelopes (
@@ -37,6 +38,7 @@ CREATE TABLE cursors (
   PRIMARY KEY (device_id, stream_id)
 ) WITH (fillfactor = 50);
 CREATE INDEX cursors_by_stream ON cursors (stream_id);
+CREATE INDEX ending_cursors ON cursors (until) WHERE until IS NOT NULL;
 
 CREATE TABLE acks (
   sender_id uuid NOT NULL,
@@ -45,7 +47,8 @@ CREATE TABLE acks (
   alias integer,
   PRIMARY KEY (sender_id, id)
 );
-CREATE INDEX acks_by_age ON acks USING brin (sent_at);
+-- Not BRIN: new rows fill the pages that expiry empties, after which every range would look due.
+CREATE INDEX acks_by_age ON acks (sent_at);
 
 CREATE TABLE jobs (
   name text PRIMARY KEY,

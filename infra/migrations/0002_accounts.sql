@@ -41,6 +41,7 @@ CREATE TABLE sessions (
   expires_at bigint NOT NULL
 );
 CREATE INDEX sessions_by_user ON sessions (user_id);
+CREATE INDEX sessions_by_expiry ON sessions (expires_at);
 
 -- One row for each direction, so that a block changes nothing that the other side can see.
 CREATE TABLE contacts (

@@ -47,6 +47,7 @@ CREATE TABLE group_members (
   CHECK ((state = 'requested') = (newcomer IS NOT NULL))
 );
 CREATE INDEX group_requests ON group_members (group_id, joined_at) WHERE state = 'requested';
+CREATE INDEX group_seated ON group_members (group_id) WHERE left_at IS NULL;
 CREATE INDEX group_admins ON group_members (group_id) WHERE role <> 'member';
 CREATE INDEX group_invitees ON group_members (group_id, (seat ->> 'invitedBy'))
   WHERE seat ->> 'invitedBy' IS NOT NULL;

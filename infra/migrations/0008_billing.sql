@@ -46,3 +46,4 @@ CREATE TABLE play_checks (
   due_at bigint NOT NULL
 );
 CREATE INDEX play_checks_by_due ON play_checks (due_at);
+CREATE INDEX play_checks_by_presenter ON play_checks (presenter_id);

@@ -1,6 +1,11 @@
 import { sessions } from '@waxwing/api/db/schema/accounts';
 import { envelopes } from '@waxwing/api/db/schema/relay';
-import { MAX_CIPHERTEXT_BYTES, MAX_LASTING_BYTES, QUEUE_ROOM } from '@waxwing/shared/relay/limits';
+import {
+  ENVELOPE_LIFETIME_MS,
+  MAX_CIPHERTEXT_BYTES,
+  MAX_LASTING_BYTES,
+  QUEUE_ROOM,
+} from '@waxwing/shared/relay/limits';
 import { MINUTE_MS } from '@waxwing/shared/time';
 import { eq, sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
@@ -39,6 +44,20 @@ test.each([
     { type: 'ack' },
   ]);
   expect(await socket.ask(letter())).toMatchObject([{ type: 'ack' }]);
+});
+
+test('a queue fills one commit at a time, and has room again once some of it expires', async () => {
+  const [ana, ben] = await pair();
+  await queue(ana, ben, QUEUE_ROOM.rows - 200, 1);
+  await server.skip(10 * MINUTE_MS);
+  const socket = await connect(ana);
+  const send = (count) => socket.ask(...range(count).map(() => envelopeTo(ben.deviceId)));
+  for (const count of [1, 198, 1])
+    expect((await send(count)).at(-1)).toMatchObject({ type: 'ack' });
+  expect(await send(1)).toMatchObject([{ code: 'QUEUE_FULL' }]);
+
+  await server.skip(ENVELOPE_LIFETIME_MS - 5 * MINUTE_MS);
+  expect(await send(1)).toMatchObject([{ type: 'ack' }]);
 });
 
 test('what never expires must be small', async () => {

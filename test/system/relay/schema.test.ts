@@ -24,3 +24,11 @@ test("Drizzle's tables have exactly the writable columns that the migrations mak
 
   expect(declared.sort()).toEqual(rows.map(({ name }) => name).sort());
 });
+
+test('every foreign key has an index, so that no deletion scans a table', async () => {
+  const { rows } = await server.db.execute(sql`
+    SELECT conname FROM pg_constraint WHERE contype = 'f' AND NOT EXISTS (
+      SELECT FROM pg_index WHERE indrelid = conrelid AND indkey[0] = conkey[1] AND indpred IS NULL
+    )`);
+  expect(rows).toEqual([]);
+});

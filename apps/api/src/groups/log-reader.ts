@@ -1,5 +1,5 @@
 import { Refusal } from '@waxwing/shared/errors';
-import { and, desc, eq, gte, lt, lte, sql } from 'drizzle-orm';
+import { and, between, desc, eq, lt, lte, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../context';
 import type { Database } from '../db/connection';
 import { groupEntries, groupSnapshots } from '../db/schema/groups';
@@ -40,10 +40,16 @@ export async function readLog({ db }: Context, caller: Caller, query: LogQuery &
   const bytes = sql`pg_column_size(${groupEntries.entry})`;
   const bytesBefore = sql`sum(${bytes}) OVER (ORDER BY ${groupEntries.index}) - ${bytes}`;
   const followed = sql<boolean>`lead(true, 1, false) OVER (ORDER BY ${groupEntries.index})`;
+  // Bounded at both ends, or a reader who must stop early would scan all the rest of the log.
+  const isOnPage = between(
+    groupEntries.index,
+    query.from,
+    sql`${query.from + PAGE_ENTRIES}::bigint`,
+  );
   const page = db
     .select({ ...logged, bytesBefore: bytesBefore.as('bytes'), followed: followed.as('followed') })
     .from(groupEntries)
-    .where(and(isWithin(query, readsUntil), gte(groupEntries.index, query.from)))
+    .where(and(isWithin(query, readsUntil), isOnPage))
     .orderBy(groupEntries.index)
     .limit(PAGE_ENTRIES)
     .as('page');

@@ -12,7 +12,7 @@ import type { Database } from '../db/connection';
 import { isAnyOf } from '../db/many';
 import { users } from '../db/schema/accounts';
 import { groupMembers } from '../db/schema/groups';
-import { findStanding, isIn, requireMember } from './membership';
+import { findStanding, isSeatedIn, requireMember } from './membership';
 import { occupantColumns, profileOf } from './seat-profile';
 
 export const profileColumns = {
@@ -89,7 +89,7 @@ export async function listMembers(
   const { member, roster } = await requireMember(db, groupId, caller);
   const withAccounts = seesAccounts(roster, member.seat);
   const rows = await selectProfiles(db)
-    .where(and(isIn(groupId, 'active'), matches(search, withAccounts)))
+    .where(and(isSeatedIn(groupId), matches(search, withAccounts)))
     .orderBy(
       desc(eq(groupMembers.role, 'owner')),
       desc(eq(groupMembers.role, 'admin')),

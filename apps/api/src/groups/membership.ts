@@ -1,6 +1,6 @@
 import { Refusal } from '@waxwing/shared/errors';
 import { actingRole, isAdmin, type Role, type Roster } from '@waxwing/shared/groups/roster';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/connection';
 import { groupMembers, groups } from '../db/schema/groups';
@@ -20,6 +20,10 @@ export const isMember = (groupId: string, who: Who) =>
 
 export const isIn = (groupId: string, state: MemberRow['state']) =>
   and(eq(groupMembers.groupId, groupId), eq(groupMembers.state, state));
+
+/** For reading all members at once, along an index that leaves out everyone who has gone. */
+export const isSeatedIn = (groupId: string) =>
+  and(isIn(groupId, 'active'), isNull(groupMembers.leftAt));
 
 /** Every change to a group takes the lock of its stream, and so falls between two of its posts. */
 export async function lockGroup({ relay, clock }: Context, tx: Transaction, groupId: string) {

@@ -8,7 +8,7 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/connection';
 import { given, isAnyOf } from '../db/many';
 import { groupMembers } from '../db/schema/groups';
-import { isIn, type MemberRow } from './membership';
+import { isIn, isSeatedIn, type MemberRow } from './membership';
 
 export function seatsOf(db: Database, groupId: string): SeatSource {
   async function seatsWhere(condition?: SQL) {
@@ -21,7 +21,7 @@ export function seatsOf(db: Database, groupId: string): SeatSource {
   return {
     find: async (ids) => (ids.length > 0 ? seatsWhere(isAnyOf(groupMembers.seatId, ids)) : []),
     invitedBy: (ids) => seatsWhere(isAnyOf(sql`${groupMembers.seat} ->> 'invitedBy'`, ids)),
-    all: () => seatsWhere(),
+    all: () => seatsWhere(isSeatedIn(groupId)),
   };
 }
 

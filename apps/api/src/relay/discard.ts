@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@waxwing/shared/time';
 import { and, eq, gte, lte, not, sql, type SQL } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Context } from '../context';
-import { isAnyOf } from '../db/many';
+import { given, isAnyOf } from '../db/many';
 import { acks, cursors, envelopes, streams } from '../db/schema/relay';
 import type { Transaction } from '../db/transaction';
 import type { Job } from '../jobs';
@@ -91,14 +91,18 @@ async function expireEnvelopes(context: Context) {
 /** A group's row goes once every reader has passed it. */
 async function trimGroups({ db }: Context) {
   await db.delete(cursors).where(gte(cursors.seq, cursors.until));
+  const { rows: passed } = await db.execute<{ id: string; seq: string }>(sql`
+    SELECT id, seq FROM streams,
+      LATERAL (SELECT min(seq) AS oldest FROM envelopes WHERE stream_id = streams.id) queued,
+      LATERAL (
+        SELECT coalesce(min(seq), head) AS seq FROM cursors
+        WHERE stream_id = streams.id AND oldest IS NOT NULL
+      ) slowest
+    WHERE kind = 'group' AND seq >= oldest`);
+  // A statement of its own, or the planner would expect every group and scan all envelopes.
   await db.execute(sql`
-    WITH passed AS MATERIALIZED (
-      SELECT id, coalesce((SELECT min(seq) FROM cursors WHERE stream_id = streams.id), head) AS seq
-      FROM streams
-      WHERE kind = 'group' AND EXISTS (SELECT FROM envelopes WHERE stream_id = streams.id)
-    )
-    DELETE FROM envelopes USING passed
-    WHERE envelopes.stream_id = passed.id AND envelopes.seq <= passed.seq`);
+    DELETE FROM envelopes USING ${given(passed, { id: 'uuid', seq: 'bigint' })}
+    WHERE stream_id = given.id AND envelopes.seq <= given.seq`);
 }
 
 export const relayJobs = (context: Context): Job[] => [

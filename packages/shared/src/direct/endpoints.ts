@@ -51,5 +51,6 @@ export const claimPrekeys = defineEndpoint({
   path: '/prekeys/:deviceId/claim',
   input: z.object({ deviceId: uuid }),
   output: z.object({ bundle: prekeyBundle.nullable() }),
-  rate: { count: 600, perMs: 10 * MINUTE_MS },
+  // Inviting hundreds of contacts from a new phone starts a session with each of their devices.
+  rate: { count: 1200, perMs: MINUTE_MS },
 });
