@@ -141,3 +141,17 @@ test('deleting an account leaves the ledger balanced, and others keep what it ga
     { giftItemId: 'cake', nickname: null },
   ]);
 });
+
+test('a win whose answer was lost shows once the phone is back', async () => {
+  const { members, groupId, claim } = await bagAmong(['Ana', 'Ben'], 7, 1);
+  const [, ben] = members;
+  ben.tap.alter = (frame) => (frame.type === 'reply' ? [] : frame);
+  const claiming = codeOf(claim(ben));
+  await shows(ben, groupId, { state: 'emptied' });
+  ben.goOffline();
+  expect(await claiming).toBe('UNREACHABLE');
+
+  ben.tap.reset();
+  await ben.restart(() => ben.goOnline());
+  await shows(ben, groupId, { state: 'emptied', won: 7 });
+});

@@ -45,6 +45,7 @@ export async function startWallets() {
   /** The first has 100 coins, and knows all the others. */
   async function cast(...nicknames: string[]) {
     const [first, ...others] = await Promise.all(nicknames.map(signUp));
+    if (!first) throw new Error('A cast needs someone.');
     await Promise.all([
       giveCoins(server, first, 100),
       ...others.map((other) => befriend(other, first)),

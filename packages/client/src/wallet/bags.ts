@@ -5,11 +5,12 @@ import { bagChanged } from '@waxwing/shared/wallet/events';
 import type { Message } from '../conversations/message';
 import { shareWithOwnDevices } from '../conversations/own-devices';
 import type { Core } from '../core';
+import { isPassing } from '../faults';
 import { keepProfiles } from '../groups/profiles';
 import { groupChat } from '../groups/shelves';
 import type { Transaction } from '../store/transaction';
 import type { BagContent } from './content';
-import { celebrations } from './shelves';
+import { celebrations, unansweredClaims, type Claim } from './shelves';
 
 type News = ClaimOutcome & Pick<BagContent, 'latest'>;
 
@@ -25,7 +26,7 @@ function updated(message: Message, news: News): Message {
 
 /** Claiming from lucky bags, and keeping their cards true. */
 export function createBags(core: Core) {
-  const { store, socket, api, handlers, history } = core;
+  const { store, socket, api, handlers, history, inbox, inBackground } = core;
   const take = (tx: Transaction, groupId: string, { bagId, ...news }: News & { bagId: string }) =>
     history.update(tx, groupChat(groupId), bagId, (message) => updated(message, news));
 
@@ -41,16 +42,34 @@ export function createBags(core: Core) {
     (tx, chat, news) => take(tx, chat.id, news),
   );
 
+  async function settle({ groupId, bagId }: Claim, answer: Promise<ClaimOutcome>) {
+    const { state, remainingShares, won } = await answer.catch(async (error: unknown) => {
+      if (!isPassing(error)) await store.write((tx) => tx.delete(unansweredClaims, bagId));
+      throw error;
+    });
+    const outcome = { state, remainingShares, won };
+    await store.write(async (tx) => {
+      tx.delete(unansweredClaims, bagId);
+      await take(tx, groupId, { ...outcome, bagId });
+      if (!won) return;
+      tx.put(celebrations, { conversationId: groupId, id: bagId });
+      await shareWin(tx, groupChat(groupId), { ...outcome, bagId });
+    });
+    return outcome;
+  }
+
+  /** It only looks: a claim that never arrived is not made later, with nobody watching. */
+  async function lookUpUnanswered() {
+    for (const claim of await store.list(unansweredClaims)) {
+      inBackground(settle(claim, api.call(listClaims, { bagId: claim.bagId })));
+    }
+  }
+  inbox.events.on('caughtUp', () => inBackground(lookUpUnanswered()));
+
   return {
     async claim(groupId: string, bagId: string) {
-      const outcome = await socket.request(claimShare, { bagId });
-      await store.write(async (tx) => {
-        await take(tx, groupId, { ...outcome, bagId });
-        if (!outcome.won) return;
-        tx.put(celebrations, { conversationId: groupId, id: bagId });
-        await shareWin(tx, groupChat(groupId), { ...outcome, bagId });
-      });
-      return outcome;
+      await store.write((tx) => tx.put(unansweredClaims, { groupId, bagId }));
+      return settle({ groupId, bagId }, socket.request(claimShare, { bagId }));
     },
 
     claimsOf: (bagId: string) => api.call(listClaims, { bagId }),

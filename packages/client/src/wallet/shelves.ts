@@ -20,6 +20,16 @@ export const ordersOf = (conversationId: string): Shelf<OpenOrder> => ({
   rankOf: ({ placedAt }) => placedAt,
 });
 
+export interface Claim {
+  groupId: string;
+  bagId: string;
+}
+
+export const unansweredClaims: Shelf<Claim> = {
+  name: 'unanswered-claims',
+  keyOf: ({ bagId }) => bagId,
+};
+
 /** For each chat, the latest present whose effect I have yet to see. */
 export const celebrations: Shelf<{ conversationId: string; id: string }> = {
   name: 'celebrations',
