@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { base64UpTo, count, timestamp, uuid } from '../fields';
+import { base64UpTo, count, timestamp, uuid, valuesUpTo } from '../fields';
 import { postHeader } from '../groups/post-header';
-import { MAX_CIPHERTEXT_BYTES, MAX_ENVELOPE_COPIES } from './limits';
+import { MAX_CIPHERTEXT_BYTES, MAX_ENVELOPE_COPIES, MAX_FRAME_VALUES } from './limits';
 
 // A socket message is one of these frames as JSON, or an array of them.
 
@@ -29,13 +29,15 @@ const outgoingEnvelope = z.strictObject({
 });
 export type OutgoingEnvelope = z.infer<typeof outgoingEnvelope>;
 
-export const clientFrame = z.discriminatedUnion('type', [
+const knownFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('hello'), token: z.string().max(2048) }),
   outgoingEnvelope,
   z.object({ type: z.literal('ack'), stream: uuid, seq: count }),
   z.object({ type: z.literal('request'), id: uuid, name: z.string().max(64), data: z.unknown() }),
   z.object({ type: z.literal('ping') }),
 ]);
+
+export const clientFrame = valuesUpTo(MAX_FRAME_VALUES).pipe(knownFrame);
 export type ClientFrame = z.infer<typeof clientFrame>;
 
 const position = { stream: uuid, seq: count };

@@ -19,6 +19,9 @@ export const MAX_SOCKET_MESSAGE_BYTES = 5 * 1024 * 1024;
 
 export const MAX_FRAMES_PER_MESSAGE = 500;
 
+/** Twice what the largest envelope holds. */
+export const MAX_FRAME_VALUES = 100;
+
 /** Two accounts of five devices, less the sender and the first recipient. */
 export const MAX_ENVELOPE_COPIES = 8;
 
