@@ -1,6 +1,6 @@
-import { useLocale } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useScript } from '../i18n/ScriptProvider';
 import { useToneColor, type Tone } from '../theme/tones';
 import { DIRECTIONAL_ICONS, ICON_PATHS, type IconName } from './icon-paths';
 
@@ -14,7 +14,7 @@ interface IconProps {
 
 export function Icon({ name, size = 22, tone = 'text', label }: IconProps) {
   const color = useToneColor(tone);
-  const mirrored = useLocale().direction === 'rtl' && DIRECTIONAL_ICONS.has(name);
+  const mirrored = useScript().direction === 'rtl' && DIRECTIONAL_ICONS.has(name);
   return (
     <View
       role={label ? 'img' : undefined}

@@ -1,5 +1,6 @@
 import { useState, type Ref } from 'react';
 import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import { useScript } from '../i18n/ScriptProvider';
 import { themedStyles, useTheme } from '../theme/theme';
 import { size, space, typeScale } from '../theme/tokens';
 
@@ -15,6 +16,9 @@ export function Input({ label, invalid, style, onFocus, onBlur, ...rest }: Input
   const theme = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  const { direction } = useScript();
+  // Typed text runs its own way. A placeholder runs the language's.
+  const whileEmpty = !rest.value && { writingDirection: direction };
   return (
     <TextInput
       aria-label={label}
@@ -29,7 +33,13 @@ export function Input({ label, invalid, style, onFocus, onBlur, ...rest }: Input
         setFocused(false);
         onBlur?.(event);
       }}
-      style={[styles.input, focused && styles.focused, invalid && styles.invalid, style]}
+      style={[
+        styles.input,
+        whileEmpty,
+        focused && styles.focused,
+        invalid && styles.invalid,
+        style,
+      ]}
       {...rest}
     />
   );

@@ -51,7 +51,7 @@ export function describeLine(line: GroupLine, wording: Wording): string {
   const me = t(actor ? 'common.youAsObject' : 'common.you');
   const names = subjectsOf(line).map((seatId) => call(seatId, me));
   const who = listNames(t, names, 'count' in line ? line.count - names.length : 0);
-  const cast: Cast = { by, who, context: contextOf(line, mySeatId) };
+  const cast = { by, who, context: contextOf(line, mySeatId) } satisfies Cast;
 
   switch (line.kind) {
     case 'turnover':
