@@ -63,6 +63,14 @@ figcaption {
   }
 }
 
+@media (width >= 1080px) {
+  aside {
+    max-height: 100vh;
+    overflow-y: auto;
+    scrollbar-color: var(--hairline) transparent;
+  }
+}
+
 @media (width < 1080px) {
   #root {
     grid-template-columns: minmax(0, 1fr);

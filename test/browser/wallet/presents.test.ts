@@ -35,8 +35,8 @@ const balance = ({ page }, coins) =>
 
 /** Answers with the effect's words and whether anything moved, once it has ended by itself. */
 async function watchEffect(phone) {
-  const seen = await effect(phone).evaluate(({ innerText, parentElement }) => ({
-    text: innerText,
+  const seen = await effect(phone).evaluate(({ parentElement }) => ({
+    text: parentElement.innerText,
     moved: parentElement.querySelector('canvas') !== null,
   }));
   await effect(phone).waitFor({ state: 'detached' });

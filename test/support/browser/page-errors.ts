@@ -1,7 +1,7 @@
 import type { ConsoleMessage, Page } from 'playwright-core';
 
 /** Chromium logs every refusal by the API and every lost connection, which the app expects. */
-const isApiTraffic = (message: ConsoleMessage) =>
+export const isApiTraffic = (message: ConsoleMessage) =>
   message.text().startsWith('WebSocket connection to') ||
   (message.text().startsWith('Failed to load resource') &&
     message.location().url.includes('/api/'));

@@ -4,6 +4,8 @@ import { fills, radius, size } from '../theme/tokens';
 import { Icon } from './Icon';
 import { ListRow, type RowContent } from './ListRow';
 
+const MARK_SIDE = 22;
+
 interface ChoiceRowProps extends RowContent {
   /** A radio picks one of several; a checkbox picks any number. */
   role: 'radio' | 'checkbox';
@@ -18,7 +20,7 @@ export function ChoiceRow({ selected, ...row }: ChoiceRowProps) {
       {...row}
       aria-checked={selected}
       trailing={
-        <View style={[styles.mark, selected ? styles.selected : styles[row.role]]}>
+        <View style={[styles.mark, styles[row.role], selected && styles.selected]}>
           {selected && <Icon name="check" size={16} tone="ink" />}
         </View>
       }
@@ -28,13 +30,14 @@ export function ChoiceRow({ selected, ...row }: ChoiceRowProps) {
 
 const useStyles = themedStyles((theme) => ({
   mark: {
-    width: 22,
-    height: 22,
+    width: MARK_SIDE,
+    height: MARK_SIDE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.s,
+    borderWidth: size.hairline,
+    borderColor: theme.quiet,
   },
-  selected: { backgroundColor: fills.accent },
-  checkbox: { borderWidth: size.hairline, borderColor: theme.quiet },
-  radio: {},
+  selected: { borderColor: fills.accent, backgroundColor: fills.accent },
+  checkbox: { borderRadius: radius.s },
+  radio: { borderRadius: MARK_SIDE / 2 },
 }));

@@ -33,7 +33,7 @@ export function CountBadge({ count, label, quiet }: CountBadgeProps) {
 
 const useStyles = themedStyles((theme) => ({
   badge: {
-    minWidth: 18,
+    minWidth: 20,
     alignItems: 'center',
     paddingHorizontal: space.xs,
     paddingVertical: 1,

@@ -62,25 +62,27 @@ function RowBody({ title, subtitle, icon, leading, value, trailing, ...row }: Li
   return (
     <>
       {icon ? <Icon name={icon} tone={tone} /> : leading}
-      <View style={styles.words}>
-        {typeof title === 'string' ? (
-          <Text variant="strong" tone={tone}>
-            {title}
-          </Text>
-        ) : (
-          title
-        )}
-        {subtitle ? (
+      <View style={styles.wordsAndValue}>
+        <View style={[styles.words, (!value || Boolean(subtitle)) && styles.yielding]}>
+          {typeof title === 'string' ? (
+            <Text variant="strong" tone={tone}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+          {subtitle ? (
+            <Text variant="caption" tone="quiet">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
           <Text variant="caption" tone="quiet">
-            {subtitle}
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="caption" tone="quiet" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {row.busy ? <Spinner /> : trailing}
       {row.drillDown && <Icon name="forward" size={16} tone="quiet" />}
     </>
@@ -98,7 +100,15 @@ const useStyles = themedStyles((theme) => ({
     paddingHorizontal: space.l,
     paddingVertical: space.m,
   },
-  words: { flex: 1, gap: 2 },
-  value: { maxWidth: '45%' },
+  // A value moves under a lone title before it would break one of its words.
+  wordsAndValue: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.m,
+  },
+  words: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+  yielding: { flexBasis: 0 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingEnd: space.s },
 }));

@@ -5,20 +5,28 @@ import { useTier } from '../hooks/use-tier';
 import { space } from '../theme/tokens';
 import { Text, type TextProps } from './Text';
 
-interface PersonNameProps extends Omit<TextProps, 'children' | 'style'> {
+export interface PersonNameProps extends Omit<TextProps, 'children' | 'style'> {
   person: Badge & { nickname: string };
+  withoutBadge?: boolean;
 }
 
-/** A name that stands alone, with a member's colour and badge. It keeps to the start of one line. */
-export function PersonName({ person, variant = 'strong', ...text }: PersonNameProps) {
+/** A name that stands alone, with a member's colour and badge. Only a title takes a second line. */
+export function PersonName({ person, withoutBadge, variant = 'strong', ...text }: PersonNameProps) {
   const tier = useTier(person);
   const paidTier = tier === 'none' ? undefined : tier;
+  const isTitle = variant === 'title';
   return (
-    <View style={[styles.line, variant === 'title' && styles.wrapping]}>
-      <Text variant={variant} tone={paidTier} numberOfLines={1} style={styles.name} {...text}>
+    <View style={[styles.line, isTitle && styles.wrapping, text.centered && styles.centered]}>
+      <Text
+        variant={variant}
+        tone={paidTier}
+        numberOfLines={isTitle ? 2 : 1}
+        style={styles.name}
+        {...text}
+      >
         {person.nickname}
       </Text>
-      {paidTier && <TierBadge tier={paidTier} />}
+      {paidTier && !withoutBadge && <TierBadge tier={paidTier} />}
     </View>
   );
 }
@@ -33,5 +41,6 @@ const styles = StyleSheet.create({
   },
   // In a title, the badge moves down before it would cut the name short.
   wrapping: { flexWrap: 'wrap', rowGap: space.xs },
+  centered: { justifyContent: 'center' },
   name: { flexShrink: 1 },
 });

@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsTab } from '../hooks/use-is-tab';
 import { CallBar } from '../screens/calls/CallBar';
 import { ThemeContext, useTheme } from '../theme/theme';
-import { space, themes } from '../theme/tokens';
+import { size, space, themes } from '../theme/tokens';
 import { OfflineBanner } from './OfflineBanner';
 
 interface BodyProps {
@@ -63,14 +63,21 @@ function useBottomInset() {
 }
 
 function ScrollingBody({ children, padded, footer }: BodyProps) {
-  const { canvas } = useTheme();
+  const { canvas, hairline } = useTheme();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [frameHeight, setFrameHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // A line tells that the content goes on under the footer.
+  const borderColor = contentHeight > Math.ceil(frameHeight) ? hairline : canvas;
   return (
     <View style={[styles.fill, { paddingBottom: bottomInset }]}>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + space.xxxl}
         keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerStyle={[styles.grow, padded && styles.padded]}
       >
         {children}
@@ -79,7 +86,7 @@ function ScrollingBody({ children, padded, footer }: BodyProps) {
         <KeyboardStickyView
           offset={{ opened: bottomInset }}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[styles.footer, { backgroundColor: canvas }]}
+          style={[styles.footer, { backgroundColor: canvas, borderColor }]}
         >
           {footer}
         </KeyboardStickyView>
@@ -89,11 +96,12 @@ function ScrollingBody({ children, padded, footer }: BodyProps) {
 }
 
 function FixedBody({ children, padded, footer }: BodyProps) {
+  const borderColor = useTheme().hairline;
   const bottomInset = useBottomInset();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { marginBottom: bottomInset }]}>
       <View style={[styles.fill, padded && styles.padded]}>{children}</View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <View style={[styles.footer, { borderColor }]}>{footer}</View> : null}
     </KeyboardAvoidingView>
   );
 }
@@ -102,5 +110,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   padded: { padding: space.l, gap: space.l },
-  footer: { padding: space.l, gap: space.s },
+  footer: { padding: space.l, gap: space.s, borderTopWidth: size.hairline },
 });

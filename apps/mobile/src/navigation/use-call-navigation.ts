@@ -7,16 +7,16 @@ import { useCall } from '../queries/calls';
 import { explainEnd } from '../screens/calls/describe-call';
 import { closePrompt } from '../store/prompt';
 import { showToast } from '../store/toast';
-import type { useLinkNavigation } from './use-link-navigation';
+import { navigationRef } from './navigation-ref';
 
 /** Brings each new call to the front, and says why one has ended that was out of sight. */
-export function useCallNavigation(navigation: ReturnType<typeof useLinkNavigation>) {
+export function useCallNavigation() {
   const { t } = useTranslation();
   const liveId = useCall((call) => (isLive(call) ? call?.id : undefined));
   const explanation = useCall((call) => call && explainEnd(t, call));
 
   const explain = useEffectEvent(() => {
-    if (explanation && navigation.getCurrentRoute()?.name !== 'Call')
+    if (explanation && navigationRef.getCurrentRoute()?.name !== 'Call')
       showToast(explanation, 'failed');
   });
 
@@ -28,6 +28,6 @@ export function useCallNavigation(navigation: ReturnType<typeof useLinkNavigatio
     Keyboard.dismiss();
     closePrompt();
     stopPlaying();
-    navigation.navigate('Call', undefined, { pop: true });
-  }, [navigation, liveId]);
+    navigationRef.navigate('Call', undefined, { pop: true });
+  }, [liveId]);
 }

@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { useClientState } from '../hooks/services';
 import { forgetOpenedLink, useOpenedLink } from '../store/opened-link';
 import { closePrompt } from '../store/prompt';
-import { navigationRef as navigation } from './navigation-ref';
+import { navigationRef } from './navigation-ref';
 
-/** Shows an opened link as soon as someone is signed in. Answers the ref for the navigator. */
+/** Shows an opened link as soon as someone is signed in. */
 export function useLinkNavigation() {
   const { link } = useOpenedLink();
   const isSignedIn = useClientState(({ status }) => status === 'signedIn');
@@ -14,8 +14,7 @@ export function useLinkNavigation() {
     forgetOpenedLink();
     closePrompt();
     const publicId = idInLink(link);
-    if (publicId) navigation.navigate('IdLink', { publicId });
-    else navigation.navigate('Invitation', { link });
+    if (publicId) navigationRef.navigate('IdLink', { publicId });
+    else navigationRef.navigate('Invitation', { link });
   }, [link, isSignedIn]);
-  return navigation;
 }

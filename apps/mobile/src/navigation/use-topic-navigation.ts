@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useClientState } from '../hooks/services';
 import { forgetOpenedTopic, useOpenedTopic } from '../store/opened-topic';
 import { closePrompt } from '../store/prompt';
-import type { useLinkNavigation } from './use-link-navigation';
+import { navigationRef } from './navigation-ref';
 
 /** Shows what a tapped notification was about. */
-export function useTopicNavigation(navigation: ReturnType<typeof useLinkNavigation>) {
+export function useTopicNavigation() {
   const { topic } = useOpenedTopic();
   const isSignedIn = useClientState(({ status }) => status === 'signedIn');
   useEffect(() => {
@@ -13,7 +13,7 @@ export function useTopicNavigation(navigation: ReturnType<typeof useLinkNavigati
     const { kind, id } = topic;
     forgetOpenedTopic();
     closePrompt();
-    if (kind === 'request') navigation.navigate('Contact', { userId: id });
-    else navigation.navigate('Conversation', { kind, id }, { pop: true });
-  }, [navigation, topic, isSignedIn]);
+    if (kind === 'request') navigationRef.navigate('Contact', { userId: id });
+    else navigationRef.navigate('Conversation', { kind, id }, { pop: true });
+  }, [topic, isSignedIn]);
 }

@@ -49,4 +49,6 @@ export function CallControls({
   );
 }
 
-const styles = StyleSheet.create({ controls: { flexDirection: 'row', padding: space.l } });
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', paddingHorizontal: space.xs, paddingVertical: space.l },
+});

@@ -94,5 +94,5 @@ function FoundChats({ chats }: { chats: ConversationRef[] }) {
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minHeight: size.target, marginEnd: space.m },
+  input: { flex: 1, minWidth: 0, minHeight: size.target, marginEnd: space.m },
 });

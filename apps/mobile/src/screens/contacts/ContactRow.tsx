@@ -13,21 +13,22 @@ function RequestActions({ userId }: { userId: string }) {
   const { t } = useTranslation();
   const accept = useContactChange('accept', userId);
   const decline = useContactChange('remove', userId);
+  const disabled = accept.busy || decline.busy;
   return (
     <>
-      <Button
-        compact
-        label={t('contacts.accept')}
-        busy={accept.busy}
-        disabled={decline.busy}
-        onPress={accept.run}
-      />
       <IconButton
         icon="close"
         tone="quiet"
         label={t('contacts.decline')}
-        disabled={accept.busy || decline.busy}
+        disabled={disabled}
         onPress={decline.run}
+      />
+      <IconButton
+        primary
+        icon="check"
+        label={t('contacts.accept')}
+        disabled={disabled}
+        onPress={accept.run}
       />
     </>
   );

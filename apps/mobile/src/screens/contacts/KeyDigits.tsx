@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useCopy } from '../../hooks/use-copy';
 import { themedStyles } from '../../theme/theme';
-import { space } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE, space } from '../../theme/tokens';
 
 const GROUPS_PER_LINE = 3;
 
@@ -18,7 +18,13 @@ export function KeyDigits({ groups }: { groups: string[] }) {
     <>
       <View style={styles.panel}>
         {chunk(groups, GROUPS_PER_LINE).map((line, index) => (
-          <Text key={index} variant="title" centered style={styles.line}>
+          <Text
+            key={index}
+            variant="title"
+            centered
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.line}
+          >
             {line.join('\u2002')}
           </Text>
         ))}
@@ -30,5 +36,5 @@ export function KeyDigits({ groups }: { groups: string[] }) {
 
 const useStyles = themedStyles((theme) => ({
   panel: { gap: space.m, paddingVertical: space.xxl, backgroundColor: theme.surface },
-  line: { fontVariant: ['tabular-nums'], letterSpacing: 1, writingDirection: 'ltr' },
+  line: { fontSize: 19, fontVariant: ['tabular-nums'], letterSpacing: 1, writingDirection: 'ltr' },
 }));

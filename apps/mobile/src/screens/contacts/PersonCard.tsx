@@ -20,7 +20,7 @@ export function PersonCard({ person, state }: PersonCardProps) {
     <View style={styles.card}>
       <Avatar id={person.id} avatarId={person.avatarId} size="huge" />
       <View style={styles.names}>
-        <PersonName person={person} variant="title" />
+        <PersonName person={person} variant="title" centered />
         <Text tone="quiet" selectable>
           {t('me.id', { publicId: person.publicId })}
         </Text>

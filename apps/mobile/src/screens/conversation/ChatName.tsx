@@ -1,13 +1,9 @@
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
-import { PersonName } from '../../components/PersonName';
-import type { TextProps } from '../../components/Text';
+import { PersonName, type PersonNameProps } from '../../components/PersonName';
 import { useContact } from '../../queries/contacts';
 import { useChatName } from '../../queries/names';
 
-type ChatNameProps = { chat: ConversationRef } & Pick<
-  TextProps,
-  'variant' | 'maxFontSizeMultiplier'
->;
+type ChatNameProps = { chat: ConversationRef } & Omit<PersonNameProps, 'person'>;
 
 /** The other person's name, or the group's in the same style. */
 export function ChatName({ chat, ...text }: ChatNameProps) {

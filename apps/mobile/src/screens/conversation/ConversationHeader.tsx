@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
 import { IconButton } from '../../components/IconButton';
 import { Tappable } from '../../components/Tappable';
+import { useIsNarrow } from '../../hooks/use-is-narrow';
 import { useNow } from '../../hooks/use-now';
 import { useConversation } from '../../queries/conversations';
 import { useGroupOf } from '../../queries/groups';
@@ -23,15 +24,21 @@ import { useTakesPart } from './use-takes-part';
 
 export function ConversationHeader({ chat }: { chat: ConversationRef }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const details = useDetailsChoice(chat);
   const menu = { title: useChatName(chat), choices: [details, ...useChatChoices(chat)] };
   return (
     <AppBar
       title={
         <Tappable accessibilityHint={details.label} onPress={details.onPress} style={styles.title}>
-          <ChatAvatar chat={chat} size="small" />
+          {!isNarrow && <ChatAvatar chat={chat} size="small" />}
           <View style={styles.words}>
-            <ChatName chat={chat} variant="subtitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />
+            <ChatName
+              chat={chat}
+              withoutBadge
+              variant="subtitle"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            />
             <ChatStatus chat={chat} />
           </View>
         </Tappable>

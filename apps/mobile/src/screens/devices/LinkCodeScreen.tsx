@@ -7,7 +7,7 @@ import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useClient, useClientState } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
-import { space, themes } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE, space, themes } from '../../theme/tokens';
 import { StepHeading } from '../onboarding/StepHeading';
 
 /** On the new device. The code cannot be copied, since it must not travel any other way. */
@@ -26,7 +26,12 @@ export function LinkCodeScreen() {
     >
       <StepHeading title={t('devices.applying.title')} message={t('devices.applying.where')} />
       <View style={styles.panel}>
-        <Text variant="title" centered style={styles.code}>
+        <Text
+          variant="title"
+          centered
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.code}
+        >
           {code.replace(/^(\w+ \w+) /, '$1\n')}
         </Text>
       </View>
@@ -42,6 +47,6 @@ export function LinkCodeScreen() {
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: space.xxl, backgroundColor: themes.stage.surface },
-  code: { fontSize: 32, lineHeight: 48, letterSpacing: 4, writingDirection: 'ltr' },
+  code: { fontSize: 28, lineHeight: 42, letterSpacing: 3, writingDirection: 'ltr' },
   waiting: { alignItems: 'center', gap: space.s, paddingTop: space.s },
 });

@@ -91,6 +91,7 @@ function Checkout({ plan }: { plan: Priced<Plan> }) {
     <>
       {!isHeld && (
         <Text variant="caption" tone="quiet" centered>
+          {t(`shop.tiers.${plan.tier}`)} ·{' '}
           {t('shop.membership.terms', { price: plan.price, count: plan.months })}
         </Text>
       )}

@@ -65,16 +65,25 @@ function Effect(props: MessageProps & { content: PresentContent }) {
   const choreography = choreographyOf(props.content);
   const marginTop = useSafeAreaFrame().height * ART_LEVEL - ART_SIZE / 2;
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.curtain, fading]}>
+    <Animated.View
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, styles.curtain, fading]}
+    >
       {!isStill && <Scene {...choreography} progress={progress} />}
-      <Pressable role="button" aria-label={t('gifts.skip')} onPress={finish} style={styles.front}>
+      <View style={styles.front}>
         <View style={[styles.art, { marginTop }]}>
           {isStill && <Drawing facets={choreography.facets} size={ART_SIZE} />}
         </View>
         <View style={styles.plate}>
           <Caption {...props} />
         </View>
-      </Pressable>
+      </View>
+      <Pressable
+        role="button"
+        aria-label={t('gifts.skip')}
+        onPress={finish}
+        style={StyleSheet.absoluteFill}
+      />
     </Animated.View>
   );
 }

@@ -30,13 +30,17 @@ export function AnswerAll({ groupId, requests, total }: AnswerAllProps) {
   );
   return (
     <View style={styles.buttons}>
-      <Button
-        variant="secondary"
-        label={t(`groups.requests.${listed < total ? 'declineOldest' : 'declineAll'}`, { listed })}
-        disabled={approve.busy}
-        {...decline}
-      />
-      <View style={styles.main}>
+      <View style={styles.button}>
+        <Button
+          variant="secondary"
+          label={t(`groups.requests.${listed < total ? 'declineOldest' : 'declineAll'}`, {
+            listed,
+          })}
+          disabled={approve.busy}
+          {...decline}
+        />
+      </View>
+      <View style={styles.button}>
         <Button label={t('groups.requests.approveAll')} disabled={decline.busy} {...approve} />
       </View>
     </View>
@@ -45,5 +49,5 @@ export function AnswerAll({ groupId, requests, total }: AnswerAllProps) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  main: { flexGrow: 1 },
+  button: { flexGrow: 1 },
 });

@@ -80,7 +80,7 @@ function MemberCard({ groupId, member }: { groupId: string; member: Member }) {
     <View style={styles.card}>
       <View style={styles.names}>
         <Avatar id={seatId} avatarId={member.avatarId} size="huge" />
-        <PersonName person={member} variant="title" />
+        <PersonName person={member} variant="title" centered />
         {account && (
           <Text tone="quiet" selectable>
             {t('me.id', { publicId: account.publicId })}
