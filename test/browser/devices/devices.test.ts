@@ -1,6 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { startPhones } from '../../support/browser';
 import { befriend, signUpThroughClient } from '../../support/browser/people';
+import { createPeople } from '../../support/people';
 import { reviewScreen } from '../access';
 import {
   button,
@@ -125,4 +126,27 @@ it('opens the link of an ID once someone has signed in, and offers to add them',
   await press(ben, 'Back');
   await tab(ben, 'Contacts').click();
   await words(ben, 'Cleo').waitFor();
+});
+
+it('says above the chats that another device has linked a new one', async () => {
+  const people = createPeople(phones.server);
+  onTestFinished(people.close);
+  const second = await people.install('Ben', { address: ben.address });
+  await ben.run(
+    async ({ signedIn }, code) => {
+      const { ownDevices } = signedIn().messenger;
+      await ownDevices.link(await ownDevices.findApplicant(code), { ownName: 'Phone' });
+    },
+    await second.applyForLink(),
+  );
+  await second.linked();
+  await people.link(second);
+
+  await tab(ben, 'Chats').click();
+  await review(ben, 'A new device was linked', 'newly-linked');
+  await press(ben, 'Review devices');
+  await words(ben, 'Other devices').waitFor();
+  await press(ben, 'Back');
+  await tab(ben, 'Chats').waitFor();
+  await words(ben, 'A new device was linked').waitFor({ state: 'hidden' });
 });

@@ -62,7 +62,7 @@ async function makeBelongings({ api, messenger, userId }: Person, groupId: strin
     attachmentId,
     bagId: (await api.call(sendBag, bag)).id,
     list: (await api.call(getDeviceLists, { userId })).lists[0],
-    link: (await messenger.groups.links.list(groupId))[0]?.key,
+    link: (await messenger.groups.links.list(groupId))[0]?.key ?? '',
     alias: (await messenger.groups.myAlias(groupId)).alias,
   };
 }

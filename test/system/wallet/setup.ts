@@ -50,7 +50,7 @@ export async function startWallets() {
       giveCoins(server, first, 100),
       ...others.map((other) => befriend(other, first)),
     ]);
-    return [first, ...others];
+    return [first, ...others] as const;
   }
 
   async function group(...nicknames: string[]) {
