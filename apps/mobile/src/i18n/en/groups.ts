@@ -164,6 +164,7 @@ export const groups = {
     title: 'Members',
     search: 'Search by name or ID',
     searchNames: 'Search by name',
+    adminHint: 'Mute or remove a member',
     noMatch: 'No member matches that',
     select: 'Select',
     selectAll: 'Select these {{listed, number}}',

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { Contact } from '@waxwing/shared/contacts/contact';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../brand/Avatar';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { PersonName } from '../../components/PersonName';
 import { useContactChange } from '../../queries/contacts';
+import { space } from '../../theme/tokens';
 
 function RequestActions({ userId }: { userId: string }) {
   const { t } = useTranslation();
@@ -29,6 +31,7 @@ function RequestActions({ userId }: { userId: string }) {
         label={t('contacts.accept')}
         disabled={disabled}
         onPress={accept.run}
+        style={styles.accept}
       />
     </>
   );
@@ -60,3 +63,5 @@ export const ContactRow = memo(function ContactRow({ contact }: { contact: Conta
     />
   );
 });
+
+const styles = StyleSheet.create({ accept: { marginEnd: space.s } });

@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { COIN_PACKS, type CoinPack } from '@waxwing/shared/billing/products';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,12 +17,16 @@ import { BuyButton } from './BuyButton';
 import { CoinPile } from './CoinPile';
 import { Offer } from './Offer';
 
-export function CoinShopScreen() {
+/** When coins are `missing` for a present, it opens at the smallest pack that covers them. */
+export function CoinShopScreen({ route }: StaticScreenProps<{ missing: number } | undefined>) {
   const { t } = useTranslation();
   const formats = useFormats();
   const packs = usePriced(COIN_PACKS);
   const [pickedId, pick] = useState<CoinPack['id']>();
-  const chosen = packs.data?.find(({ id }) => id === pickedId) ?? packs.data?.[0];
+  const chosen =
+    packs.data?.find(({ id }) => id === pickedId) ??
+    packs.data?.find(({ coins }) => coins >= (route.params?.missing ?? 0)) ??
+    packs.data?.[0];
 
   return (
     <Screen

@@ -15,7 +15,10 @@ export function Shortfall({ cost, onDecline }: { cost: number; onDecline: () => 
       <Text role="alert" tone="quiet" style={styles.message}>
         {t('gifts.shortfall.message', { count: cost, balance })}
       </Text>
-      <Button label={t('gifts.shortfall.shop')} onPress={() => navigation.navigate('CoinShop')} />
+      <Button
+        label={t('gifts.shortfall.shop')}
+        onPress={() => navigation.navigate('CoinShop', { missing: cost - balance })}
+      />
       <Button variant="quiet" label={t('gifts.shortfall.later')} onPress={onDecline} />
     </View>
   );

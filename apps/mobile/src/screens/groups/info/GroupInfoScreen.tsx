@@ -74,6 +74,7 @@ function PeopleRows({ group: { id: groupId, myRole, memberCount } }: { group: Gr
       <ListRow
         drillDown
         title={t('groups.members.title')}
+        subtitle={myRole === 'member' ? undefined : t('groups.members.adminHint')}
         value={formats.number(memberCount)}
         onPress={() => navigation.navigate('Members', { groupId })}
       />
