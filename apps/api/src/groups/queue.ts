@@ -2,7 +2,7 @@ import { keepVouched, seatFor } from '@waxwing/crypto/groups/rules/arrivals';
 import { Refusal } from '@waxwing/shared/errors';
 import type { Candidate } from '@waxwing/shared/groups/endpoints';
 import type { Roster } from '@waxwing/shared/groups/roster';
-import { sql } from 'drizzle-orm';
+import { sql, type Column } from 'drizzle-orm';
 import { mapValues, pick } from 'es-toolkit';
 import type { Context } from '../context';
 import { groupMembers } from '../db/schema/groups';
@@ -26,7 +26,7 @@ const REPLACED_BY_NEW_REQUEST = mapValues(
     'sealingKeyAt',
     'joinedAt',
   ]),
-  ({ name }) => sql`excluded.${sql.identifier(name)}`,
+  ({ name }: Column) => sql`excluded.${sql.identifier(name)}`,
 );
 
 export async function enqueue(
