@@ -2,8 +2,6 @@ import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { TEST_SETTINGS } from './server';
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 const ENTRIES = {
   built: ['apps/api/dist/main.js'],
   source: ['--import', 'tsx', 'apps/api/src/main.ts'],

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { CryptoError } from './errors';
 
 export { concatBytes } from '@noble/hashes/utils.js';
-export { equalBytes } from '@noble/post-quantum/utils.js';
 
 export const KEY_BYTES = 32;
 export const HASH_BYTES = 32;

@@ -12,8 +12,6 @@ import type { Core } from '../core';
 import { ContactMirror } from './mirror';
 import { acquaintances, incomingRequests, type Acquaintance } from './shelf';
 
-export type Contacts = ReturnType<typeof createContacts>;
-
 const isListed = (person: Acquaintance): person is Contact => person.state !== undefined;
 
 /** Reads come from the store and work offline. Changes are the server's to make. */

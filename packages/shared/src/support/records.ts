@@ -27,7 +27,6 @@ const ticket = z.object({
 export type Ticket = z.infer<typeof ticket>;
 
 export const feedbackTicket = ticket.extend({ appVersion: z.string(), hasScreenshot: z.boolean() });
-export type FeedbackTicket = z.infer<typeof feedbackTicket>;
 
 export const reportTicket = ticket.extend({
   reason: reportReason,
