@@ -2,7 +2,6 @@ import { sessions } from '@waxwing/api/db/schema/accounts';
 import { changeSuspension } from '@waxwing/api/support/suspension';
 import { formatIdLink } from '@waxwing/shared/accounts/id-link';
 import { eq } from 'drizzle-orm';
-import { difference } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { openPhone } from '../../support/browser/phone';
 import { allAre } from '../../system/calls/setup';
@@ -290,6 +289,6 @@ describe.each(WALKS)('in $name', async ({ locale, textScale, screen }) => {
     await see('Launch', t('common.waitingForStorage'));
 
     const all = await phone.run(({ screens }) => screens.all);
-    expect(difference(all, walker.walked), 'screens that the walk leaves out').toEqual([]);
+    expect(new Set(walker.walked), 'the screens that were walked').toEqual(new Set(all));
   });
 });
