@@ -10,16 +10,18 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useClient, useClientState } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
+import { useIsNarrow } from '../../hooks/use-is-narrow';
 import { languageIn } from '../../i18n/create-i18n';
 import { space } from '../../theme/tokens';
 import { Consent } from '../about/Consent';
 
 export function WelcomeScreen() {
+  const isNarrow = useIsNarrow();
   const { t } = useTranslation();
   return (
     <Screen stage padded footer={<AddressForm />}>
       <View style={styles.brand}>
-        <Mark />
+        {isNarrow ? <Mark size={72} /> : <Mark />}
         <Wordmark />
         <Text tone="quiet" centered>
           {t('onboarding.tagline')}

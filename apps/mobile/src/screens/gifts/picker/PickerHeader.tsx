@@ -27,7 +27,7 @@ export function PickerHeader({ chat, onSwitch }: { chat: ConversationRef; onSwit
         {isGroup ? (
           <Tabs onSwitch={onSwitch} />
         ) : (
-          <Text role="heading" variant="subtitle">
+          <Text role="heading" variant="subtitle" style={styles.inset}>
             {t('gifts.title')}
           </Text>
         )}
@@ -50,7 +50,7 @@ function Tabs({ onSwitch }: { onSwitch?: () => void }) {
   const styles = useStyles();
   const shown = useGiftDraft((draft) => draft.tab);
   return (
-    <View role="tablist" style={styles.tabs}>
+    <View role="tablist" style={[styles.tabs, styles.inset]}>
       {TABS.map((tab) => (
         <Tappable
           key={tab}
@@ -100,9 +100,9 @@ const useStyles = themedStyles((theme) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingStart: space.l,
     paddingTop: space.s,
   },
+  inset: { marginStart: space.l },
   tabs: { flexDirection: 'row', gap: space.l },
   tab: {
     minWidth: size.target,
