@@ -59,7 +59,7 @@ export class Dialler {
         const peer = await this.begin(attempt);
         this.line.send({ type: 'answer', attempt, sdp: await peer.answer(signal.sdp) });
       } else if (attempt === this.attempt) {
-        if (signal.type === 'answer') await this.peer?.takeAnswer(signal.sdp);
+        if (signal.type === 'answer') await this.takeAnswer(signal.sdp);
         else await this.peer?.addCandidate(signal);
       }
     });
@@ -69,6 +69,12 @@ export class Dialler {
     this.closed = true;
     this.peer?.close();
     this.peer = undefined;
+  }
+
+  /** An attempt that is getting on has its time again, or two slow phones would redial for ever. */
+  private async takeAnswer(sdp: string) {
+    this.redialAt = this.host.now() + REDIAL_EVERY_MS;
+    await this.peer?.takeAnswer(sdp);
   }
 
   private async begin(attempt: number) {
