@@ -5,8 +5,15 @@ const project = (name: string, include: string[], globalSetup: string[] = []) =>
   test: { name, include, globalSetup },
 });
 
+/** Live media cannot wait for a core, so it gets the machine to itself. */
+const afterTheOthers = (config: ReturnType<typeof project>) => ({
+  ...config,
+  test: { ...config.test, sequence: { groupOrder: 1 } },
+});
+
 const BUILD_PHONE = ['test/support/browser/global-setup.ts'];
 
+const CALL_TESTS = 'test/browser/calls/*.test.ts';
 const CLUSTER_TESTS = 'test/deployment/{cluster,faults}/*.test.ts';
 
 export default defineConfig({
@@ -21,8 +28,11 @@ export default defineConfig({
     projects: [
       project('unit', ['{apps,packages}/*/src/**/*.test.ts']),
       project('system', ['test/system/**/*.test.ts']),
-      project('browser', ['test/browser/**/*.test.ts'], BUILD_PHONE),
-      project('deployment', ['test/deployment/**/*.test.ts', `!${CLUSTER_TESTS}`], BUILD_PHONE),
+      project('browser', ['test/browser/**/*.test.ts', `!${CALL_TESTS}`], BUILD_PHONE),
+      afterTheOthers(project('calls', [CALL_TESTS], BUILD_PHONE)),
+      afterTheOthers(
+        project('deployment', ['test/deployment/**/*.test.ts', `!${CLUSTER_TESTS}`], BUILD_PHONE),
+      ),
       project('cluster', [CLUSTER_TESTS], ['test/deployment/build-server.ts']),
     ],
   },

@@ -6,12 +6,31 @@ import type { BrowserPhone } from './phone';
 /** A flag for Chromium that spares a small machine three quarters of the encoding. */
 export const SLOW_CAMERA = '--use-fake-device-for-media-stream=fps=5';
 
+/** A tiny picture and unprocessed sound, since one machine does the work of every phone. */
+export const captureCheaply = ({ page }: BrowserPhone) =>
+  page.evaluate(() => {
+    const { mediaDevices } = navigator;
+    const record = mediaDevices.getUserMedia.bind(mediaDevices);
+    const audio = { echoCancellation: false, noiseSuppression: false, autoGainControl: false };
+    const video = { width: 96, height: 96 };
+    mediaDevices.getUserMedia = (wanted) => record(wanted?.audio ? { audio } : { video });
+  });
+
+/** The limit on each connection's video, as Chromium holds it. */
+export const videoLimitsOf = (phone: BrowserPhone) =>
+  phone.run(({ platform }) =>
+    platform.callMedia
+      .openConnections()
+      .flatMap((connection) => connection.getSenders())
+      .filter(({ track }) => track?.kind === 'video')
+      .map((sender) => sender.getParameters().encodings[0]?.maxBitrate),
+  );
+
 interface Report {
   id: string;
   type: string;
   kind?: string;
   framesDecoded?: number;
-  frameHeight?: number;
   totalAudioEnergy?: number;
   bytesSent?: number;
   packetsSent?: number;
@@ -27,7 +46,6 @@ function summarise({ reports, sdp }: { reports: Report[]; sdp: string }) {
   const transport = find('transport');
   return {
     framesDecoded: find('inbound-rtp', 'video')?.framesDecoded ?? 0,
-    frameHeight: find('inbound-rtp', 'video')?.frameHeight ?? 0,
     audioEnergy: find('inbound-rtp', 'audio')?.totalAudioEnergy ?? 0,
     /** Of the candidates that the other side sent. */
     offeredTypes: [...new Set(sdp.match(/(?<= typ )\w+/g))],
