@@ -2,7 +2,7 @@ import { keepVouched, seatFor } from '@waxwing/crypto/groups/rules/arrivals';
 import { Refusal } from '@waxwing/shared/errors';
 import type { Candidate } from '@waxwing/shared/groups/endpoints';
 import type { Roster } from '@waxwing/shared/groups/roster';
-import { sql, type Column } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { mapValues, pick } from 'es-toolkit';
 import type { Context } from '../context';
 import { groupMembers } from '../db/schema/groups';
@@ -16,17 +16,19 @@ import { seatsOf } from './seat-table';
 
 export type Applicant = Candidate & { userId: string };
 
+const requestColumns = pick(groupMembers, [
+  'state',
+  'seatId',
+  'seat',
+  'newcomer',
+  'sealingKey',
+  'sealingKeyAt',
+  'joinedAt',
+]);
+
 const REPLACED_BY_NEW_REQUEST = mapValues(
-  pick(groupMembers, [
-    'state',
-    'seatId',
-    'seat',
-    'newcomer',
-    'sealingKey',
-    'sealingKeyAt',
-    'joinedAt',
-  ]),
-  ({ name }: Column) => sql`excluded.${sql.identifier(name)}`,
+  requestColumns,
+  ({ name }) => sql`excluded.${sql.identifier(name)}`,
 );
 
 export async function enqueue(
