@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const project = (name: string, include: string[], globalSetup: string[] = []) => ({
@@ -23,7 +24,8 @@ export default defineConfig({
     hookTimeout: 300_000,
     // Loading the server costs more than most tests, and no test changes a module.
     isolate: false,
-    experimental: { fsModuleCache: true },
+    // More would use up the 100 connections of a stock PostgreSQL.
+    maxWorkers: Math.min(availableParallelism(), 3),
     expect: { poll: { timeout: 45_000, interval: 40 } },
     projects: [
       project('unit', ['{apps,packages}/*/src/**/*.test.ts']),
