@@ -2,13 +2,21 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const project = (name: string, include: string[], globalSetup: string[] = []) => ({
-  extends: true as const,
-  test: { name, include, globalSetup },
+  test: {
+    name,
+    include,
+    globalSetup,
+    // Generous, because no test measures time and a small machine runs several at once.
+    testTimeout: 300_000,
+    hookTimeout: 300_000,
+    // Loading the server costs more than most tests, and no test changes a module.
+    isolate: false,
+    expect: { poll: { timeout: 45_000, interval: 40 } },
+  },
 });
 
 /** Live media cannot wait for a core, so it gets the machine to itself. */
 const afterTheOthers = (config: ReturnType<typeof project>) => ({
-  ...config,
   test: { ...config.test, sequence: { groupOrder: 1 } },
 });
 
@@ -19,14 +27,8 @@ const CLUSTER_TESTS = 'test/deployment/{cluster,faults}/*.test.ts';
 
 export default defineConfig({
   test: {
-    // Generous, because no test measures time and a small machine runs several at once.
-    testTimeout: 300_000,
-    hookTimeout: 300_000,
-    // Loading the server costs more than most tests, and no test changes a module.
-    isolate: false,
     // More would use up the 100 connections of a stock PostgreSQL.
     maxWorkers: Math.min(availableParallelism(), 3),
-    expect: { poll: { timeout: 45_000, interval: 40 } },
     projects: [
       project('unit', ['{apps,packages}/*/src/**/*.test.ts']),
       project('system', ['test/system/**/*.test.ts']),
