@@ -1,8 +1,14 @@
-import type { Balances } from '@waxwing/shared/wallet/ledger';
+import type { Balances, StatementEntry, UserAccount } from '@waxwing/shared/wallet/ledger';
 import { slot, type Shelf } from '../store/shelf';
 
 /** As the server last gave them, to show while offline. They never decide a purchase. */
 export const knownBalances = slot<Balances>('balances');
+
+/** The newest page of each account, as the server last gave it, to show while offline. */
+export const knownStatements: Shelf<{ account: UserAccount; entries: StatementEntry[] }> = {
+  name: 'statements',
+  keyOf: ({ account }) => account,
+};
 
 /** An order of mine, from before it is sent until its present shows or it is refused. */
 export interface OpenOrder {

@@ -1,14 +1,14 @@
 import { readBalances, readStatement, type StatementQuery } from '@waxwing/shared/wallet/endpoints';
 import { balancesChanged } from '@waxwing/shared/wallet/events';
+import type { UserAccount } from '@waxwing/shared/wallet/ledger';
 import { Mutex } from 'async-mutex';
 import type { Message } from '../conversations/message';
-
 import { messagesOf } from '../conversations/shelves';
 import type { Core } from '../core';
 import { showPresents } from './arrivals';
 import { createBags } from './bags';
 import { createOrders } from './orders';
-import { celebrations, knownBalances } from './shelves';
+import { celebrations, knownBalances, knownStatements } from './shelves';
 
 /** One read at a time, so that an old answer never replaces a new one. All who wait share the next. */
 function followBalances({ api, store, socket, inBackground }: Core) {
@@ -25,6 +25,20 @@ function followBalances({ api, store, socket, inBackground }: Core) {
   socket.onNotice(balancesChanged, () => inBackground(refresh()));
   return { refresh, balances: () => store.get(knownBalances) };
 }
+
+const createStatements = ({ api, store }: Core) => ({
+  async statement(query: StatementQuery) {
+    const page = await api.call(readStatement, query);
+    const { account, before } = query;
+    if (before === undefined) {
+      await store.write((tx) => tx.put(knownStatements, { account, entries: page.entries }));
+    }
+    return page;
+  },
+
+  knownStatement: async (account: UserAccount) =>
+    (await store.get(knownStatements, account))?.entries ?? [],
+});
 
 type Celebrated = Pick<Message, 'conversationId' | 'id'>;
 
@@ -52,7 +66,7 @@ export function createWallet(core: Core) {
     ...followBalances(core),
     ...ordering,
     ...createBags(core),
+    ...createStatements(core),
     celebrations: createCelebrations(core),
-    statement: (query: StatementQuery) => core.api.call(readStatement, query),
   };
 }
