@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { documents } from './documents.config';
 
 const root = import.meta.dirname;
 const pages = readdirSync(root).filter((name) => name.endsWith('.html'));
@@ -10,7 +11,7 @@ export default defineConfig({
   root,
   // The server may stand behind a path, as it does in development.
   base: './',
-  plugins: [react()],
+  plugins: [documents(), react()],
   build: {
     // The content security policy takes fonts only as files.
     assetsInlineLimit: 0,
