@@ -3,6 +3,7 @@ import type { Account } from '@waxwing/shared/accounts/profile';
 import { isRefusal } from '@waxwing/shared/errors';
 import type { Language } from '@waxwing/shared/languages';
 import { applyForLink, withdraw } from './account/applying';
+import { keepSendingFarewell } from './account/farewell';
 import { followLink } from './account/follow-link';
 import { settleIn } from './account/inheriting';
 import { closeAccount, signOut } from './account/leaving';
@@ -37,6 +38,7 @@ export function createClient(parts: ClientParts) {
     onExpired: (session) => void expire(context, machine, session).catch(reportFault),
   };
   const askerId = randomId(parts.primitives);
+  const sendFarewell = keepSendingFarewell(context, machine.signal);
   void start(context, machine);
   void followLink(context, machine);
 
@@ -66,7 +68,11 @@ export function createClient(parts: ClientParts) {
     requestCode: (address: string, language?: Language) =>
       askForCode(context, { address, askerId, language }),
     verifyCode: (address: string, code: string) =>
-      machine.from(['signedOut'], () => checkCode(context, { address, askerId, code })),
+      machine.from(['signedOut'], async () => {
+        // Or the server would offer a link to the device that this one was.
+        await sendFarewell();
+        return checkCode(context, { address, askerId, code });
+      }),
     switchAccount: () =>
       machine
         .from(['otherAccount'], ({ verified }) => installAndRegister(context, verified))
@@ -77,7 +83,8 @@ export function createClient(parts: ClientParts) {
       joinWithNewKeys((attempt) => applyForLink(context, attempt, name)),
     skipHandover: () => machine.from(['inheriting'], (state) => settleIn(context, state)),
     cancelSignIn,
-    signOut: () => machine.from(['signedIn'], (state) => signOut(context, state)),
+    signOut: () =>
+      machine.from(['signedIn'], (state) => signOut(context, state)).then(sendFarewell),
     deleteAccount: () => machine.from(['signedIn'], (state) => closeAccount(context, state)),
     refreshAccount: () => takeAccount((api) => api.call(getAccount, {})),
     updateAccount: (changes: AccountChanges) =>

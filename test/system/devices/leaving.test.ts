@@ -1,3 +1,4 @@
+import { authenticate } from '@waxwing/api/auth/authenticate';
 import { eraseAccount } from '@waxwing/api/users/deletion';
 import { deleteAccount } from '@waxwing/shared/devices/endpoints';
 import { randomBytes } from 'node:crypto';
@@ -37,12 +38,46 @@ describe('signing out', () => {
     await chatOf(ben, ana).shows('before', '(keyChanged)');
   });
 
-  it('offline says so, and erases nothing', async () => {
-    const { ana, atAna } = await pair();
-    await atAna.say('keep me');
+  it('offline erases at once, and takes the device off my list when it next has a network', async () => {
+    const { ana } = await pair();
+    const tablet = await people.link(ana);
+    const token = await tablet.api.accessToken();
+    tablet.goOffline();
+    await tablet.client.signOut();
+
+    expect(tablet.state).toEqual({ status: 'signedOut' });
+    await expectErased(tablet, ['farewell']);
+    expect(await tablet.dumpStorage()).not.toContain(token);
+    await tablet.restart();
+    tablet.goOnline();
+    await expect.poll(ana.messenger.ownDevices.list).toMatchObject([{ isThis: true }]);
+    await expect.poll(() => tablet.settingsStore.entries.size).toBe(0);
+  });
+
+  it('offline still ends the session if my list changes before the server hears of it', async () => {
+    const ana = await people.signUp('Ana');
+    const tablet = await people.link(ana);
+    const token = await tablet.api.accessToken();
+    tablet.goOffline();
+    await tablet.client.signOut();
+    await expect.poll(ana.messenger.ownDevices.handover).toBeUndefined();
+    await people.link(ana);
+
+    tablet.goOnline();
+    await expect.poll(() => tablet.settingsStore.entries.size).toBe(0);
+    await expect(authenticate(server.context, token)).rejects.toMatchObject({
+      code: 'UNAUTHORIZED',
+    });
+    expect(await ana.messenger.ownDevices.list()).toHaveLength(3);
+  });
+
+  it('of my only device offline lets the next sign-in through unasked', async () => {
+    const ana = await people.signUp('Ana');
     ana.goOffline();
-    await expect(ana.client.signOut()).rejects.toMatchObject({ code: 'UNREACHABLE' });
-    await atAna.shows('keep me');
+    await ana.client.signOut();
+    ana.goOnline();
+    await ana.enterCode();
+    expect(ana.state.status).toBe('signedIn');
   });
 });
 

@@ -4,10 +4,9 @@ import { Refusal } from '@waxwing/shared/errors';
 import { eq } from 'drizzle-orm';
 import type { Caller, Context } from '../context';
 import { isAnyOf } from '../db/many';
-import { devices, sessions } from '../db/schema/accounts';
+import { devices } from '../db/schema/accounts';
 import { revocations } from '../db/schema/devices';
 import { closeDevices } from '../relay/discard';
-import { deviceIdsOf, lockUser } from '../users/queries';
 import { announceDevices, appendList } from './chain';
 
 export async function readActivity({ db }: Context, { userId }: Caller) {
@@ -38,14 +37,4 @@ export async function readRevocation({ db }: Context, deviceId: string) {
   const [found] = await db.select().from(revocations).where(eq(revocations.deviceId, deviceId));
   if (!found) throw new Refusal('NOT_FOUND');
   return { lists: found.lists };
-}
-
-export function signOutLast({ transact, relay }: Context, { userId, deviceId }: Caller) {
-  return transact(async (tx) => {
-    await lockUser(tx, userId);
-    if ((await deviceIdsOf(tx, [userId])).length > 1) throw new Refusal('OTHER_DEVICE');
-    await tx.update(devices).set({ signedOut: true }).where(eq(devices.id, deviceId));
-    await tx.delete(sessions).where(eq(sessions.deviceId, deviceId));
-    relay.disconnect(tx, [deviceId]);
-  });
 }

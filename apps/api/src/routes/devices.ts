@@ -10,7 +10,7 @@ import {
   listOffers,
   offerDevice,
   revokeDevices,
-  signOutLastDevice,
+  signOutDevice,
   takePiece,
 } from '@waxwing/shared/devices/endpoints';
 import type { Context } from '../context';
@@ -18,7 +18,8 @@ import { readDeviceLists } from '../devices/chain';
 import { fetchPiece, readWindow, savePiece } from '../devices/handover';
 import { closeLink, grantLink, readGrant, readOffers, saveOffer } from '../devices/linking';
 import { admitDevice } from '../devices/registration';
-import { readActivity, readRevocation, revoke, signOutLast } from '../devices/revocation';
+import { readActivity, readRevocation, revoke } from '../devices/revocation';
+import { signOut } from '../devices/sign-out';
 import { anySession } from './any-session';
 import type { Router } from './router';
 
@@ -35,7 +36,7 @@ export function serveDevices(router: Router, context: Context) {
   router.device(listOffers, (_, caller) => readOffers(context, caller));
   router.device(linkDevice, (input, caller) => grantLink(context, caller, input));
   router.device(revokeDevices, ({ list }, caller) => revoke(context, caller, list));
-  router.device(signOutLastDevice, (_, caller) => signOutLast(context, caller));
+  router.anyone(signOutDevice, (farewell) => signOut(context, farewell));
   router.anyone(getRevocation, ({ deviceId }) => readRevocation(context, deviceId));
 
   router.device(getHandoverWindow, ({ deviceId }, caller) => readWindow(db, caller, deviceId));

@@ -1,10 +1,11 @@
 import { isListed, verifyChain } from '@waxwing/crypto/devices/chain';
 import { proveDeletion } from '@waxwing/crypto/devices/keys';
 import { toBase64 } from '@waxwing/shared/bytes';
-import { deleteAccount, getRevocation, signOutLastDevice } from '@waxwing/shared/devices/endpoints';
+import { deleteAccount, getRevocation } from '@waxwing/shared/devices/endpoints';
 import { isRefusal } from '@waxwing/shared/errors';
 import { readOwnChain } from '../devices/pins';
 import { reportFault } from '../faults';
+import { saveFarewell, signFarewell } from './farewell';
 import { eraseInstallation, unlockStore, type Installation } from './installation';
 import type { SessionContext } from './session';
 import { SIGNED_OUT, type ClientState, type StateOf } from './state';
@@ -22,17 +23,11 @@ async function erase({ parts }: SessionContext, { session, messenger }: SignedIn
   await session.end();
 }
 
-/** It needs the server, or my contacts would go on sealing to a device that is gone. */
+/** Needs no network. The farewell is saved last, so that only an erased device ever sends one. */
 export async function signOut(context: SessionContext, state: SignedIn): Promise<ClientState> {
-  const { api, installation } = state.session;
-  const { userId, deviceId } = installation.identity;
-  const { devices } = state.messenger;
-  const leaveList = async () =>
-    (await devices.refresh(userId)).devices.length > 1
-      ? devices.revokeOwn((id) => id === deviceId)
-      : api.call(signOutLastDevice, {});
-  await leaveList().catch(ignoreEndedSession);
+  const farewell = await signFarewell(context.parts, state);
   await erase(context, state);
+  await saveFarewell(context.parts, farewell);
   return SIGNED_OUT;
 }
 

@@ -50,6 +50,16 @@ export const verifySessionProof = (
   proof: Uint8Array,
 ) => verify(primitives, device.signingKey, 'session proof', sessionId, proof);
 
+export const proveSignOut = (primitives: Primitives, keys: DeviceKeys, deviceId: string) =>
+  sign(primitives, keys.signing, 'sign-out', deviceId);
+
+export const verifySignOutProof = (
+  primitives: Primitives,
+  signingKey: Uint8Array,
+  deviceId: string,
+  proof: Uint8Array,
+) => verify(primitives, signingKey, 'sign-out', deviceId, proof);
+
 export const proveDeletion = (primitives: Primitives, keys: DeviceKeys, userId: string) =>
   sign(primitives, keys.signing, 'account deletion', userId);
 

@@ -69,7 +69,7 @@ export const linkDevice = defineEndpoint({
 });
 export type DeviceGrant = z.infer<typeof linkDevice.input>;
 
-/** `list` leaves devices out, perhaps the caller. */
+/** `list` leaves devices out. */
 export const revokeDevices = defineEndpoint({
   method: 'POST',
   path: '/me/revocations',
@@ -87,14 +87,16 @@ export const getRevocation = defineEndpoint({
   rate: LOOKS,
 });
 
-/** For an account's only device. Any other signs out by revoking itself. */
-export const signOutLastDevice = defineEndpoint({
+/** It takes the device's signature and no token, because the device has erased itself by then. */
+export const signOutDevice = defineEndpoint({
   method: 'POST',
   path: '/auth/sign-out',
-  input: nothing,
+  /** `list` leaves the device out. An account's only device has none to sign. */
+  input: device.extend({ proof: base64Of(64), list: signedDeviceList.optional() }),
   output: nothing,
   rate: CHANGES,
 });
+export type Farewell = z.infer<typeof signOutDevice.input>;
 
 export const deleteAccount = defineEndpoint({
   method: 'DELETE',

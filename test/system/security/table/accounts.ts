@@ -49,6 +49,10 @@ export const accountRows = [
   row('POST /me/devices', users('BAD_DEVICE_LIST'), ({ list }) => ({ list, grant: junk(9) })),
   row('POST /me/revocations', users('BAD_DEVICE_LIST'), ({ list }) => ({ list })),
   row('GET /revocations/:deviceId', everyone('NOT_FOUND'), herDevice),
+  row('POST /auth/sign-out', everyone('FORBIDDEN'), (world) => ({
+    ...herDevice(world),
+    proof: junk(64),
+  })),
   row('PUT /link/offer', users('FORBIDDEN'), ({ list }) => ({
     list,
     proof: junk(64),
@@ -90,5 +94,4 @@ export const accountRows = [
 export const partingRows = [
   row('DELETE /contacts/:userId', users('unlisted'), herAccount, stateOf),
   row('PUT /contacts/:userId/block', users('blocked'), herAccount, stateOf),
-  row('POST /auth/sign-out', users('ok')),
 ];
