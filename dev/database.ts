@@ -5,7 +5,7 @@ import pg from 'pg';
 import { explainDatabaseFault } from './database-advice';
 import { SetupError } from './setup-error';
 
-export const DEFAULT_DATABASE_URL = 'postgres://waxwing:waxwing@localhost:5432/waxwing_dev';
+const DEFAULT_DATABASE_URL = 'postgres://waxwing:waxwing@localhost:5432/waxwing_dev';
 
 const MIGRATIONS = fileURLToPath(new URL('../infra/migrations', import.meta.url));
 const NO_SUCH_DATABASE = '3D000';

@@ -5,7 +5,9 @@
     <a href="privacy#deleting">privacy policy</a> lists the few records that stay.
   </li>
   <li>
-    You leave every group. One that you own passes to an admin, or is dissolved if it has none.
+    <<<<<<< Updated upstream You leave every group. One that you own passes to an admin, or is
+    dissolved if it has none. ======= You leave every group. One that you own passes to an admin, or
+    is dissolved if it has none. >>>>>>> Stashed changes
   </li>
   <li>Your coins, gifts and membership are lost.</li>
   <li>
@@ -14,8 +16,11 @@
   </li>
 </ul>
 <p class="note">
+  <<<<<<< Updated upstream
   <strong>Store billing continues.</strong> Cancel any subscription in the App Store or Google Play,
-  or the store will keep charging you.
+  or the store will keep charging you. ======= <strong>Store billing continues.</strong> Cancel any
+  subscription in the App Store or Google Play, or the store will keep charging you. >>>>>>> Stashed
+  changes
 </p>
 <div id="root"></div>
 <noscript

@@ -12,7 +12,7 @@ import { serveOnLoopback } from '../loopback';
 import { createChain, createRoot } from './certificates';
 import type { Announcement, Counter, Order, Sale } from './counter';
 
-export const LOCAL_APP_ID = 1_234_567_890;
+const LOCAL_APP_ID = 1_234_567_890;
 
 /** As real sales, so that they count for any account. Only a server handed this root believes them. */
 const APP = { bundleId: BUNDLE_ID, environment: 'Production' };

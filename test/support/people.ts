@@ -89,6 +89,13 @@ export class Person extends Phone {
     return until(`${this.nickname} is connected`, isOnline);
   }
 
+  sentAll() {
+    const isEmpty = async () =>
+      (await this.sql.query("SELECT key FROM records WHERE shelf LIKE 'outbox/%'", [])).length ===
+      0;
+    return until(`${this.nickname}'s outbox is empty`, isEmpty);
+  }
+
   async reinstall() {
     await this.installAfresh();
     this.goOnline();

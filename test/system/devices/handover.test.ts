@@ -152,6 +152,7 @@ describe('a handover with history', () => {
   ])('breaks off if %s, and the device works without the rest', async (_, mishap) => {
     const { ana, ben, group, withAna, withBen } = await friends();
     await sideOf(ana, withBen).say('old');
+    await ana.messenger.receipts.shareReading(false);
     const tablet = await linkSlowly(ana, async () => {
       await expect.poll(countPieces).toBeGreaterThan(0);
       await handedOver(ana);
@@ -159,6 +160,7 @@ describe('a handover with history', () => {
     });
     await reaches(tablet, { status: 'inheriting', brokenOff: true });
     await tablet.client.skipHandover();
+    await expect.poll(tablet.messenger.receipts.sharesReading).toBe(false);
 
     await sideOf(ben, withAna).say('new');
     await sideOf(ben, group).say('new');
@@ -187,6 +189,14 @@ describe('a handover without history', () => {
 
     await sideOf(tablet, group).say('new');
     await sideOf(ben, group).shows('old', 'new');
+  });
+
+  it('counts the contact requests that were already waiting', async () => {
+    const [ana, ben] = await Promise.all([people.signUp('Ana'), people.signUp('Ben')]);
+    await ben.messenger.contacts.request(ana.publicId);
+    await ana.sees(ben, 'pending_in');
+    const tablet = await people.link(ana, { withHistory: false });
+    await expect.poll(tablet.messenger.contacts.countRequests).toBe(1);
   });
 
   it('is what a phone gets that still has its own', async () => {

@@ -29,7 +29,7 @@ export function chatOf(device: { messenger: Messenger }, { userId }: { userId: s
   };
 }
 
-export const stocked = ({ api }: Pick<Person, 'api'>) =>
+const stocked = ({ api }: Pick<Person, 'api'>) =>
   until('prekeys are uploaded', async () => (await api.call(getPrekeyStock, {})).signedId > 0);
 
 /** A server for the calling test file, and people who last for one test. */

@@ -52,7 +52,14 @@ export class ContactMirror {
         ...gone.map(({ id }) => ({ userId: id, contact: null })),
       ];
     });
-    await store.write((tx) => tx.put(lastSync, { deviceId: identity.deviceId, at: now() }));
+    await store.write(async (tx) => {
+      // A handover brings contacts without passing through `save`.
+      tx.clear(incomingRequests);
+      for (const { id, state } of await tx.list(acquaintances)) {
+        if (state === 'pending_in') tx.put(incomingRequests, id);
+      }
+      tx.put(lastSync, { deviceId: identity.deviceId, at: now() });
+    });
   }
 
   private async syncIfDue() {

@@ -52,8 +52,7 @@ function deletingForMe(core: Core) {
   const { outbox, history } = core;
   const share = shareWithOwnDevices(
     core,
-    'message-deleted',
-    { id: uuid, sentAt: timestamp },
+    { type: 'message-deleted', shape: { id: uuid, sentAt: timestamp }, lasting: true },
     async (tx, chat, deleted) => {
       await history.remove(tx, chat, deleted.id);
       tx.put(deletedOf(chat.id), deleted);

@@ -32,8 +32,7 @@ export function createClearing(core: Core) {
 
   const shareClearing = shareWithOwnDevices(
     core,
-    'chat-cleared',
-    { upTo: timestamp },
+    { type: 'chat-cleared', shape: { upTo: timestamp }, lasting: true },
     async (tx, chat, { upTo }, at) => {
       await history.clear(tx, chat, Math.min(upTo, at));
       await hideIfEmpty(tx, chat);

@@ -10,11 +10,13 @@ export const conversationRef = z.object({ kind: z.enum(['direct', 'group']), id:
 export const toOwnDevices = ({ identity }: Core) =>
   ({ conversation: { kind: 'direct', id: identity.userId }, kind: 'receipt' }) as const;
 
-/** Declares news about a chat that only my devices hear, and answers with the way to tell it. */
+/**
+ * Declares news about a chat that only my devices hear, and answers with the way to tell it.
+ * `lasting` news also reaches a device that is away for longer than a message waits.
+ */
 export function shareWithOwnDevices<Shape extends z.ZodRawShape>(
   core: Core,
-  type: string,
-  shape: Shape,
+  { type, shape, lasting }: { type: string; shape: Shape; lasting?: boolean },
   hear: (
     tx: Transaction,
     chat: ConversationRef,
@@ -28,5 +30,9 @@ export function shareWithOwnDevices<Shape extends z.ZodRawShape>(
     if (author.mine) await hear(tx, chat, news, sentAt);
   });
   return (tx: Transaction, { kind, id }: ConversationRef, news: z.input<z.ZodObject<Shape>>) =>
-    core.outbox.add(tx, { ...toOwnDevices(core), content: { type, chat: { kind, id }, news } });
+    core.outbox.add(tx, {
+      ...toOwnDevices(core),
+      lasting,
+      content: { type, chat: { kind, id }, news },
+    });
 }

@@ -1,12 +1,13 @@
 import { uuid } from '@waxwing/shared/fields';
 import { graphemes } from '@waxwing/shared/text';
-import { pickBy } from 'es-toolkit';
+import { pickBy, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { Author } from '../messaging/channel';
 import type { Reader, Shelf } from '../store/shelf';
 import type { Transaction } from '../store/transaction';
 import type { History } from './history';
 import { isBubble, type Message } from './message';
+import { messagesOf } from './shelves';
 
 const emoji = graphemes(1, 1).regex(/\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20E3/u);
 
@@ -64,7 +65,16 @@ export async function readReactions(reader: Reader, { id, conversationId, reacti
 }
 
 export function dropReactionsWithMessages(history: History) {
-  history.cleared.listen((tx, chat, upTo) => tx.clear(reactionsOf(chat.id), upTo));
+  history.cleared.listen(async (tx, chat, upTo) => {
+    const shelf = reactionsOf(chat.id);
+    tx.clear(shelf, upTo);
+    // A reaction can be newer than everything that was cleared, its message included.
+    const newer = await tx.list(shelf);
+    const standing = await tx.getMany(messagesOf(chat.id), uniq(newer.map(({ target }) => target)));
+    for (const reaction of newer) {
+      if (!standing.has(reaction.target)) tx.delete(shelf, keyOf(reaction));
+    }
+  });
   history.removed.listen(async (tx, chat, { message }) => {
     for (const reaction of await readReactions(tx, message)) {
       tx.delete(reactionsOf(chat.id), keyOf(reaction));

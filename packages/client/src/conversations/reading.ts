@@ -10,8 +10,7 @@ export function createReading(core: Core, receipts: Receipts) {
   const { store, history } = core;
   const share = shareWithOwnDevices(
     core,
-    'chat-read',
-    { upTo: timestamp },
+    { type: 'chat-read', shape: { upTo: timestamp } },
     async (tx, chat, { upTo }, at) => {
       await history.markSeen(tx, chat, upTo, at);
       await history.changeConversation(tx, chat, ({ seenElsewhereUpTo = 0 }) => ({

@@ -3,9 +3,9 @@ import { chunk, groupBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Core } from '../core';
 import type { ConversationRef, Origin } from '../messaging/channel';
-import { slot, type Reader } from '../store/shelf';
 import type { Transaction } from '../store/transaction';
 import { advanced, isIncoming } from './message';
+import { createReceiptSetting, sharesReading } from './receipt-setting';
 import { messagesOf } from './shelves';
 
 const MAX_RECEIPT_IDS = 500;
@@ -16,20 +16,19 @@ const receipt = z.object({
   ids: z.array(uuid).max(MAX_RECEIPT_IDS),
 });
 
-const readReceiptsSetting = slot<boolean>('read-receipts');
-
-const sharesReading = async (reader: Reader) => (await reader.get(readReceiptsSetting)) ?? true;
-
 export type Receipts = ReturnType<typeof createReceipts>;
 
 /** Delivered and read, in direct chats only. Who hides their reading does not see others'. */
-export function createReceipts({ store, outbox, handlers, history }: Core) {
+export function createReceipts(core: Core) {
+  const { store, outbox, handlers, history } = core;
+
   async function send(
     tx: Transaction,
     userId: string,
     status: 'delivered' | 'read',
-    allIds: string[],
+    messages: { id: string }[],
   ) {
+    const allIds = messages.map(({ id }) => id);
     const conversation: ConversationRef = { kind: 'direct', id: userId };
     for (const ids of chunk(allIds, MAX_RECEIPT_IDS)) {
       await outbox.add(tx, {
@@ -41,16 +40,8 @@ export function createReceipts({ store, outbox, handlers, history }: Core) {
   }
 
   async function confirmArrivals(tx: Transaction, arrivals: Origin[]) {
-    for (const [userId, fromUser] of Object.entries(
-      groupBy(arrivals, ({ conversation }) => conversation.id),
-    )) {
-      await send(
-        tx,
-        userId,
-        'delivered',
-        fromUser.map(({ id }) => id),
-      );
-    }
+    const bySender = Object.entries(groupBy(arrivals, ({ conversation }) => conversation.id));
+    for (const [userId, theirs] of bySender) await send(tx, userId, 'delivered', theirs);
   }
 
   handlers.onContent(receipt, async (tx, { status, ids }, { conversation, author }) => {
@@ -63,7 +54,7 @@ export function createReceipts({ store, outbox, handlers, history }: Core) {
 
   return {
     sharesReading: () => sharesReading(store),
-    shareReading: (shared: boolean) => store.write((tx) => tx.put(readReceiptsSetting, shared)),
+    shareReading: createReceiptSetting(core),
 
     noteArrival(tx: Transaction, origin: Origin) {
       if (origin.conversation.kind === 'direct' && !origin.author.mine)
@@ -73,12 +64,7 @@ export function createReceipts({ store, outbox, handlers, history }: Core) {
     async noteReading(tx: Transaction, chat: ConversationRef, since: number) {
       if (chat.kind !== 'direct' || !(await sharesReading(tx))) return;
       const seen = await tx.list(messagesOf(chat.id), { after: { rank: since - 1 } });
-      await send(
-        tx,
-        chat.id,
-        'read',
-        seen.filter(isIncoming).map(({ id }) => id),
-      );
+      await send(tx, chat.id, 'read', seen.filter(isIncoming));
     },
   };
 }

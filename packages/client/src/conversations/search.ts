@@ -1,5 +1,5 @@
 import { holdsAll, searchTerms } from '@waxwing/shared/messages/search-text';
-import { isEqual, sortBy } from 'es-toolkit';
+import { chunk, isEqual, sortBy } from 'es-toolkit';
 import type { Core } from '../core';
 import type { ConversationRef } from '../messaging/channel';
 import type { Place, Reader } from '../store/shelf';
@@ -10,6 +10,9 @@ import { withWaitingChanges } from './timeline';
 
 /** More pages share a query; fewer are read in vain once there are results enough. */
 const PAGES_PER_READ = 16;
+
+/** Their reads overlap, where one chat after another would wait for the database hundreds of times. */
+const CHATS_AT_ONCE = 32;
 
 export interface SearchResult {
   chat: ConversationRef;
@@ -54,9 +57,12 @@ async function search(reader: Reader, typed: string, { within, limit }: Scope) {
   const chats = within
     ? [await readConversation(reader, within)]
     : await reader.list(conversations);
-  for (const { kind, id, lastMessageAt } of sortBy(chats, [(chat) => -chat.lastMessageAt])) {
-    if (lastMessageAt < (results[limit - 1]?.message.sentAt ?? 0)) break;
-    const found = await resultsFor(reader, { kind, id }, await findIds(reader, id, terms, limit));
+  const findIn = async ({ kind, id }: ConversationRef) =>
+    resultsFor(reader, { kind, id }, await findIds(reader, id, terms, limit));
+  for (const some of chunk(sortBy(chats, [(chat) => -chat.lastMessageAt]), CHATS_AT_ONCE)) {
+    const oldestWanted = results[limit - 1]?.message.sentAt ?? 0;
+    const recentEnough = some.filter(({ lastMessageAt }) => lastMessageAt >= oldestWanted);
+    const found = (await Promise.all(recentEnough.map(findIn))).flat();
     results = sortBy([...results, ...found], [({ message }) => -message.sentAt]).slice(0, limit);
   }
   return results;

@@ -37,8 +37,7 @@ export function createBags(core: Core) {
 
   const shareWin = shareWithOwnDevices(
     core,
-    'bag-won',
-    { ...claimOutcome.shape, bagId: uuid },
+    { type: 'bag-won', shape: { ...claimOutcome.shape, bagId: uuid } },
     (tx, chat, news) => take(tx, chat.id, news),
   );
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { profile } from '../accounts/profile';
 import { uuid } from '../fields';
 
-export const contactState = z.enum(['pending_out', 'pending_in', 'accepted', 'blocked']);
+const contactState = z.enum(['pending_out', 'pending_in', 'accepted', 'blocked']);
 export type ContactState = z.infer<typeof contactState>;
 
 export const contact = profile.extend({ state: contactState });

@@ -6,7 +6,7 @@ import { reportReason } from './report';
 
 // All that an operator can see. The server sends no field that is not declared here.
 
-export const person = profile.omit({ avatarId: true });
+const person = profile.omit({ avatarId: true });
 export type Person = z.infer<typeof person>;
 
 /** Feedback and reports are both tickets: something that a user wrote, until it is handled. */
