@@ -5,9 +5,7 @@
     <a href="privacy#deleting">privacy policy</a> lists the few records that stay.
   </li>
   <li>
-    <<<<<<< Updated upstream You leave every group. One that you own passes to an admin, or is
-    dissolved if it has none. ======= You leave every group. One that you own passes to an admin, or
-    is dissolved if it has none. >>>>>>> Stashed changes
+    You leave every group. One that you own passes to an admin, or is dissolved if it has none.
   </li>
   <li>Your coins, gifts and membership are lost.</li>
   <li>
@@ -16,11 +14,8 @@
   </li>
 </ul>
 <p class="note">
-  <<<<<<< Updated upstream
   <strong>Store billing continues.</strong> Cancel any subscription in the App Store or Google Play,
-  or the store will keep charging you. ======= <strong>Store billing continues.</strong> Cancel any
-  subscription in the App Store or Google Play, or the store will keep charging you. >>>>>>> Stashed
-  changes
+  or the store will keep charging you.
 </p>
 <div id="root"></div>
 <noscript
