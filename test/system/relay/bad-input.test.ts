@@ -4,6 +4,7 @@ import {
   MAX_SOCKET_MESSAGE_BYTES,
   SOCKET_ALLOWANCE,
 } from '@waxwing/shared/relay/limits';
+import { once } from 'node:events';
 import { expect, test } from 'vitest';
 import { envelopeTo, openRawSocket } from '../../support/raw-socket';
 import { startRelay } from './setup';
@@ -62,6 +63,18 @@ test.each([
 
   await stranger.closed;
   expect(stranger.frames).toMatchObject([{ type: 'error', code }]);
+});
+
+test('a stranger is cut off before it has finished a long message', async () => {
+  const stranger = await openRawSocket(server);
+  stranger.socket.send('x'.repeat(3000), { fin: false });
+  stranger.socket.ping();
+  await once(stranger.socket, 'pong');
+
+  stranger.socket.send('x'.repeat(3000), { fin: false });
+  stranger.socket.ping();
+  const outcome = await Promise.race([stranger.closed, once(stranger.socket, 'pong')]);
+  expect(outcome).toBe(1006);
 });
 
 test.each([

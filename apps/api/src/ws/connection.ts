@@ -4,6 +4,7 @@ import { clientFrame, type ClientFrame, type ServerFrame } from '@waxwing/shared
 import { CONNECT_RATE, MAX_FRAMES_PER_MESSAGE } from '@waxwing/shared/relay/limits';
 import { SECOND_MS } from '@waxwing/shared/time';
 import { attempt } from 'es-toolkit';
+import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
 import { callerOf, findSession, readSession } from '../auth/authenticate';
@@ -18,9 +19,10 @@ import { Workload } from './workload';
 
 const HELLO_TIMEOUT_MS = 30 * SECOND_MS;
 
-/** A stranger must not make us parse more than a token. */
+/** A stranger must not make us hold or parse more than a token. */
 const MAX_HELLO_BYTES = 4096;
 
+const compiledFrame = z.compile(clientFrame, { strict: true });
 const identified = z.object({ id: uuid });
 
 export interface SocketServices {
@@ -50,12 +52,18 @@ export class Connection {
     this.helloTimer = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS);
   }
 
+  /** Counts bytes as they come, because ws would gather megabytes before it showed us a message. */
+  watchStranger(transport: Duplex) {
+    let bytes = 0;
+    const count = ({ length }: Buffer) => {
+      if (this.caller) transport.off('data', count);
+      else if ((bytes += length) > MAX_HELLO_BYTES) this.socket.terminate();
+    };
+    transport.prependListener('data', count);
+  }
+
   onMessage(message: Buffer) {
     if (this.socket.readyState !== this.socket.OPEN) return;
-    if (!this.caller && message.length > MAX_HELLO_BYTES) {
-      this.outlet.close(new Refusal('TOO_LARGE'));
-      return;
-    }
     const [, parsed] = attempt((): unknown => JSON.parse(message.toString()));
     const frames: unknown[] = Array.isArray(parsed) ? parsed : [parsed];
     if (!this.hear(Math.max(frames.length, 1), message.length)) return;
@@ -102,7 +110,7 @@ export class Connection {
 
   private async onFrame(input: unknown) {
     try {
-      const answer = await this.answer(parseOrRefuse(clientFrame, input, 'BAD_FRAME'));
+      const answer = await this.answer(parseOrRefuse(compiledFrame, input, 'BAD_FRAME'));
       if (answer) this.outlet.send(JSON.stringify(answer));
     } catch (error) {
       const refusal = asRefusal(error, this.services.context.log);

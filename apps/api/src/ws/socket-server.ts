@@ -23,8 +23,9 @@ export function serveSockets(server: Server, services: SocketServices) {
   });
 
   // ws repeats the HTTP server's errors, and has answered a socket's own with a close code.
-  sockets.on('error', noop).on('connection', (socket) => {
+  sockets.on('error', noop).on('connection', (socket, request) => {
     const connection = new Connection(socket, services);
+    connection.watchStranger(request.socket);
     connections.add(connection);
     socket
       .on('message', (message: Buffer) => connection.onMessage(message))
