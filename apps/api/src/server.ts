@@ -12,7 +12,7 @@ import type { ServerParts } from './parts';
 import { RateLimiter } from './rate-limiter';
 import { connectRedis } from './redis';
 import { Bus } from './relay/bus';
-import { createCommitter, type Commit } from './relay/committer';
+import { openCommitters } from './relay/committers';
 import { directGate } from './relay/direct-gate';
 import { Hub } from './relay/hub';
 import { Relay } from './relay/relay';
@@ -53,22 +53,6 @@ export async function openContext(
   return { context, bus, pool: db.$client, disconnect };
 }
 
-/**
- * Direct chats and groups commit apart, each on a connection of its own, so that neither a long
- * change to a roster nor a rush of requests delays a direct chat.
- */
-function openCommitters(shared: Context, bus: Bus) {
-  const pool = connect(shared.settings.DATABASE_URL, 2, shared.log).$client;
-  const context: Context = { ...shared, transact: (work) => transact(pool, work) };
-  const toDevices = createCommitter(context, bus, (tx, submissions) =>
-    directGate(tx, submissions, dropAttachmentsBetween),
-  );
-  const toGroup = createCommitter(context, bus, groupGate(context));
-  const commit: Commit = (submission) =>
-    (submission.envelope.post ? toGroup : toDevices)(submission);
-  return { commit, close: () => pool.end() };
-}
-
 export async function startServer(settings: Settings, parts: ServerParts) {
   const { HOST, PORT, METRICS_PORT, DRAIN_SECONDS } = settings;
   const { context, bus, pool, disconnect } = await openContext(settings, parts);
@@ -84,7 +68,10 @@ export async function startServer(settings: Settings, parts: ServerParts) {
   const url = await app.listen({ host: HOST, port: PORT, backlog: LISTEN_BACKLOG });
 
   const hub = new Hub(context, bus);
-  const committers = openCommitters(context, bus);
+  const committers = openCommitters(context, bus, {
+    direct: (tx, submissions) => directGate(tx, submissions, dropAttachmentsBetween),
+    group: groupGate(context),
+  });
   const commit = metrics.timeCommits(committers.commit);
   const sockets = serveSockets(app.server, { context, hub, requests, commit });
   const jobs = jobsOf(context, parts);

@@ -41,16 +41,26 @@ export const MAX_NESTING = 32;
 const isContainer = (value: unknown): value is object =>
   typeof value === 'object' && value !== null && !ArrayBuffer.isView(value);
 
+/** How many of `room` values are left after this one and all within it. Below zero, it stops. */
+function roomAfter(value: unknown, room: number, depth: number): number {
+  let left = room - 1;
+  if (!isContainer(value)) return left;
+  if (depth >= MAX_NESTING) return -1;
+  for (const inner of Object.values(value)) {
+    if (left < 0) break;
+    left = roomAfter(inner, left, depth + 1);
+  }
+  return left;
+}
+
 /** Goes before a schema, which would otherwise take the time to fault each of a million values. */
 export const valuesUpTo = (maxValues: number) =>
-  z.unknown().refine((whole) => {
-    let counted = 0;
-    const fits = (value: unknown, depth: number): boolean =>
-      ++counted <= maxValues &&
-      (!isContainer(value) ||
-        (depth < MAX_NESTING && Object.values(value).every((inner) => fits(inner, depth + 1))));
-    return fits(whole, 0);
-  }, `Expected at most ${maxValues} values, nested at most ${MAX_NESTING} deep`);
+  z
+    .unknown()
+    .refine(
+      (whole) => roomAfter(whole, maxValues, 0) >= 0,
+      `Expected at most ${maxValues} values, nested at most ${MAX_NESTING} deep`,
+    );
 
 export const bytesUpTo = (maxBytes: number) =>
   z.custom<Uint8Array>(

@@ -1,7 +1,7 @@
 import { contacts } from '@waxwing/api/db/schema/accounts';
 import { envelopes } from '@waxwing/api/db/schema/relay';
 import { READ_WINDOW_ROWS } from '@waxwing/shared/relay/limits';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 import { envelopeTo, openRawSocket } from '../../support/raw-socket';
@@ -75,6 +75,35 @@ test('a stranger is refused, and a blocked sender is acked and dropped', async (
   ]);
   expect(await (await connect(ana)).ask(envelopeTo(ben.deviceId))).toMatchObject([{ type: 'ack' }]);
   expect(await queued(ben)).toBe(0);
+});
+
+test('an envelope that waited for a stream is judged by what changed meanwhile', async () => {
+  const [ana, ben] = await pair();
+  const sender = await connect(ana);
+  const { relay, transact } = server.context;
+  const waiters = sql`SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+
+  await transact(async (tx) => {
+    await relay.lock(tx, [ben.deviceId]);
+    sender.send(envelopeTo(ben.deviceId));
+    await expect.poll(async () => (await server.db.execute(waiters)).rowCount).toBe(1);
+    await tx.update(contacts).set({ state: 'blocked' }).where(eq(contacts.ownerId, ben.userId));
+  });
+
+  await sender.collect('ack');
+  expect(await queued(ben)).toBe(0);
+});
+
+test('an envelope whose write fails is neither acked nor delivered', async () => {
+  const [ana, ben] = await pair();
+  const [sender, reader] = [await connect(ana), await connect(ben)];
+  const [lost, next] = [envelopeTo(ben.deviceId, 'lost'), envelopeTo(ben.deviceId, 'next')];
+  await server.db.execute(sql.raw(`ALTER TABLE acks ADD CHECK (id <> '${lost.id}')`));
+
+  expect(await sender.ask(lost)).toMatchObject([{ code: 'INTERNAL' }]);
+  expect(await sender.ask(next)).toMatchObject([{ type: 'ack' }]);
+  expect(await reader.collect('envelope')).toMatchObject([{ id: next.id, seq: 1 }]);
 });
 
 test('a wipe takes the queued messages of both sides with it, and says nothing of expiry', async () => {

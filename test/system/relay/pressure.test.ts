@@ -4,18 +4,21 @@ import {
   ENVELOPE_LIFETIME_MS,
   MAX_CIPHERTEXT_BYTES,
   MAX_LASTING_BYTES,
+  POST_BYTES_RATE,
+  POST_OVERHEAD_BYTES,
   QUEUE_ROOM,
 } from '@waxwing/shared/relay/limits';
 import { MINUTE_MS } from '@waxwing/shared/time';
 import { eq, sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { envelopeTo, openRawSocket } from '../../support/raw-socket';
 import { startTestServer } from '../../support/server';
 import { startRelay } from './setup';
 
 const { server, connect, pair } = await startRelay();
-const { relay, transact, settings } = server.context;
+const { limiter, relay, transact, settings } = server.context;
 
 /** Together 30 MB: within a socket's allowance, and more than the system's buffers hold. */
 const heavyEnvelopesTo = ({ deviceId }) =>
@@ -58,6 +61,18 @@ test('a queue fills one commit at a time, and has room again once some of it exp
 
   await server.skip(ENVELOPE_LIFETIME_MS - 5 * MINUTE_MS);
   expect(await send(1)).toMatchObject([{ type: 'ack' }]);
+});
+
+test('an account posts only so many bytes an hour', async () => {
+  const [ana, ben] = await pair();
+  const post = envelopeTo(randomUUID(), 'abc', { post: { keyId: btoa('k'.repeat(32)) } });
+  const left = post.ciphertext.length + POST_OVERHEAD_BYTES;
+  await limiter.spend('post-bytes', ana.userId, POST_BYTES_RATE, POST_BYTES_RATE.count - left);
+  const socket = await connect(ana);
+
+  expect(await socket.ask(post)).toMatchObject([{ code: 'NOT_A_MEMBER' }]);
+  expect(await socket.ask(post)).toMatchObject([{ code: 'RATE_LIMITED' }]);
+  expect(await socket.ask(envelopeTo(ben.deviceId))).toMatchObject([{ type: 'ack' }]);
 });
 
 test('what never expires must be small', async () => {

@@ -1,31 +1,42 @@
 import type { AckFrame } from '@waxwing/shared/relay/frames';
-import { sql } from 'drizzle-orm';
-import { given } from '../db/many';
+import { prepared } from '../db/prepared';
 import type { Transaction } from '../db/transaction';
 import type { Submission } from './gate';
 
-const ACK_TYPES = { senderId: 'uuid', id: 'uuid', sentAt: 'bigint', alias: 'integer' };
+const readAcks = prepared<{ senderId: string; ack: AckFrame }>(
+  'read acks',
+  `SELECT sender_id AS "senderId", json_strip_nulls(
+     json_build_object('type', 'ack', 'id', acks.id, 'sentAt', sent_at, 'alias', alias)
+   ) AS ack
+   FROM json_to_recordset($1) AS given("senderId" uuid, id uuid), LATERAL (
+     SELECT * FROM acks WHERE sender_id = "senderId" AND id = given.id LIMIT 1
+   ) acks`,
+);
+
+// One id sent to two streams at once meets no lock, and must not fail a whole batch.
+const writeAcks = prepared(
+  'write acks',
+  `INSERT INTO acks (sender_id, id, sent_at, alias)
+   SELECT * FROM json_to_recordset($1)
+     AS given("senderId" uuid, id uuid, "sentAt" bigint, alias integer)
+   ON CONFLICT DO NOTHING`,
+);
 
 /** The acks already given for a batch's envelopes and for those that they follow. */
 export class AckBook {
   private readonly known = new Map<string, AckFrame>();
-  private readonly added: (AckFrame & { senderId: string })[] = [];
+  private readonly added: object[] = [];
 
   static async open(tx: Transaction, submissions: readonly Submission[]) {
-    const wanted = submissions.flatMap(({ caller, envelope: { id, after } }) =>
-      (after ? [id, after] : [id]).map((id) => ({ senderId: caller.userId, id })),
-    );
-    // The LIMIT keeps this a lookup by key when the table has outgrown its statistics.
-    const { rows } = await tx.execute<{ senderId: string; ack: AckFrame }>(sql`
-      SELECT given."senderId", found.ack
-      FROM ${given(wanted, { senderId: 'uuid', id: 'uuid' })}, LATERAL (
-        SELECT json_strip_nulls(
-          json_build_object('type', 'ack', 'id', id, 'sentAt', sent_at, 'alias', alias)
-        ) AS ack
-        FROM acks WHERE sender_id = given."senderId" AND id = given.id LIMIT 1
-      ) found`);
+    const wanted = [];
+    for (const { caller, envelope } of submissions) {
+      wanted.push({ senderId: caller.userId, id: envelope.id });
+      if (envelope.after) wanted.push({ senderId: caller.userId, id: envelope.after });
+    }
     const book = new AckBook();
-    for (const { senderId, ack } of rows) book.known.set(senderId + ack.id, ack);
+    for (const { senderId, ack } of await readAcks(tx, wanted)) {
+      book.known.set(senderId + ack.id, ack);
+    }
     return book;
   }
 
@@ -34,15 +45,12 @@ export class AckBook {
   }
 
   add(senderId: string, ack: AckFrame) {
-    this.known.set(senderId + ack.id, ack);
-    this.added.push({ senderId, ...ack });
+    const { id, sentAt, alias } = ack;
+    this.known.set(senderId + id, ack);
+    this.added.push({ senderId, id, sentAt, alias });
   }
 
-  async save(tx: Transaction) {
-    if (this.added.length === 0) return;
-    // One id sent to two streams at once meets no lock, and must not fail a whole batch.
-    await tx.execute(sql`
-      INSERT INTO acks (sender_id, id, sent_at, alias)
-      SELECT * FROM ${given(this.added, ACK_TYPES)} ON CONFLICT DO NOTHING`);
+  save(tx: Transaction) {
+    if (this.added.length > 0) tx.sendAhead(writeAcks(tx, this.added));
   }
 }

@@ -23,9 +23,12 @@ export type Commit = (submission: Submission) => Promise<AckFrame | Refusal>;
 export function createCommitter(context: Context, bus: Bus, gate: Gate): Commit {
   async function commit(tx: Transaction, submissions: Submission[]) {
     const streamIds = submissions.flatMap(({ envelope }) => addresseesOf(envelope));
-    const writer = await StreamWriter.lock(tx, streamIds);
-    const book = await AckBook.open(tx, submissions);
-    const judge = await gate(tx, submissions);
+    // One round trip. The lock is sent first, so PostgreSQL answers the others under it.
+    const [writer, book, judge] = await Promise.all([
+      StreamWriter.lock(tx, streamIds),
+      AckBook.open(tx, submissions),
+      gate(tx, submissions),
+    ]);
 
     function accept(submission: Submission): AckFrame {
       const { caller, envelope } = submission;
@@ -51,8 +54,8 @@ export function createCommitter(context: Context, bus: Bus, gate: Gate): Commit 
       }
     });
     await judge.finish?.();
-    await writer.flush(bus);
-    await book.save(tx);
+    writer.flush(bus);
+    book.save(tx);
     return answers;
   }
 

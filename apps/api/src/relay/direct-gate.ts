@@ -1,8 +1,8 @@
 import { Refusal } from '@waxwing/shared/errors';
 import type { OutgoingEnvelope } from '@waxwing/shared/relay/frames';
 import { MAX_LASTING_BYTES } from '@waxwing/shared/relay/limits';
-import { and, eq, inArray, ne, not, sql } from 'drizzle-orm';
-import { given } from '../db/many';
+import { and, eq, inArray, ne, not } from 'drizzle-orm';
+import { prepared } from '../db/prepared';
 import { envelopes } from '../db/schema/relay';
 import type { Transaction } from '../db/transaction';
 import { addresseesOf, copiesOf, type Judge, type Submission } from './gate';
@@ -15,64 +15,63 @@ const MAX_LASTING_BASE64 = (MAX_LASTING_BYTES / 3) * 4;
 type OnWipe = (tx: Transaction, oneId: string, otherId: string) => Promise<void>;
 
 /** How a sender stands with the account that owns the device in `to`. */
-interface Standing extends Record<string, unknown> {
-  index: number;
-  recipientId: string;
+interface Standing {
+  recipientId: string | null;
   senderDevices: string[];
   recipientDevices: string[];
   senderView: string | null;
   recipientView: string | null;
-  lastHeardAt: string | null;
+  lastHeardAt: number | null;
   /** The most rows that any of the addressees has yet to ack. */
-  longestQueue: string;
+  longestQueue: number | null;
 }
 
-const ASKED_TYPES = {
-  index: 'integer',
-  userId: 'uuid',
-  deviceId: 'uuid',
-  to: 'uuid',
-  addressees: 'uuid[]',
-};
+/** In the order asked, and as one value, since the driver reads rows far more slowly than JSON. */
+const readStandings = prepared<{ standings: Standing[] }>(
+  'read standings',
+  `SELECT json_agg(standing ORDER BY ordinality) AS standings
+   FROM ROWS FROM (json_to_recordset($1) AS ("userId" uuid, "deviceId" uuid, addressees uuid[]))
+     WITH ORDINALITY
+   LEFT JOIN devices recipient ON recipient.id = addressees[1], LATERAL (
+     SELECT recipient.user_id AS "recipientId",
+       ARRAY(SELECT id FROM devices WHERE user_id = "userId") AS "senderDevices",
+       ARRAY(SELECT id FROM devices WHERE user_id = recipient.user_id) AS "recipientDevices",
+       (SELECT state FROM contacts WHERE owner_id = "userId" AND contact_id = recipient.user_id)
+         AS "senderView",
+       (SELECT state FROM contacts WHERE owner_id = recipient.user_id AND contact_id = "userId")
+         AS "recipientView",
+       (SELECT last_sent_at FROM streams WHERE id = "deviceId") AS "lastHeardAt",
+       (
+         SELECT max(
+           (SELECT head FROM streams WHERE id = addressee) -
+           (SELECT seq FROM cursors WHERE device_id = addressee AND stream_id = addressee)
+         )
+         FROM unnest(addressees) addressee
+       ) AS "longestQueue"
+   ) standing`,
+);
 
-async function readStandings(tx: Transaction, submissions: readonly Submission[]) {
-  const asked = submissions.map(({ caller, envelope }, index) => ({
-    index,
-    to: envelope.to,
+type Known = Standing & { recipientId: string };
+
+const isKnown = (standing?: Standing): standing is Known => Boolean(standing?.recipientId);
+
+async function standingsOf(tx: Transaction, submissions: readonly Submission[]) {
+  const asked = submissions.map(({ caller: { userId, deviceId }, envelope }) => ({
+    userId,
+    deviceId,
     addressees: addresseesOf(envelope),
-    ...caller,
   }));
-  const { rows } = await tx.execute<Standing>(sql`
-    WITH pairs AS MATERIALIZED (
-      SELECT given.*, (SELECT user_id FROM devices WHERE id = given."to") AS "recipientId"
-      FROM ${given(asked, ASKED_TYPES)}
-    )
-    SELECT index, "recipientId",
-      to_json(ARRAY(SELECT id FROM devices WHERE user_id = "userId")) AS "senderDevices",
-      to_json(ARRAY(SELECT id FROM devices WHERE user_id = "recipientId")) AS "recipientDevices",
-      (SELECT state FROM contacts WHERE owner_id = "userId" AND contact_id = "recipientId")
-        AS "senderView",
-      (SELECT state FROM contacts WHERE owner_id = "recipientId" AND contact_id = "userId")
-        AS "recipientView",
-      (SELECT last_sent_at FROM streams WHERE id = "deviceId") AS "lastHeardAt",
-      (
-        SELECT max(
-          (SELECT head FROM streams WHERE id = devices.id) -
-          (SELECT seq FROM cursors WHERE device_id = devices.id AND stream_id = devices.id)
-        )
-        FROM devices WHERE id = ANY(addressees)
-      ) AS "longestQueue"
-    FROM pairs WHERE "recipientId" IS NOT NULL`);
-  return new Map(rows.map((row) => [submissions[row.index], row]));
+  const [found] = await readStandings(tx, asked);
+  return new Map(submissions.map((submission, index) => [submission, found?.standings[index]]));
 }
 
-function checkContact({ caller }: Submission, standing: Standing) {
+function checkContact({ caller }: Submission, standing: Known) {
   if (standing.recipientId === caller.userId) return;
   const seemsMutual = standing.recipientView === 'accepted' || standing.recipientView === 'blocked';
   if (standing.senderView !== 'accepted' || !seemsMutual) throw new Refusal('NOT_A_CONTACT');
 }
 
-function checkAddressees({ caller, envelope }: Submission, standing: Standing) {
+function checkAddressees({ caller, envelope }: Submission, standing: Known) {
   const unreached = new Set([...standing.recipientDevices, ...standing.senderDevices]);
   if (!unreached.delete(caller.deviceId)) throw new Refusal('UNAUTHORIZED');
   const allListed = addresseesOf(envelope).every((deviceId) => unreached.delete(deviceId));
@@ -88,7 +87,7 @@ function checkSize({ envelope }: Submission) {
   throw new Refusal('TOO_LARGE', { message });
 }
 
-function deliveriesOf({ caller, envelope }: Submission, standing: Standing): Delivery[] {
+function deliveriesOf({ caller, envelope }: Submission, standing: Known): Delivery[] {
   const { id, kind } = envelope;
   const { userId: from, deviceId: fromDevice } = caller;
   const blocked = standing.recipientView === 'blocked';
@@ -107,7 +106,7 @@ function deliveriesOf({ caller, envelope }: Submission, standing: Standing): Del
     }));
 }
 
-function dropQueuedMessages(tx: Transaction, senderId: string, standing: Standing) {
+function dropQueuedMessages(tx: Transaction, senderId: string, standing: Known) {
   const both = [senderId, standing.recipientId];
   return tx
     .delete(envelopes)
@@ -129,16 +128,16 @@ export async function directGate(
   submissions: readonly Submission[],
   onWipe: OnWipe,
 ): Promise<Judge> {
-  const standings = await readStandings(tx, submissions);
+  const standings = await standingsOf(tx, submissions);
   const crowded = submissions
-    .filter((submission) => Number(standings.get(submission)?.longestQueue) > ALWAYS_FITTING_ROWS)
+    .filter((submission) => (standings.get(submission)?.longestQueue ?? 0) > ALWAYS_FITTING_ROWS)
     .flatMap(({ envelope }) => addresseesOf(envelope));
   const claimRoom = crowded.length > 0 ? await measureQueues(tx, crowded) : undefined;
-  const wipes: [senderId: string, Standing][] = [];
+  const wipes: [senderId: string, Known][] = [];
   return {
     admit(submission) {
       const standing = standings.get(submission);
-      if (!standing) throw new Refusal('STALE_DEVICES');
+      if (!isKnown(standing)) throw new Refusal('STALE_DEVICES');
       checkContact(submission, standing);
       checkAddressees(submission, standing);
       checkSize(submission);
@@ -148,8 +147,7 @@ export async function directGate(
         wipes.push([submission.caller.userId, standing]);
       }
       // An answer must sort after what it answers, which went through the sender's own stream.
-      const sentAfter = Number(standing.lastHeardAt);
-      return { deliveries, sentAfter };
+      return { deliveries, sentAfter: standing.lastHeardAt ?? 0 };
     },
     async finish() {
       for (const [senderId, standing] of wipes) {

@@ -55,7 +55,7 @@ export class Relay {
     for (const stream of streamIds) {
       writer.add({ stream, frame: { type: 'event', name, data }, ...options }, sentAt);
     }
-    await writer.flush(this.bus);
+    writer.flush(this.bus);
     if (options.lastFor) await endReading(tx, streamIds, options.lastFor);
     return sentAt;
   }

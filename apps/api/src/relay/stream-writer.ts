@@ -1,9 +1,8 @@
 import type { Urgency } from '@waxwing/shared/push/message';
 import type { EventFrame, IncomingEnvelope } from '@waxwing/shared/relay/frames';
-import { desc, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
-import { given, isAnyOf } from '../db/many';
-import { streams, type envelopes } from '../db/schema/relay';
+import { prepared } from '../db/prepared';
+import type { envelopes } from '../db/schema/relay';
 import type { Transaction } from '../db/transaction';
 import type { Bus } from './bus';
 
@@ -32,19 +31,29 @@ interface Head {
   added: (typeof envelopes.$inferInsert)[];
 }
 
-const ROW_TYPES = {
-  streamId: 'uuid',
-  seq: 'bigint',
-  kind: 'text',
-  sentAt: 'bigint',
-  lasting: 'boolean',
-  id: 'uuid',
-  senderId: 'uuid',
-  recipientId: 'uuid',
-  lastFor: 'uuid[]',
-  urgency: 'text',
-  frame: 'text',
-};
+/** Everyone locks in one order, groups before devices, so that writers do not deadlock. */
+const lockHeads = prepared<Omit<Head, 'added'>>(
+  'lock heads',
+  `SELECT id, head::float8, last_sent_at::float8 AS "lastSentAt" FROM streams
+   WHERE id = ANY(ARRAY(SELECT json_array_elements_text($1)::uuid))
+   ORDER BY kind DESC, id FOR NO KEY UPDATE`,
+);
+
+const writeRows = prepared(
+  'write rows',
+  `WITH added AS (
+     INSERT INTO envelopes
+       (stream_id, seq, kind, sent_at, lasting, id, sender_id, recipient_id, last_for, urgency, frame)
+     SELECT * FROM json_to_recordset($1) AS given(
+       "streamId" uuid, seq bigint, kind text, "sentAt" bigint, lasting boolean, id uuid,
+       "senderId" uuid, "recipientId" uuid, "lastFor" uuid[], urgency text, frame text
+     )
+     RETURNING stream_id, seq, sent_at
+   )
+   UPDATE streams SET head = newest.seq, last_sent_at = newest.sent_at
+   FROM (SELECT stream_id, max(seq) AS seq, max(sent_at) AS sent_at FROM added GROUP BY 1) newest
+   WHERE streams.id = newest.stream_id`,
+);
 
 /** Numbers and writes rows for the streams that a transaction has locked. */
 export class StreamWriter {
@@ -53,15 +62,12 @@ export class StreamWriter {
     private readonly heads: Map<string, Head>,
   ) {}
 
-  /** Everyone locks in one order, groups before devices, so that writers do not deadlock. */
   static async lock(tx: Transaction, ids: readonly string[]) {
-    const rows = await tx
-      .select({ id: streams.id, head: streams.head, lastSentAt: streams.lastSentAt })
-      .from(streams)
-      .where(isAnyOf(streams.id, ids))
-      .orderBy(desc(streams.kind), streams.id)
-      .for('no key update');
-    return new StreamWriter(tx, new Map(rows.map((row) => [row.id, { ...row, added: [] }])));
+    const heads = new Map<string, Head>();
+    for (const { id, head, lastSentAt } of await lockHeads(tx, ids)) {
+      heads.set(id, { id, head, lastSentAt, added: [] });
+    }
+    return new StreamWriter(tx, heads);
   }
 
   /** Later than all that these streams hold, so that `sentAt` orders them whatever clocks do. */
@@ -94,20 +100,11 @@ export class StreamWriter {
     });
   }
 
-  async flush(bus: Bus) {
+  flush(bus: Bus) {
     const moved = [...this.heads.values()].filter(({ added }) => added.length > 0);
     if (moved.length === 0) return;
     const rows = moved.flatMap(({ added }) => added);
-    await this.tx.execute(sql`
-      WITH added AS (
-        INSERT INTO envelopes
-          (stream_id, seq, kind, sent_at, lasting, id, sender_id, recipient_id, last_for, urgency, frame)
-        SELECT * FROM ${given(rows, ROW_TYPES)}
-        RETURNING stream_id, seq, sent_at
-      )
-      UPDATE streams SET head = newest.seq, last_sent_at = newest.sent_at
-      FROM (SELECT stream_id, max(seq) AS seq, max(sent_at) AS sent_at FROM added GROUP BY 1) newest
-      WHERE streams.id = newest.stream_id`);
+    this.tx.sendAhead(writeRows(this.tx, rows));
     // A turn later, because a sender's ack must not wait for 10,000 readers.
     this.tx.afterCommit(() => setImmediate(() => announce(bus, moved)));
   }

@@ -5,7 +5,7 @@ import { MAX_CIPHERTEXT_BYTES, MAX_ENVELOPE_COPIES, MAX_FRAME_VALUES } from './l
 
 // A socket message is one of these frames as JSON, or an array of them.
 
-export const envelopeKind = z.enum(['msg', 'wipe', 'receipt']);
+const envelopeKind = z.enum(['msg', 'wipe', 'receipt']);
 export type EnvelopeKind = z.infer<typeof envelopeKind>;
 
 const sealed = { to: uuid, ciphertext: base64UpTo(MAX_CIPHERTEXT_BYTES), nonce: base64UpTo(32) };

@@ -1,5 +1,5 @@
 import type { Rate } from '../contracts';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 
 export const SOCKET_PATH = '/socket';
 
@@ -13,6 +13,12 @@ export const MAX_LASTING_BYTES = 96 * 1024;
 
 /** What one side of a chat may have waiting for a device: a very busy week, but not a full disk. */
 export const QUEUE_ROOM = { rows: 20_000, bytes: 64 * 1024 * 1024 };
+
+/** What one account may post to all its groups: four short posts a second, but not a full disk. */
+export const POST_BYTES_RATE: Rate = { count: 16 * 1024 * 1024, perMs: HOUR_MS };
+
+/** Counted beside each post's ciphertext, for its header and its row. */
+export const POST_OVERHEAD_BYTES = 512;
 
 /** Holds the largest ciphertext once for every device of two accounts. */
 export const MAX_SOCKET_MESSAGE_BYTES = 5 * 1024 * 1024;
