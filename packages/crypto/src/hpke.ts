@@ -9,7 +9,7 @@ import type { AeadInput, KeyPair, Primitives } from './primitives';
 
 // RFC 9180, base mode, single shot: DHKEM(X25519, HKDF-SHA256), HKDF-SHA256, AES-256-GCM.
 
-export const HPKE_OVERHEAD_BYTES = KEY_BYTES + TAG_BYTES;
+const HPKE_OVERHEAD_BYTES = KEY_BYTES + TAG_BYTES;
 
 const MODE_BASE = Uint8Array.of(0);
 const KEM_SUITE = concatBytes(toUtf8('KEM'), Uint8Array.of(0, 0x20));
@@ -28,13 +28,14 @@ const KEY = expandLabel(SUITE, 'key', KEY_BYTES);
 const BASE_NONCE = expandLabel(SUITE, 'base_nonce', NONCE_BYTES);
 
 /** The RFC's `info` is the label alone, so a rekey of 10,000 seats computes this once. */
-const scheduleContext = memoize((label: string) =>
-  concatBytes(
+const scheduleInfo = memoize((label: string) => {
+  const context = concatBytes(
     MODE_BASE,
     extract(sha256, extractLabel(SUITE, 'psk_id_hash')),
     extract(sha256, concatBytes(extractLabel(SUITE, 'info_hash'), labelled(label, null))),
-  ),
-);
+  );
+  return { key: concatBytes(KEY, context), nonce: concatBytes(BASE_NONCE, context) };
+});
 
 interface Encapsulation {
   agreed: Uint8Array;
@@ -50,27 +51,35 @@ async function schedule(
 ): Promise<AeadInput> {
   const kemInfo = concatBytes(SHARED_SECRET, ephemeralKey, recipientKey);
   const shared = await hkdf(concatBytes(EAE_PRK, agreed), NO_BYTES, kemInfo, KEY_BYTES);
-  const [key, nonce] = await Promise.all([
-    hkdf(SECRET, shared, concatBytes(KEY, scheduleContext(label)), KEY_BYTES),
-    hkdf(SECRET, shared, concatBytes(BASE_NONCE, scheduleContext(label)), NONCE_BYTES),
-  ]);
+  const info = scheduleInfo(label);
+  const key = await hkdf(SECRET, shared, info.key, KEY_BYTES);
+  const nonce = await hkdf(SECRET, shared, info.nonce, NONCE_BYTES);
   return { key, nonce, associatedData: encode(context) };
 }
 
-/** Returns the encapsulated key and then the ciphertext, with no version or padding. */
-export async function hpkeSeal(
+/**
+ * Gives a way to seal one plaintext to any number of recipients, all under one ephemeral key. Two
+ * who show the same public key get the same AEAD key and nonce, which is why the plaintext is fixed.
+ * A seal is the encapsulated key and then the ciphertext, with no version or padding.
+ */
+export async function hpkeSealer(primitives: Primitives, label: string, plaintext: Uint8Array) {
+  const ephemeral = await primitives.generateAgreementKeys();
+  const ephemeralKey = ephemeral.publicKey;
+  return async (recipientKey: Uint8Array, context: unknown): Promise<Uint8Array> => {
+    const agreed = await primitives.agree(ephemeral, recipientKey).catch(failWith('bad-key'));
+    const encapsulation = { agreed, ephemeralKey, recipientKey };
+    const input = await schedule(primitives, encapsulation, label, context);
+    return concatBytes(ephemeralKey, await primitives.encrypt(input, plaintext));
+  };
+}
+
+export const hpkeSeal = async (
   primitives: Primitives,
   recipientKey: Uint8Array,
   label: string,
   context: unknown,
   plaintext: Uint8Array,
-): Promise<Uint8Array> {
-  const ephemeral = await primitives.generateAgreementKeys();
-  const ephemeralKey = ephemeral.publicKey;
-  const agreed = await primitives.agree(ephemeral, recipientKey).catch(failWith('bad-key'));
-  const input = await schedule(primitives, { agreed, ephemeralKey, recipientKey }, label, context);
-  return concatBytes(ephemeralKey, await primitives.encrypt(input, plaintext));
-}
+) => (await hpkeSealer(primitives, label, plaintext))(recipientKey, context);
 
 export async function hpkeOpen(
   primitives: Primitives,

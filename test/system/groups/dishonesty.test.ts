@@ -1,5 +1,5 @@
 import { primitives } from '@waxwing/api/primitives';
-import { followKeyPath, sealGroupKey, stepKey, stepSalt } from '@waxwing/crypto/groups/group-key';
+import { followKeyPath, groupKeySealer, stepKey, stepSalt } from '@waxwing/crypto/groups/group-key';
 import { openPost } from '@waxwing/crypto/groups/post';
 import { generateSeatKeys, signSealingKey, sponsorSeat } from '@waxwing/crypto/groups/seat';
 import { loadKeys } from '@waxwing/crypto/stored-keys';
@@ -109,6 +109,21 @@ describe('a modified app', () => {
     expect(await app.send(wipe)).toMatchObject({ code: 'BAD_FRAME' });
   });
 
+  it('cannot say anything while muted by calling it an unsend', async () => {
+    const { id: target } = await post(mallory, groupId, 'polite');
+    await groups.mute(groupId, app.seat.id, DAY_MS);
+    const sendAsUnsend = async (content) =>
+      app.send(await app.seal(content, { amendment: 'unsend' }));
+
+    for (const type of ['edit', 'text']) {
+      expect(await sendAsUnsend({ type, target, body: 'rude' })).toMatchObject({ type: 'ack' });
+    }
+    const bulky = { type: 'unsend', target, ballast: 'x'.repeat(200) };
+    expect(await sendAsUnsend(bulky)).toMatchObject({ code: 'BAD_FRAME' });
+    await settled(ben, groupId, (await post(ana, groupId, 'last')).id);
+    expect(await textsIn(ben, groupId)).toEqual(['first', 'polite', 'last']);
+  });
+
   it('cannot silence the group with a key that nobody can open', async () => {
     const entry = await app.signEntry({ type: 'rekey', commitment: random(32), newcomers: [] });
     const seals = (await app.seats.all()).map(({ id }) => [id, random(80)]);
@@ -131,7 +146,8 @@ describe('a modified app', () => {
         signing: app.signing,
         sealing: loadKeys(keys.sealing.at(-1)),
       });
-      const seal = await sealGroupKey(primitives, { groupId, groupKey }, seat, sealingKey);
+      const sealTo = await groupKeySealer(primitives, { groupId, groupKey });
+      const seal = await sealTo(seat, sealingKey);
       const entry = await signEntry({
         type: 'rekey',
         commitment: roster.key.commitment,

@@ -7,7 +7,16 @@ import { DAY_MS } from '@waxwing/shared/time';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { allSee, linesIn, makeGroup, post, seatOf, settled, textsIn } from '../../support/groups';
+import {
+  allSee,
+  joinByLink,
+  linesIn,
+  makeGroup,
+  post,
+  seatOf,
+  settled,
+  textsIn,
+} from '../../support/groups';
 import { befriend } from '../../support/people';
 import { codeOf, modifiedApp, startGroupTests, storeOf } from './setup';
 
@@ -86,6 +95,45 @@ describe("a seat's keys", () => {
     await expect.poll(() => textsIn(ana, groupId)).toEqual(['safe again']);
     const entry = await revoked.signEntry({ type: 'leave' });
     expect(await codeOf(ben.api.call(writeEntry, { groupId, entry }))).toBe('BAD_ENTRY');
+  });
+});
+
+describe('the invite links that a lost device knew', () => {
+  const opens = (link) => codeOf(cleo.messenger.groups.joining.preview(link));
+
+  it("end when it is revoked, even if their maker is no longer an admin, and others' stay", async () => {
+    const links = [await ana.messenger.groups.links.create(groupId)];
+    const dora = await people.signUp('Dora');
+    const seatId = await seatOf(dora, await joinByLink(dora, links[0]));
+    await ana.messenger.groups.appointAdmin(groupId, seatId);
+    const tablet = await people.link(dora);
+    await allSee([dora, tablet], groupId, { state: 'active', myRole: 'admin' });
+    for (const { messenger } of [dora, tablet]) {
+      links.push(await messenger.groups.links.create(groupId));
+    }
+    await ana.messenger.groups.demoteAdmin(groupId, seatId);
+
+    await dora.messenger.ownDevices.revoke(tablet.deviceId);
+
+    const answers = await Promise.all(links.map(opens));
+    expect(answers).toEqual(['accepted', 'LINK_REVOKED', 'LINK_REVOKED']);
+  });
+
+  it('end when its holder starts over', async () => {
+    const link = await ana.messenger.groups.links.create(groupId);
+    await ana.reinstall();
+    await expect.poll(() => opens(link)).toBe('LINK_REVOKED');
+  });
+
+  it("are no excuse for a member to revoke an admin's", async () => {
+    await ana.messenger.groups.links.create(groupId);
+    await settled(ben, groupId, (await post(ana, groupId, 'the link is up')).id);
+    const { roster, seat, signEntry } = await modifiedApp(ben, groupId);
+    const revoke = roster.links.map(({ key }) => key);
+    const entry = await signEntry({ type: 'replaceKey', signingKey: seat.signingKey, revoke });
+    const { sealingKey } = ben.tap.asked.findLast(({ body }) => body?.sealingKey).body;
+    const attempt = ben.api.call(writeEntry, { groupId, entry, sealingKey });
+    expect(await codeOf(attempt)).toBe('BAD_ENTRY');
   });
 });
 

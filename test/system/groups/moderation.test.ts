@@ -120,6 +120,18 @@ describe('a mute', () => {
     expect(await codeOf(member.joining.join(link))).toBe('MUTED');
   });
 
+  it('lets its subject take a post back, but neither edit nor react', async () => {
+    const { id } = await post(cleo, groupId, 'rash');
+    await post(cleo, groupId, 'fair');
+    await admin.mute(groupId, cleosSeat, DAY_MS);
+    const [{ messages }, chat] = [cleo.messenger, groupChat(groupId)];
+
+    expect(await codeOf(messages.edit(chat, id, 'ruder'))).toBe('MUTED');
+    expect(await codeOf(messages.react(chat, id, '😡'))).toBe('MUTED');
+    await messages.unsend(chat, id);
+    await expect.poll(() => textsIn(dev, groupId)).toEqual(['fair']);
+  });
+
   it('is limited in rate, which lifting one is not', async () => {
     const who = `${groupId}:${ben.userId}`;
     await server.context.limiter.spend('mute', who, MUTE_RATE, MUTE_RATE.count - 1);
@@ -144,14 +156,23 @@ describe('a removal', () => {
     await allSee([dev], groupId, { state: 'active', memberCount: 4 });
   });
 
-  it('and a return, both while offline, leave the member able to read and post', async () => {
+  it('and a return, both while offline, cost the member only the posts in between', async () => {
     dev.goOffline();
-    await admin.remove(groupId, [devsSeat]);
-    await post(ana, groupId, 'while out');
+    await post(ana, groupId, 'unread');
+    await owner.remove(groupId, [cleosSeat]);
+    await post(ana, groupId, 'under a key not yet fetched');
+    await owner.remove(groupId, [devsSeat]);
+    const { id: withheld } = await post(ana, groupId, 'while out');
+    await owner.changeSettings(groupId, { lifetimeMs: DAY_MS });
     await owner.add(groupId, [dev.userId]);
     await post(ana, groupId, 'welcome back');
     dev.goOnline();
-    await expect.poll(() => textsIn(dev, groupId)).toEqual(['welcome back']);
+    await expect
+      .poll(() => textsIn(dev, groupId))
+      .toEqual(['unread', 'under a key not yet fetched', 'welcome back']);
+    expect(dev.tap.heard).not.toContain(withheld);
+    const chat = await dev.messenger.conversations.get(groupChat(groupId));
+    expect(chat).toMatchObject({ lifetimeMs: DAY_MS });
     expect(await post(dev, groupId, 'thanks')).toMatchObject({ status: 'sent' });
   });
 

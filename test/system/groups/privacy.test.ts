@@ -14,7 +14,7 @@ import {
 } from '../../support/groups';
 import { codeOf, modifiedApp, startGroupTests } from './setup';
 
-const { server, cast, signUp, logOf } = await startGroupTests('Ana', 'Ben', 'Cleo');
+const { server, people, cast, signUp, logOf } = await startGroupTests('Ana', 'Ben', 'Cleo');
 const [ana, ben, cleo] = cast;
 const { groups } = ana.messenger;
 
@@ -158,6 +158,56 @@ describe('anonymous chat', () => {
       ];
       expect(posts.map(({ failure }) => failure)).toEqual([undefined, undefined, 'SLOW_MODE']);
     }
+  });
+
+  it("lifts an alias's mute early, but not one on another alias of its author", async () => {
+    const aliasOf = ({ anonymousAlias: alias, sentAt }) => ({ alias, sentAt });
+    const yesterdays = aliasOf(await whisper(ben));
+    await skipToNextDay();
+    const todays = aliasOf(await whisper(ben));
+    await groups.muteAlias(groupId, yesterdays, DAY_MS);
+    await groups.muteAlias(groupId, todays, 7 * DAY_MS);
+
+    expect(await codeOf(ben.messenger.groups.unmuteAlias(groupId, todays))).toBe('ADMINS_ONLY');
+    await groups.unmuteAlias(groupId, todays);
+    expect(await whisper(ben, 'still muted')).toMatchObject({ failure: 'ALIAS_MUTED' });
+    await groups.unmuteAlias(groupId, yesterdays);
+    await whisper(ben, 'back');
+    await expect.poll(() => textsIn(cleo, groupId)).toEqual(['psst', 'psst', 'back']);
+  });
+
+  it('lets an author take a post back under a muted alias, and after it is turned off', async () => {
+    const { id, anonymousAlias: alias, sentAt } = await whisper(ben, 'rash');
+    await whisper(ben, 'fair');
+    await groups.muteAlias(groupId, { alias, sentAt }, DAY_MS);
+    await groups.changeSettings(groupId, { anonymousAllowed: false });
+    await ben.messenger.messages.unsend(groupChat(groupId), id);
+    await expect.poll(() => textsIn(cleo, groupId)).toEqual(['fair']);
+  });
+
+  it("is mine on my other devices, and to others no different from one device's", async () => {
+    const dora = await people.signUp('Dora');
+    await joinByLink(dora, await groups.links.create(groupId));
+    const tablet = await people.link(dora);
+    await allSee([tablet], groupId, { state: 'active' });
+    const chat = groupChat(groupId);
+    async function shapeOf(author) {
+      ana.tap.reset();
+      await settled(ana, groupId, (await whisper(author)).id);
+      return ana.tap.frames
+        .filter(({ type }) => type !== 'pong')
+        .map((frame) => [Object.keys(frame), frame.post, frame.ciphertext.length]);
+    }
+
+    const { id, anonymousAlias } = await whisper(dora, 'mine');
+    const copy = await settled(tablet, groupId, id);
+    expect(copy).toMatchObject({ mine: true, anonymous: true, anonymousAlias });
+    expect(await tablet.messenger.conversations.get(chat)).toMatchObject({ unread: 0 });
+    await tablet.messenger.messages.edit(chat, id, 'still mine');
+    await expect.poll(() => textsIn(ana, groupId)).toEqual(['still mine']);
+    expect(await settled(ana, groupId, id)).toMatchObject({ mine: false });
+
+    expect(await shapeOf(dora)).toEqual(await shapeOf(cleo));
   });
 
   it('fails a waiting post when it is turned off, and never sends it under a name', async () => {

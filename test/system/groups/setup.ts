@@ -8,6 +8,7 @@ import { signedIn } from '@waxwing/dev/accounts/sign-up';
 import { until } from '@waxwing/dev/until';
 import { fromBase64, toUtf8 } from '@waxwing/shared/bytes';
 import type { Change } from '@waxwing/shared/groups/entries';
+import type { PostHeader } from '@waxwing/shared/groups/post-header';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach } from 'vitest';
@@ -73,20 +74,22 @@ export async function modifiedApp(person: Tapped, groupId: string) {
   const groupKey = fromBase64(holding.groupKey.secret);
   const own = { seatId: seat.id, keys: signing };
 
+  async function seal(content: object, header: Partial<PostHeader> = {}, voice: Voice = own) {
+    const [id, keyId] = [randomUUID(), roster.key.id];
+    const place = { groupId, keyId, postId: id, groupKey };
+    const post = { keyId, anonymous: voice.seatId ? undefined : true, ...header };
+    const sealed = await sealPost(primitives, place, voice, toUtf8(JSON.stringify(content)));
+    return { type: 'envelope', kind: 'msg', id, to: groupId, post, ...sealed };
+  }
+
   return {
     ...holding,
     groupKey,
     signEntry: (change: Change, seatId = seat.id) =>
       signEntry(primitives, roster, { seatId, keys: signing }, change),
 
-    async sealText(body: string, voice: Voice = own) {
-      const [id, keyId] = [randomUUID(), roster.key.id];
-      const content = toUtf8(JSON.stringify({ type: 'text', body }));
-      const place = { groupId, keyId, postId: id, groupKey };
-      const post = { keyId, anonymous: voice.seatId ? undefined : true };
-      const sealed = await sealPost(primitives, place, voice, content);
-      return { type: 'envelope', kind: 'msg', id, to: groupId, post, ...sealed };
-    },
+    seal,
+    sealText: (body: string, voice?: Voice) => seal({ type: 'text', body }, {}, voice),
 
     /** Answers with the server's `ack` or `error`. */
     async send(frame: { id: string }) {

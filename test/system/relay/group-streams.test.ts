@@ -53,6 +53,25 @@ test('a device reads from when it follows until its last row, connected or not',
   expect(words(await (await connect(offline)).collect('event', 2))).toEqual(['during', 'last']);
 });
 
+test('a device that follows again while away gets each span that it followed, and no more', async () => {
+  const [reader] = await pair();
+  const stream = await streamFor([reader]);
+  const lastFor = [reader.deviceId];
+  await stream.say('first');
+  await stream.say('out', { lastFor });
+  await stream.say('unseen');
+  await stream.follow(reader);
+  await stream.say('out again', { lastFor });
+  await stream.follow(reader);
+  await stream.say('out for good', { lastFor });
+  await stream.say('unseen');
+
+  const socket = await connect(reader);
+  const heard = await socket.collect('event', 4);
+  expect(words(heard)).toEqual(['first', 'out', 'out again', 'out for good']);
+  expect(socket.all('ready')).toMatchObject([{ backlog: [{ stream: stream.id, seq: 5 }] }]);
+});
+
 test('after seven days a gap stands for what expired, and a lasting row still waits', async () => {
   const [reader] = await pair();
   const stream = await streamFor([reader]);

@@ -40,9 +40,17 @@ async function disband(context: Context, tx: Transaction, groupId: string, at: n
 
 /** The links and seats whose signatures no longer admit anyone. */
 function lapsedSponsors({ logged: { entry }, outcome }: Accepted): string[] {
-  if (entry.change.type === 'links') return entry.change.revoke;
-  if (['replaceKey', 'startOver', 'reclaim'].includes(entry.change.type)) return [entry.author];
-  return outcome.departed.map(({ id }) => id);
+  const { author, change } = entry;
+  switch (change.type) {
+    case 'links':
+      return change.revoke;
+    case 'replaceKey':
+    case 'startOver':
+    case 'reclaim':
+      return [author, ...(change.revoke ?? [])];
+    default:
+      return outcome.departed.map(({ id }) => id);
+  }
 }
 
 /** What an entry means for the things that the server keeps outside the log. */

@@ -1,6 +1,7 @@
 import { Refusal } from '@waxwing/shared/errors';
+import { MAX_UNSEND_CHARACTERS } from '@waxwing/shared/groups/limits';
 import type { PostHeader } from '@waxwing/shared/groups/post-header';
-import { refusePost, refusePostKey, slowModeFor } from '@waxwing/shared/groups/posting';
+import { isUnsend, refusePost, refusePostKey, slowModeFor } from '@waxwing/shared/groups/posting';
 import { keyBy, uniqBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { isAnyOf } from '../db/many';
@@ -21,9 +22,14 @@ const idOf = ({ envelope, caller }: Submission) => ({
 const keyOf = ({ groupId, userId }: SenderId) => groupId + userId;
 
 function headerOf({ envelope }: Submission): PostHeader {
-  const { post, kind, copies, partial, lasting } = envelope;
-  if (post && kind === 'msg' && !copies && !partial && !lasting) return post;
-  throw new Refusal('BAD_FRAME', { message: 'A post is a single envelope of kind msg.' });
+  const { post, kind, copies, partial, lasting, ciphertext } = envelope;
+  if (!post || kind !== 'msg' || copies || partial || lasting) {
+    throw new Refusal('BAD_FRAME', { message: 'A post is a single envelope of kind msg.' });
+  }
+  if (isUnsend(post) && ciphertext.length > MAX_UNSEND_CHARACTERS) {
+    throw new Refusal('BAD_FRAME', { message: 'This is too long for an unsend.' });
+  }
+  return post;
 }
 
 const waitAfter = ({ roster, seat }: Sender, { anonymous, amendment }: PostHeader) =>
@@ -31,6 +37,7 @@ const waitAfter = ({ roster, seat }: Sender, { anonymous, amendment }: PostHeade
 
 /** Named and anonymous posts are muted and paced apart, or one would give the other away. */
 function refuseOffTheLog(sender: Sender, header: PostHeader, now: number): Refusal | undefined {
+  if (isUnsend(header)) return undefined;
   const { anonymous } = header;
   const mutedUntil = sender.aliasMutedUntil ?? 0;
   if (anonymous && now < mutedUntil) return new Refusal('ALIAS_MUTED', { until: mutedUntil });
@@ -52,7 +59,8 @@ function admission(
   const post = { ...header, profile: anonymous ? undefined : profileOf(context, sender) };
   const frame = { type: 'envelope', id, kind, to, from, alias, post, ciphertext, nonce } as const;
   const urgency = amendment ? 'silent' : 'alert';
-  return { deliveries: [{ stream: to, frame, senderId: from, urgency }], alias };
+  // No reader gets `senderId`. It keeps a push from waking the author's own devices.
+  return { deliveries: [{ stream: to, frame, senderId: sender.seat.id, urgency }], alias };
 }
 
 function judge(context: Context, tx: Transaction, senderOf: SenderOf, now: number): Judge {

@@ -29,17 +29,18 @@ export async function saveSeals(
     );
 }
 
-/** The seal is the caller's own, so a former member may still ask for it to read their backlog. */
+/** Only its seat can open a seal, so a former member may still ask for one to read their backlog. */
 export async function findKeyPath(
   { db }: Context,
   caller: Caller,
-  { groupId, index }: { groupId: string; index: number },
+  { groupId, index, ...asked }: { groupId: string; index: number; seatId?: string },
 ) {
   const [member] = await db
     .select({ seatId: groupMembers.seatId, leftAt: groupMembers.leftAt })
     .from(groupMembers)
     .where(isMember(groupId, caller));
   if (!member) return {};
+  const { seatId = member.seatId } = asked;
 
   const salts = db
     .select({ salt: groupEntries.stepSalt })
@@ -56,16 +57,16 @@ export async function findKeyPath(
     .orderBy(groupEntries.index);
   const [path] = await db
     .select({
-      seal: sql<string>`${groupSeals.seals} ->> ${member.seatId}`,
+      seal: sql<string>`${groupSeals.seals} ->> ${seatId}`,
       salts: sql<string[]>`ARRAY${salts}`,
     })
     .from(groupSeals)
     .where(
       and(
         eq(groupSeals.groupId, groupId),
-        eq(groupSeals.shelf, shelfOf(member.seatId)),
+        eq(groupSeals.shelf, shelfOf(seatId)),
         lte(groupSeals.index, index),
-        sql`${groupSeals.seals} ? ${member.seatId}`,
+        sql`${groupSeals.seals} ? ${seatId}`,
       ),
     )
     .orderBy(desc(groupSeals.index))

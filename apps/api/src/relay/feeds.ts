@@ -1,6 +1,6 @@
 import { sampleSize } from 'es-toolkit';
 import type { Bus, DeviceChange, Row, WakeUp } from './bus';
-import { asMessage, type Feed, type Pump, type Reader } from './pump';
+import { absenceAt, asMessage, type Feed, type Pump, type Reader } from './pump';
 
 interface FeedListener {
   /** A pump could not take rows as they came, and must fetch them. */
@@ -63,7 +63,8 @@ function markLeavers(feed: Feed, { seq, lastFor }: Row) {
   if (!lastFor) return;
   const leavers = new Set(lastFor);
   for (const reader of feed.readers) {
-    if (reader.sent < seq && leavers.has(reader.pump.deviceId)) reader.until = seq;
+    const isLeaving = reader.sent < seq && leavers.has(reader.pump.deviceId);
+    if (isLeaving && !absenceAt(reader.absences, seq)) reader.until = seq;
   }
 }
 

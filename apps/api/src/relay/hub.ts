@@ -8,7 +8,7 @@ import { CursorLog } from './cursor-log';
 import { Feeds } from './feeds';
 import { createPageReader } from './pages';
 import { readFollows, readHeads, type Follow } from './positions';
-import { isBehind, lastReadable, Pump, type Feed, type Outlet } from './pump';
+import { isBehind, lastReadable, placeAfter, Pump, type Feed, type Outlet } from './pump';
 
 /** The longest that a lost wake-up delays a message. Each check reads every stream that we hold. */
 const RECHECK_EVERY_MS = 5 * SECOND_MS;
@@ -64,7 +64,7 @@ export class Hub {
   acknowledge(deviceId: string, streamId: string, claimed: number) {
     const reader = this.pumps.get(deviceId)?.readers.get(streamId);
     if (!reader) return;
-    const seq = Math.min(claimed, reader.sent);
+    const seq = placeAfter(reader.absences, Math.min(claimed, reader.sent));
     if (seq <= reader.acked) return;
     reader.acked = seq;
     this.cursors.record({ deviceId, streamId, seq });
@@ -100,16 +100,21 @@ export class Hub {
     for (const follow of follows) this.follow(pump, follow);
   }
 
-  private follow(pump: Pump, { streamId, seq, until, head }: Follow) {
+  private follow(pump: Pump, { streamId, seq, until, absences, head }: Follow) {
     const { feed, subscribed } = this.feeds.hold(streamId);
     if (subscribed) this.inBackground(subscribed.then(() => this.recheck(feed)));
     feed.head = Math.max(feed.head, head);
 
     const known = pump.readers.get(streamId);
-    const startsAfresh = !known || seq > known.sent || (seq >= known.until && until === null);
+    const startsAfresh =
+      !known ||
+      seq > known.sent ||
+      (seq >= known.until && until === null) ||
+      absences.length > known.absences.length;
     if (!startsAfresh) return;
     if (known) feed.readers.delete(known);
-    const reader = { pump, feed, sent: seq, acked: seq, until: until ?? Infinity };
+    const sent = placeAfter(absences, Math.max(seq, known?.sent ?? 0));
+    const reader = { pump, feed, sent, acked: sent, until: until ?? Infinity, absences };
     pump.readers.set(streamId, reader);
     feed.readers.add(reader);
   }

@@ -14,6 +14,7 @@ export async function readFollows(db: Database, deviceIds: readonly string[]) {
       streamId: cursors.streamId,
       seq: cursors.seq,
       until: cursors.until,
+      absences: cursors.absences,
       head: streams.head,
       revision: streams.revision,
     })

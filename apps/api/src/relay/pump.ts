@@ -1,5 +1,6 @@
 import type { Refusal } from '@waxwing/shared/errors';
 import { READ_WINDOW_ROWS } from '@waxwing/shared/relay/limits';
+import type { Absence } from '../db/schema/relay';
 import type { Row } from './bus';
 import type { ReadPage } from './pages';
 
@@ -27,7 +28,15 @@ export interface Reader {
   sent: number;
   acked: number;
   until: number;
+  readonly absences: readonly Absence[];
 }
+
+export const absenceAt = (absences: readonly Absence[], seq: number) =>
+  absences.find(([after, upTo]) => after <= seq && seq <= upTo);
+
+/** Where a reader stands once it has had this row. */
+export const placeAfter = (absences: readonly Absence[], seq: number) =>
+  absenceAt(absences, seq)?.[1] ?? seq;
 
 export const asMessage = (frames: readonly string[]) =>
   frames.length === 1 ? frames.join() : `[${frames.join()}]`;
@@ -54,7 +63,7 @@ export class Pump {
   offer(reader: Reader, first: number, last: number, message: Buffer) {
     const fits = reader.sent === first - 1 && last <= reader.until && hasRoom(reader);
     if (!fits || this.outlet.congested) return false;
-    reader.sent = last;
+    reader.sent = placeAfter(reader.absences, last);
     this.outlet.write(message);
     return true;
   }
@@ -87,9 +96,10 @@ export class Pump {
     const frames: string[] = [];
     for (const { seq, frame, lastFor } of page) {
       if (reader.sent >= reader.until) break;
+      if (seq <= reader.sent) continue;
       frames.push(frame);
-      reader.sent = seq;
-      if (lastFor?.includes(this.deviceId)) reader.until = seq;
+      reader.sent = placeAfter(reader.absences, seq);
+      if (lastFor?.includes(this.deviceId) && !absenceAt(reader.absences, seq)) reader.until = seq;
     }
     await new Promise<void>((resolve) => this.outlet.write(asMessage(frames), resolve));
   }

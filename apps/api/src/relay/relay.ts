@@ -60,7 +60,10 @@ export class Relay {
     return sentAt;
   }
 
-  /** Makes the devices readers of all that the group's stream gets from now on. */
+  /**
+   * Makes the devices readers of all that the group's stream gets from now on. One that had not
+   * reached the end of an earlier reading still gets the rest of that.
+   */
   async follow(tx: Transaction, groupId: string, deviceIds: readonly string[]) {
     await this.lock(tx, [groupId, ...deviceIds]);
     await tx.execute(sql`
@@ -70,7 +73,8 @@ export class Relay {
       )
       INSERT INTO cursors (device_id, stream_id, seq)
       SELECT revised.id, streams.id, head FROM revised, streams WHERE streams.id = ${groupId}
-      ON CONFLICT (device_id, stream_id) DO UPDATE SET seq = excluded.seq, until = NULL
+      ON CONFLICT (device_id, stream_id) DO UPDATE SET until = NULL,
+        absences = cursors.absences || jsonb_build_array(ARRAY[cursors.until, excluded.seq])
       WHERE cursors.until IS NOT NULL`);
     this.wake(tx, deviceIds, { type: 'follows-changed' });
   }

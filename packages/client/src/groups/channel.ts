@@ -1,14 +1,20 @@
 import { sealPost } from '@waxwing/crypto/groups/post';
 import { fromBase64 } from '@waxwing/shared/bytes';
 import { isRefusal } from '@waxwing/shared/errors';
-import type { Channel } from '../messaging/channel';
+import type { PostHeader } from '@waxwing/shared/groups/post-header';
+import type { Channel, Outgoing } from '../messaging/channel';
 import type { GroupContext } from './context';
 import { readHolding } from './holding';
-import { anonymousVoice } from './one-use-keys';
+import { anonymousVoice, shareOneUseKeys } from './one-use-keys';
 import { notePace } from './pace';
 import { readPage } from './receiving';
 import { groupRecords } from './shelves';
 import type { Upkeep } from './upkeep';
+
+function amendmentOf({ amends, content }: Outgoing): PostHeader['amendment'] {
+  if (!amends) return undefined;
+  return content.type === 'unsend' ? 'unsend' : true;
+}
 
 /**
  * Sending only ever waits for a key, and never makes one: an anonymous post must not be followed
@@ -17,14 +23,14 @@ import type { Upkeep } from './upkeep';
 export function createChannel(context: GroupContext, upkeep: Upkeep): Channel {
   const { store, outbox, parts, readingLock } = context;
   return {
-    prepare: () => Promise.resolve(),
+    prepare: (items) => shareOneUseKeys(context, items),
 
     async seal(tx, item, plaintext) {
       const groupId = item.conversation.id;
       const { roster, seat, signing, groupKey } = await readHolding(tx, groupId);
       if (!groupKey || !signing || seat.invitedBy || roster.rekeyDue) return 'later';
       const anonymous = item.anonymous ? true : undefined;
-      const amendment = item.amends ? true : undefined;
+      const amendment = amendmentOf(item);
       const voice = anonymous
         ? await anonymousVoice(context, tx, item)
         : { seatId: seat.id, keys: signing };

@@ -25,7 +25,7 @@ import { holdSeatKeys } from './keyring';
 import { createLinks } from './links';
 import { createMembers } from './members';
 import { createModeration } from './moderation';
-import { eraseOneUseKeysWithPosts } from './one-use-keys';
+import { eraseOneUseKeysWithPosts, receiveOneUseKeys } from './one-use-keys';
 import { readProfiles } from './profiles';
 import { WarmSeats } from './stored-seats';
 import { Upkeep } from './upkeep';
@@ -75,6 +75,7 @@ export function createGroups(core: Core, devices: Devices) {
   };
   const upkeep = new Upkeep(context);
   receiveKeyLetters(context, upkeep.soon);
+  receiveOneUseKeys(core);
   eraseOneUseKeysWithPosts(core);
 
   const groups = {
@@ -94,6 +95,8 @@ export function createGroups(core: Core, devices: Devices) {
     myAlias: (groupId: string) => core.api.call(drawAlias, { groupId }),
     muteAlias: (groupId: string, post: { alias: number; sentAt: number }, durationMs: number) =>
       core.api.call(muteAlias, { groupId, ...post, durationMs }),
+    unmuteAlias: (groupId: string, post: { alias: number; sentAt: number }) =>
+      core.api.call(muteAlias, { groupId, ...post, durationMs: 0 }),
 
     shareKeys: () => shareKeys(context),
     secureSeats: () => secureSeats(context),

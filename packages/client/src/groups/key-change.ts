@@ -2,7 +2,7 @@ import { wrapDescriptionKey } from '@waxwing/crypto/groups/description';
 import {
   commitTo,
   generateGroupKey,
-  sealGroupKey,
+  groupKeySealer,
   stepKey,
   stepSalt,
 } from '@waxwing/crypto/groups/group-key';
@@ -75,21 +75,21 @@ class Sealing {
     };
   }
 
-  private sealMissing(groupId: string, recipients: Seat[], onProgress: OnProgress) {
+  private async sealMissing(groupId: string, recipients: Seat[], onProgress: OnProgress) {
     const { api, parts } = this.core;
-    const key = { groupId, groupKey: this.groupKey };
+    const sealTo = await groupKeySealer(parts.primitives, { groupId, groupKey: this.groupKey });
     const missing = recipients.filter((seat) => !this.seals.has(holderOf(seat)));
     const total = recipients.length;
     let done = total - missing.length;
     onProgress({ done, total });
-    return forEachBatch(
+    await forEachBatch(
       missing,
       (batch) => api.call(findSealingKeys, { groupId, seatIds: batch.map(({ id }) => id) }),
       async (batch, { keys }) => {
         const published = new Map(keys.map(({ seatId, sealingKey }) => [seatId, sealingKey]));
         await mapInSlices(parts.clock, batch, async (seat) => {
           const sealingKey = published.get(seat.id);
-          const seal = sealingKey && (await sealGroupKey(parts.primitives, key, seat, sealingKey));
+          const seal = sealingKey && (await sealTo(seat, sealingKey));
           if (seal) this.seals.set(holderOf(seat), seal);
         });
         onProgress({ done: (done += batch.length), total });

@@ -16,7 +16,7 @@ export type LazyKey = () => Promise<HeldGroupKey | undefined>;
 
 async function fetchKey({ socket, store, parts }: Core, roster: Roster, seatId: string) {
   const { groupId, key } = roster;
-  const { path } = await socket.request(findKeyPath, { groupId, index: key.index });
+  const { path } = await socket.request(findKeyPath, { groupId, index: key.index, seatId });
   if (!path) return undefined;
   for (const held of [...(await readKeys(store, groupId)).sealing].reverse()) {
     const holder = { seatId, sealing: loadKeys(held) };

@@ -8,6 +8,7 @@ import {
 import type { Role, Seat } from '@waxwing/shared/groups/roster';
 import type { Core } from '../core';
 import { readHolding } from './holding';
+import { keepProfiles, keptProfiles } from './profiles';
 
 /** A new key that no admin has confirmed yet. With no `maturesAt`, one has vetoed it. */
 export interface KeyClaim {
@@ -53,8 +54,13 @@ export function createMembers({ api, store, now }: Core) {
     /** `search` is part of a nickname or, where I may see IDs, a whole ID. */
     async page(groupId: string, query: { search?: string; offset?: number } = {}) {
       const { members, nextOffset } = await api.call(listMembers, { groupId, ...query });
+      const heard = new Map(members.map((member) => [member.seatId, member]));
+      await store.write((tx) => keepProfiles(tx, groupId, heard));
       return { members: await withSeats(groupId, members), nextOffset };
     },
+
+    /** Those whose names this phone has kept, for when the server cannot be asked. */
+    known: async (groupId: string) => withSeats(groupId, await keptProfiles(store, groupId)),
 
     /** Nothing, if they are no longer a member. */
     async get(groupId: string, seatId: string): Promise<Member | undefined> {

@@ -1,4 +1,4 @@
-import { claimMaturesAt } from '@waxwing/crypto/groups/rules/seat-keys';
+import { claimMaturesAt, linksMadeBy } from '@waxwing/crypto/groups/rules/seat-keys';
 import { signSealingKey } from '@waxwing/crypto/groups/seat';
 import { toBase64 } from '@waxwing/shared/bytes';
 import { publishSealingKey } from '@waxwing/shared/groups/endpoints';
@@ -29,8 +29,10 @@ async function replaceSeatKeys(
     tried.add(type);
     const seatKeys = await freshKeys();
     const oldKeys = findKeys(holding.keys.signing, holding.seat.claim?.oldKey);
+    const signingKey = toBase64(seatKeys.signing.publicKey);
+    const revoke = linksMadeBy(holding.roster, holding.seat.id);
     return {
-      change: { type, signingKey: toBase64(seatKeys.signing.publicKey) },
+      change: type === 'accept' ? { type, signingKey } : { type, signingKey, revoke },
       sealingKey: await signSealingKey(context.parts.primitives, groupId, seatKeys),
       signWith: type === 'startOver' ? seatKeys.signing : (holding.signing ?? oldKeys),
     };

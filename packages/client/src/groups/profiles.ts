@@ -4,6 +4,7 @@ import { seatProfile, type SeatProfile } from '@waxwing/shared/groups/post-heade
 import { cleanName } from '@waxwing/shared/text';
 import { pick, uniq } from 'es-toolkit';
 import type { Core } from '../core';
+import type { Reader } from '../store/shelf';
 import type { Transaction } from '../store/transaction';
 import { nicknamesOf } from './shelves';
 
@@ -11,6 +12,11 @@ import { nicknamesOf } from './shelves';
 const UNKNOWN: SeatProfile = { nickname: '' };
 
 const FIELDS = seatProfile.keyof().options;
+
+const isKnown = ({ nickname }: SeatProfile) => nickname !== UNKNOWN.nickname;
+
+export const keptProfiles = async (reader: Reader, groupId: string) =>
+  (await reader.list(nicknamesOf(groupId))).filter(isKnown);
 
 export async function keepProfiles(
   tx: Transaction,
@@ -46,5 +52,5 @@ export async function readProfiles(
     .filter((seatId) => isStale(known.get(seatId)))
     .slice(0, MAX_SEATS_PER_ENTRY);
   if (missing.length > 0) core.inBackground(fetchProfiles(core, groupId, missing));
-  return Object.fromEntries([...known].filter(([, { nickname }]) => nickname !== UNKNOWN.nickname));
+  return Object.fromEntries([...known].filter(([, profile]) => isKnown(profile)));
 }

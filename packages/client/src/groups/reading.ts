@@ -134,7 +134,8 @@ export class Reading {
     tx.put(groupRecords, record);
     if (record.ending) tx.clear(seatShelvesOf(groupId));
     else this.replica.seats.save(tx);
-    if (this.base?.seat || !(record.seat ?? record.ending)) return;
+    const wasSeated = this.base?.seat?.id === record.seatId;
+    if (wasSeated || !(record.seat ?? record.ending)) return;
 
     const chat = groupChat(groupId);
     tx.delete(pendingJoins, groupId);

@@ -4,7 +4,12 @@ import type { Primitives } from '@waxwing/crypto/primitives';
 import { fromBase64 } from '@waxwing/shared/bytes';
 import { entryLogged } from '@waxwing/shared/groups/events';
 import type { SeatProfile } from '@waxwing/shared/groups/post-header';
-import { refuseBySettings, refusePost, refusePostKey } from '@waxwing/shared/groups/posting';
+import {
+  isUnsend,
+  refuseBySettings,
+  refusePost,
+  refusePostKey,
+} from '@waxwing/shared/groups/posting';
 import type { Roster, Seat } from '@waxwing/shared/groups/roster';
 import type { IncomingEnvelope, StreamFrame } from '@waxwing/shared/relay/frames';
 import type { z } from 'zod';
@@ -13,7 +18,7 @@ import type { GroupContext } from './context';
 import type { LazyKey } from './key-trail';
 import { keepProfiles } from './profiles';
 import { Reading, type OnMoved } from './reading';
-import { groupChat } from './shelves';
+import { groupChat, oneUseKeysOf, type OneUseKeys } from './shelves';
 import { breather, mapInSlices } from './slices';
 
 /** A page this long is likely to have another behind it. */
@@ -45,7 +50,11 @@ function wasAllowed({ frame, roster, author }: PlacedPost): boolean {
   return isAnonymous && !refuseBySettings(roster.settings, { anonymous: true, amendment });
 }
 
-async function open(primitives: Primitives, placed?: PlacedPost): Promise<Opened | undefined> {
+async function open(
+  primitives: Primitives,
+  myAnonymous: Map<string, OneUseKeys>,
+  placed?: PlacedPost,
+): Promise<Opened | undefined> {
   const key = placed && wasAllowed(placed) && (await placed.key());
   if (!key) return undefined;
   const { frame, roster, author, ownSeatId } = placed;
@@ -54,11 +63,18 @@ async function open(primitives: Primitives, placed?: PlacedPost): Promise<Opened
   const place = { groupId, keyId: roster.key.id, postId: id, groupKey: fromBase64(key.secret) };
   const post = await unlessForged(() => openPost(primitives, place, author, frame));
   if (!post) return undefined;
+  const { content: plaintext, oneUseKey: authorKey } = post;
   const by = author
     ? { mine: author.id === ownSeatId, senderId: author.id }
-    : { mine: false, anonymousAlias: frame.alias, authorKey: post.oneUseKey };
+    : {
+        mine: myAnonymous.get(id)?.publicKey === authorKey,
+        anonymousAlias: frame.alias,
+        authorKey,
+      };
   const origin = { id, sentAt, conversation: groupChat(groupId), author: by, ownSeatId };
-  return { ...origin, amendment: frame.post?.amendment, plaintext: post.content };
+  if (!frame.post?.amendment) return { ...origin, plaintext };
+  const declaredType = isUnsend(frame.post) ? 'unsend' : undefined;
+  return { ...origin, plaintext, amendment: true, declaredType };
 }
 
 /** Brings the reading up to a frame, from the log where the stream has lost entries to age. */
@@ -101,8 +117,10 @@ export async function readPage(
     const post = await advance(reading, frame, logged);
     walked.push({ frame, post, seen: profilesIn(frame, logged), tell: reading.story() });
   }
+  const aliased = page.flatMap((frame) => ('alias' in frame ? frame.id : []));
+  const myAnonymous = await context.store.getMany(oneUseKeysOf(groupId), aliased);
   const read = await mapInSlices(clock, walked, async ({ frame, post, tell }) => {
-    return [frame, { tell, opened: await open(primitives, post) }] as const;
+    return [frame, { tell, opened: await open(primitives, myAnonymous, post) }] as const;
   });
   const byFrame = new Map(read);
   const profiles = new Map(walked.flatMap(({ seen }) => seen));

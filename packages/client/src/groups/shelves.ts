@@ -54,10 +54,13 @@ export const nicknamesOf = (groupId: string): Shelf<SeatProfile & { seatId: stri
   keyOf: ({ seatId }) => seatId,
 });
 
-/** For each of my anonymous posts, the keys by which I can prove that I wrote it. */
-export const oneUseKeysOf = (
-  groupId: string,
-): Shelf<StoredKeyPair & { postId: string; madeAt: number }> => ({
+/** The keys by which I can prove that I wrote an anonymous post. */
+export interface OneUseKeys extends StoredKeyPair {
+  postId: string;
+  madeAt: number;
+}
+
+export const oneUseKeysOf = (groupId: string): Shelf<OneUseKeys> => ({
   name: `one-use-keys/${groupId}`,
   keyOf: ({ postId }) => postId,
   rankOf: ({ madeAt }) => madeAt,

@@ -1,13 +1,26 @@
 import type { Clock } from '@waxwing/shared/time';
-import { chunk, delay } from 'es-toolkit';
+import { delay, range } from 'es-toolkit';
 
-/** About 10 ms of curve operations on a phone. */
-const SLICE_ITEMS = 32;
+/** Enough to keep the threads that check signatures busy: about 10 ms of their work on a phone. */
+const ITEMS_IN_FLIGHT = 32;
 
-/** Less than a frame, so that the screen keeps drawing. */
-const BUSY_MS = 12;
+/** The thread is held for twice this at worst, which is a frame. */
+const BUSY_MS = 8;
 
-/** Maps in parallel, but gives up the thread whenever it has held it for a frame. */
+/** Gives a pause for long work to await often, so that the screen keeps drawing. */
+export function breather(clock: Clock) {
+  // Set ahead of need: if the work let the thread go by itself meanwhile, there is no wait.
+  const arm = () => ({ at: clock(), turn: delay(0) });
+  let armed = arm();
+  return async () => {
+    const awaited = armed;
+    if (Math.abs(clock() - awaited.at) < BUSY_MS) return;
+    await awaited.turn;
+    if (armed === awaited) armed = arm();
+  };
+}
+
+/** Maps several items at a time, and gives up the thread whenever it has held it for a frame. */
 export async function mapInSlices<Item, Result>(
   clock: Clock,
   items: readonly Item[],
@@ -15,18 +28,17 @@ export async function mapInSlices<Item, Result>(
 ): Promise<Result[]> {
   const breathe = breather(clock);
   const results: Result[] = [];
-  for (const slice of chunk(items, SLICE_ITEMS)) {
-    await breathe();
-    results.push(...(await Promise.all(slice.map(work))));
+  const unstarted = [...items.entries()].reverse();
+  async function takeTurns() {
+    for (let next = unstarted.pop(); next; next = unstarted.pop()) {
+      await breathe();
+      results[next[0]] = await work(next[1]);
+    }
+  }
+  try {
+    await Promise.all(range(Math.min(ITEMS_IN_FLIGHT, items.length)).map(takeTurns));
+  } finally {
+    unstarted.length = 0;
   }
   return results;
-}
-
-export function breather(clock: Clock) {
-  let restedAt = clock();
-  return async () => {
-    if (Math.abs(clock() - restedAt) < BUSY_MS) return;
-    await delay(0);
-    restedAt = clock();
-  };
 }

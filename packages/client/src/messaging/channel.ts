@@ -60,6 +60,8 @@ export interface Origin {
 
 export interface Opened extends Origin {
   plaintext: Uint8Array;
+  /** The server let it pass as content of this type, so any other is dropped. */
+  declaredType?: string;
 }
 
 /** Takes one frame inside the store's writer. If it throws, its writes are undone and it is skipped. */

@@ -57,9 +57,10 @@ export class Handlers {
     return this.contents.has(contentType);
   }
 
-  async applyContent(tx: Transaction, { plaintext, ...origin }: Opened) {
+  async applyContent(tx: Transaction, { plaintext, declaredType, ...origin }: Opened) {
     const [, json] = attempt((): unknown => JSON.parse(fromUtf8(plaintext)));
     const content = parse(anyContent, json);
+    if (declaredType && declaredType !== content.type) return;
     await (this.contents.get(content.type) ?? this.onUnknownContent)?.(tx, content, origin);
   }
 

@@ -10,7 +10,7 @@ import type { Transaction } from '../store/transaction';
 import type { Channel, Sealed } from './channel';
 import { queueOf, type Queued } from './queue';
 
-export const MAX_RETRIES = 5;
+const MAX_RETRIES = 5;
 
 export interface Round {
   store: Store;

@@ -12,7 +12,7 @@ import {
   commitTo,
   followKeyPath,
   generateGroupKey,
-  sealGroupKey,
+  groupKeySealer,
   stepKey,
   stepSalt,
 } from './group-key';
@@ -25,13 +25,9 @@ const mine = await generateSeatKeys(primitives);
 const theirs = await generateSeatKeys(primitives);
 const seat = { id: nodeCrypto.randomUUID(), signingKey: toBase64(mine.signing.publicKey) };
 
+const sealTo = await groupKeySealer(primitives, { groupId, groupKey });
 const sealWith = async (seatKeys) =>
-  sealGroupKey(
-    primitives,
-    { groupId, groupKey },
-    seat,
-    await signSealingKey(primitives, groupId, seatKeys),
-  );
+  sealTo(seat, await signSealingKey(primitives, groupId, seatKeys));
 
 async function follow(committed, path, { sealing } = mine) {
   const roster = { groupId, key: { commitment: await commitTo(primitives, committed) } };

@@ -3,7 +3,7 @@ import type { KeyPath } from '@waxwing/shared/groups/endpoints';
 import type { Newcomer, SealingKey } from '@waxwing/shared/groups/entries';
 import type { Roster, Seat } from '@waxwing/shared/groups/roster';
 import { KEY_BYTES } from '../encoding';
-import { hpkeOpen, hpkeSeal } from '../hpke';
+import { hpkeOpen, hpkeSealer } from '../hpke';
 import { derive } from '../labelled';
 import type { KeyPair, Primitives } from '../primitives';
 import { digestOf, readBase64 } from './base64';
@@ -28,18 +28,22 @@ export const stepKey = (primitives: Primitives, groupKey: Uint8Array, salt: stri
   derive(primitives, groupKey, 'group key step', salt);
 
 /** Gives nothing to a seat whose sealing key it did not sign, or that is not a usable key. */
-export async function sealGroupKey(
-  primitives: Primitives,
-  { groupId, groupKey }: { groupId: string; groupKey: Uint8Array },
+export type SealToSeat = (
   seat: Pick<Seat, 'id' | 'signingKey'>,
   sealingKey: SealingKey,
-): Promise<string | undefined> {
-  if (!(await sealingKeyHolds(primitives, groupId, seat.signingKey, sealingKey))) return undefined;
-  return unlessForged(async () => {
-    const recipient = readBase64(sealingKey.publicKey);
-    const context = [groupId, seat.id];
-    return toBase64(await hpkeSeal(primitives, recipient, SEAL_LABEL, context, groupKey));
-  });
+) => Promise<string | undefined>;
+
+export async function groupKeySealer(
+  primitives: Primitives,
+  { groupId, groupKey }: { groupId: string; groupKey: Uint8Array },
+): Promise<SealToSeat> {
+  const sealTo = await hpkeSealer(primitives, SEAL_LABEL, groupKey);
+  return async ({ id, signingKey }, sealingKey) => {
+    if (!(await sealingKeyHolds(primitives, groupId, signingKey, sealingKey))) return undefined;
+    return unlessForged(async () =>
+      toBase64(await sealTo(readBase64(sealingKey.publicKey), [groupId, id])),
+    );
+  };
 }
 
 /** The key, if it is the one that the log commits every member to. */

@@ -121,7 +121,8 @@ export type KeyPath = z.infer<typeof keyPath>;
 /** On the socket, because after a rekey every member who is online asks at once. */
 export const findKeyPath = defineSocketRequest({
   name: 'group.key',
-  input: inGroup.extend({ index: place }),
+  /** `seatId` is for a backlog that reaches back to a seat that I no longer hold. */
+  input: inGroup.extend({ index: place, seatId: uuid.optional() }),
   output: z.object({ path: keyPath.optional() }),
   rate: IN_EVERY_GROUP,
 });
@@ -275,7 +276,8 @@ export const muteAlias = defineEndpoint({
     alias: z.int32().nonnegative(),
     /** Of a post under the alias: on another day the number may be someone else's. */
     sentAt: timestamp,
-    durationMs: count.min(1).max(MAX_MUTE_MS),
+    /** 0 lifts the mute. */
+    durationMs: count.max(MAX_MUTE_MS),
   }),
   output: nothing,
   rate: BY_HAND,

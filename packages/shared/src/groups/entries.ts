@@ -57,7 +57,12 @@ const newGroupKey = {
   descriptionKey: wrappedKey.optional(),
 };
 
+const linkKeys = z.array(publicKey).max(MAX_LINKS);
+
 const newSeatKey = { signingKey: publicKey };
+
+/** Whoever holds a seat's former keys also knows the links that it made, so those can go too. */
+const replacedSeatKey = { ...newSeatKey, revoke: linkKeys.optional() };
 
 /** Repeats the seat's key, so that a joiner can trace who is an admin without the whole log. */
 const trustedSeat = { seatId: uuid, signingKey: publicKey };
@@ -72,9 +77,9 @@ const change = z.discriminatedUnion('type', [
   changeOf('step', newGroupKey),
   changeOf('rekey', newGroupKey),
   changeOf('accept', newSeatKey),
-  changeOf('replaceKey', newSeatKey),
-  changeOf('startOver', newSeatKey),
-  changeOf('reclaim', newSeatKey),
+  changeOf('replaceKey', replacedSeatKey),
+  changeOf('startOver', replacedSeatKey),
+  changeOf('reclaim', replacedSeatKey),
   changeOf('confirm', trustedSeat),
   changeOf('veto', { seatId: uuid }),
   changeOf('appoint', { ...trustedSeat, role: z.enum(['admin', 'owner']) }),
@@ -84,7 +89,7 @@ const change = z.discriminatedUnion('type', [
   changeOf('leave', {}),
   changeOf('vacate', { heirId: uuid.optional() }),
   changeOf('settings', { settings: groupSettings.partial() }),
-  changeOf('links', { add: publicKey.optional(), revoke: z.array(publicKey).max(MAX_LINKS) }),
+  changeOf('links', { add: publicKey.optional(), revoke: linkKeys }),
   changeOf('describe', { text: sealedDescription, key: wrappedKey }),
   changeOf('deletePost', { postId: uuid }),
   changeOf('wipe', {}),

@@ -49,6 +49,9 @@ export const JOIN_REQUEST_LIFETIME_MS = 30 * DAY_MS;
 /** A day more than a post can wait in the relay, so that any alias just received can be muted. */
 export const ALIAS_LIFETIME_DAYS = 8;
 
+/** An unsend fills one step of padding. A muted member must not push more than that to everyone. */
+export const MAX_UNSEND_CHARACTERS = 400;
+
 export const MEMBER_PAGE_SIZE = 50;
 
 /** Every entry costs every member a signature check. Steps that admit someone are exempt. */

@@ -11,8 +11,11 @@ export const postHeader = z.object({
   /** The hash of the roster entry that made the post's key. */
   keyId: base64Of(32),
   anonymous: z.literal(true).optional(),
-  /** An edit, unsend or reaction. It carries no alias, which would link one day's to the next. */
-  amendment: z.literal(true).optional(),
+  /**
+   * An edit, unsend or reaction. It carries no alias, which would link one day's to the next. One
+   * marked `unsend` passes where nothing new may be said, so readers take it as nothing else.
+   */
+  amendment: z.literal([true, 'unsend']).optional(),
   /** Set by the server on a named post, so that 10,000 readers need not each look it up. */
   profile: seatProfile.optional(),
 });

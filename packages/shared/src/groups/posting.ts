@@ -4,8 +4,11 @@ import { getsGroupKey, isAdmin, type Roster, type Seat } from './roster';
 
 interface PostKind {
   anonymous?: boolean;
-  amendment?: boolean;
+  amendment?: PostHeader['amendment'];
 }
+
+/** Taking a post back says nothing new, so no mute or setting stands in its way. */
+export const isUnsend = ({ amendment }: PostKind) => amendment === 'unsend';
 
 /** Why the log forbids this seat a post at this time. The server, readers and composer all ask. */
 export function refusePost(
@@ -16,7 +19,7 @@ export function refusePost(
 ): Refusal | undefined {
   if (dissolved) return new Refusal('DISSOLVED');
   if (author.invitedBy || !getsGroupKey(author)) return new Refusal('MEMBER_NOT_READY');
-  if (author.mutedUntil && at < author.mutedUntil) {
+  if (author.mutedUntil && at < author.mutedUntil && !isUnsend(kind)) {
     return new Refusal('MUTED', { until: author.mutedUntil });
   }
   // Not under an alias, or a post that got through would show its author to be an admin.
@@ -25,8 +28,10 @@ export function refusePost(
 
 export function refuseBySettings(
   { anonymousAllowed, onlyAdminsPost }: Roster['settings'],
-  { anonymous, amendment }: PostKind,
+  kind: PostKind,
 ): Refusal | undefined {
+  const { anonymous, amendment } = kind;
+  if (isUnsend(kind)) return undefined;
   if (anonymous && !anonymousAllowed) return new Refusal('ANONYMOUS_OFF');
   return onlyAdminsPost && !amendment ? new Refusal('ONLY_ADMINS_POST') : undefined;
 }

@@ -10,13 +10,13 @@ import {
   wrappedKey,
 } from './entries';
 
-export const role = z.enum(['owner', 'admin', 'member']);
+const role = z.enum(['owner', 'admin', 'member']);
 export type Role = z.infer<typeof role>;
 
 /** What a seat that started over must wait for: its role, and if `keyless` the group key too. */
 const claim = z.object({ oldKey: publicKey, keyless: z.boolean(), vetoed: z.boolean() });
 
-export const seat = z.object({
+const seat = z.object({
   id: uuid,
   signingKey: publicKey,
   role,
@@ -37,7 +37,7 @@ const inviteLink = z.object({ key: publicKey, madeBy: uuid, madeAt: timestamp })
 export type InviteLink = z.infer<typeof inviteLink>;
 
 /** All that the log has established, apart from the seats. Its size does not grow with them. */
-export const roster = z.object({
+const roster = z.object({
   groupId: uuid,
   index: count,
   hash: digest,

@@ -33,6 +33,7 @@ export const groupMembers = pgTable('group_members', {
   sealingKey: jsonb('sealing_key').$type<SealingKey>().notNull(),
   sealingKeyAt: wholeNumber('sealing_key_at').notNull(),
   banned: boolean('banned').notNull().default(false),
+  /** The longest mute on any alias of this member. It outlasts the alias. */
   aliasMutedUntil: wholeNumber('alias_muted_until'),
   /** Kept up only in slow mode. */
   lastPostAt: wholeNumber('last_post_at').notNull().default(0),
@@ -70,5 +71,6 @@ export const groupAliases = pgTable('group_aliases', {
   userId: uuid('user_id').notNull(),
   day: integer('day').notNull(),
   alias: integer('alias').notNull(),
+  mutedUntil: wholeNumber('muted_until'),
   lastPostAt: wholeNumber('last_post_at').notNull().default(0),
 });

@@ -1,6 +1,6 @@
 import type { Urgency } from '@waxwing/shared/push/message';
 import type { EnvelopeKind } from '@waxwing/shared/relay/frames';
-import { boolean, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { wholeNumber } from './columns';
 
 export const streams = pgTable('streams', {
@@ -38,6 +38,9 @@ export const envelopes = pgTable(
   (table) => [primaryKey({ columns: [table.streamId, table.seq] })],
 );
 
+/** Rows of a group's stream that came between two seats of the reader's account. */
+export type Absence = [after: number, upTo: number];
+
 /** A row makes its device a reader of the stream. */
 export const cursors = pgTable(
   'cursors',
@@ -46,6 +49,7 @@ export const cursors = pgTable(
     streamId: uuid('stream_id').notNull(),
     seq: wholeNumber('seq').notNull(),
     until: wholeNumber('until'),
+    absences: jsonb('absences').$type<Absence[]>().notNull().default([]),
   },
   (table) => [primaryKey({ columns: [table.deviceId, table.streamId] })],
 );
