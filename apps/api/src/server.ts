@@ -21,10 +21,7 @@ import { createRouter } from './routes/router';
 import type { Settings } from './settings';
 import { jobsOf, serveSubjects } from './subjects';
 import { SocketRequests } from './ws/requests';
-import { serveSockets } from './ws/socket-server';
-
-/** Holds the devices of a process that has just died, where Node's 511 would turn most away. */
-const LISTEN_BACKLOG = 16_384;
+import { LISTEN_BACKLOG, serveSockets } from './ws/socket-server';
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 

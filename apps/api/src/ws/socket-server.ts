@@ -8,6 +8,9 @@ import { Connection, type SocketServices } from './connection';
 /** A peer that is silent for two of these, through a ping, is gone. */
 const HEARTBEAT_MS = MINUTE_MS;
 
+/** Holds the devices of a process that has just died, where Node's 511 would turn most away. */
+export const LISTEN_BACKLOG = 16_384;
+
 const GOING_AWAY = 1001;
 const DRAIN_STEP_MS = 100;
 const GOODBYE_TIMEOUT_MS = SECOND_MS;
