@@ -12,10 +12,9 @@ import type { ServerParts } from './parts';
 import { RateLimiter } from './rate-limiter';
 import { connectRedis } from './redis';
 import { Bus } from './relay/bus';
-import { openCommitters } from './relay/committers';
 import { directGate } from './relay/direct-gate';
-import { Hub } from './relay/hub';
 import { Relay } from './relay/relay';
+import { startRelay } from './relay/start';
 import { createHttpServer } from './routes/http-server';
 import { createRouter } from './routes/router';
 import type { Settings } from './settings';
@@ -64,13 +63,12 @@ export async function startServer(settings: Settings, parts: ServerParts) {
   serveSubjects({ context, parts, requests, router: createRouter(app, context, authenticate) });
   const url = await app.listen({ host: HOST, port: PORT, backlog: LISTEN_BACKLOG });
 
-  const hub = new Hub(context, bus);
-  const committers = openCommitters(context, bus, {
+  const relay = startRelay(context, bus, {
     direct: (tx, submissions) => directGate(tx, submissions, dropAttachmentsBetween),
     group: groupGate(context),
   });
-  const commit = metrics.timeCommits(committers.commit);
-  const sockets = serveSockets(app.server, { context, hub, requests, commit });
+  const commit = metrics.timeCommits(relay.commit);
+  const sockets = serveSockets(app.server, { context, hub: relay.hub, requests, commit });
   const jobs = jobsOf(context, parts);
   const schedules = jobs.map((job) => schedule(context, job));
 
@@ -94,7 +92,7 @@ export async function startServer(settings: Settings, parts: ServerParts) {
     async close() {
       const stopping = schedules.map((stop) => stop());
       await Promise.all([sockets.close(), app.close(), exporter?.close(), ...stopping]);
-      await Promise.all([hub.close(), committers.close()]);
+      await relay.close();
       await disconnect();
     },
   };

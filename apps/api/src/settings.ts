@@ -11,7 +11,7 @@ const positive = z.coerce.number().int().positive();
 
 const schema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  DATABASE_POOL_SIZE: positive.min(4).default(16),
+  DATABASE_POOL_SIZE: positive.min(4).default(12),
   REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'must be a redis:// address' }).optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: port.default(8080),
