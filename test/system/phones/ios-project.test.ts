@@ -24,12 +24,13 @@ test('the project compiles exactly the sources on disk', () => {
   expect(filesOfPhase('PBXSourcesBuildPhase').sort()).toEqual(onDisk.sort());
 });
 
-test('the project ships the privacy manifest, launch screen, images, strings and fonts', () => {
+test('the project ships the privacy manifest, launch screen, images, strings, fonts and tone', () => {
   expect(resources.filter((file) => !existsSync(file))).toEqual([]);
   expect(resources.map((file) => path.basename(file)).sort()).toEqual(
     [
       ...info.UIAppFonts,
       'Images.xcassets',
+      'incallmanager_ringback.mp3',
       'InfoPlist.xcstrings',
       'LaunchScreen.storyboard',
       'Localizable.xcstrings',

@@ -27,7 +27,7 @@ test('the screen blanks at the ear only off the speaker, where a headset keeps t
   sound.setSpeaker(true);
   sound.setSpeaker(false);
   await expect
-    .poll(() => told.slice(1))
+    .poll(() => told.slice(2))
     .toEqual([
       ['setForceSpeakerphoneOn', true],
       ['stopProximitySensor'],
@@ -41,9 +41,18 @@ test('a call that ends while Android asks for Bluetooth leaves no sound open', a
   const { openSound, names, prompts } = phone({ wearsBluetooth: true });
   openSound().close();
   await delay(0);
-  expect(names()).toEqual([]);
+  expect(names()).toEqual(['stopRingtone']);
   prompts[0]('denied');
-  await expect.poll(names).toEqual(['start', 'stop']);
+  await expect.poll(names).toEqual(['stopRingtone', 'start', 'stop']);
+});
+
+test.each([
+  [true, '_BUNDLE_'],
+  [false, '_DTMF_'],
+])('the caller hears a ringing tone, from a file if on iOS (%s)', async (isIos, source) => {
+  const { openSound, told } = phone({ isIos });
+  openSound().setRingback(true);
+  await expect.poll(() => told).toContainEqual(['startRingback', source]);
 });
 
 test.each([

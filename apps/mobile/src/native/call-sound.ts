@@ -44,6 +44,10 @@ export function createCallSound(
   }
 
   function openSound(): Sound {
+    // Stopped any later, the ringtone would take the call's audio session with it on iOS.
+    manager.stopRingtone();
+    // iOS has no tone generator, and would play a ringtone at the caller's ear.
+    const ringback = isIos ? '_BUNDLE_' : '_DTMF_';
     const asked = askForBluetooth().catch(reportFault);
     const inOrder = (step: () => void) => void asked.then(step).catch(reportFault);
     inOrder(() => manager.start({ media: 'audio' }));
@@ -51,7 +55,7 @@ export function createCallSound(
       hasHeadset: device.isHeadphonesConnectedSync(),
       setSpeaker: (on) => inOrder(() => setSpeaker(on)),
       setRingback: (on) =>
-        inOrder(() => (on ? manager.startRingback('_DTMF_') : manager.stopRingback())),
+        inOrder(() => (on ? manager.startRingback(ringback) : manager.stopRingback())),
       close: () => inOrder(() => manager.stop()),
     };
   }
