@@ -25,7 +25,8 @@ test('a call rings, connects, and leaves a line with its length on both sides', 
   await allAre('incoming', ben);
   expect(callOf(ben)).toMatchObject({ kind: 'video', chat: { id: ana.userId } });
   expect(ana.media.ringback).toBe(true);
-  expect(ben.media.capturing).toBeUndefined();
+  await ben.messenger.calls.refresh();
+  expect([ben.media.capturing, ben.media.peers, ana.media.peers]).toEqual([undefined, [], []]);
 
   await pickUp(ben);
   await allAre('connected', ana, ben);
@@ -47,6 +48,39 @@ test('a call rings, connects, and leaves a line with its length on both sides', 
 
   await server.skip(HOUR_MS);
   expect(await server.db.$count(callSessions)).toBe(0);
+});
+
+test('under a disappearing timer a call’s line goes too, and a missed one once it is seen', async () => {
+  const [ana, ben] = await contacts('Ana', 'Ben');
+  const withAna = { kind: 'direct', id: ana.userId } as const;
+  await ben.messenger.conversations.setLifetime(withAna, HOUR_MS);
+  await expect.poll(() => linesIn(ana, ben.userId)).toMatchObject([{ kind: 'lifetime' }]);
+  await talk(ana, ben);
+  ana.messenger.calls.hangUp();
+  await endsAs('completed', ben);
+  await dial(ana, ben);
+  ana.messenger.calls.hangUp();
+  await expect.poll(() => callLinesIn(ben, ana.userId)).toHaveLength(2);
+  await expect.poll(() => callLinesIn(ana, ben.userId)).toHaveLength(2);
+
+  for (const person of [ana, ben]) person.skewClock(2 * HOUR_MS);
+  await expect.poll(() => callLinesIn(ana, ben.userId)).toEqual([]);
+  await expect.poll(() => callLinesIn(ben, ana.userId)).toMatchObject([{ missed: true }]);
+  await ben.messenger.conversations.markRead(withAna);
+  ben.skewClock(4 * HOUR_MS);
+  await expect.poll(() => callLinesIn(ben, ana.userId)).toEqual([]);
+});
+
+test('hanging up while the server is still letting me in leaves no place behind', async () => {
+  const [ana, ben] = await contacts('Ana', 'Ben');
+  await dial(ana, ben);
+  await allAre('incoming', ben);
+  await ben.messenger.calls.refresh();
+  const accepting = ben.messenger.calls.accept();
+  ben.messenger.calls.hangUp();
+  await accepting;
+  await allAre('ended', ana);
+  expect([ben.media.capturing, ben.media.peers]).toEqual([undefined, []]);
 });
 
 test('the other side sees my microphone and camera go off and on', async () => {

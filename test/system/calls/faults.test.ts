@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { VIDEO_PAUSE_MS } from '@waxwing/client/calls/budget';
+import { budgetFor, VIDEO_PAUSE_MS } from '@waxwing/client/calls/budget';
 import { REDIAL_EVERY_MS } from '@waxwing/client/calls/dialler';
 import { CONNECT_TIMEOUT_MS } from '@waxwing/client/calls/phase';
 import { PLACE_KEPT_MS } from '@waxwing/shared/calls/limits';
@@ -134,11 +134,12 @@ test('on a starved uplink video gives way, the voice goes on, and video is tried
   const [ana, ben] = await contacts('Ana', 'Ben');
   await talk(ana, ben, 'video');
   const budget = () => ana.media.peers[0]?.budget;
-  const healthy = budget();
+  const healthy = budgetFor(2);
+  await expect.poll(budget).toEqual(healthy);
 
   ana.media.uplinkBitsPerSecond = 45_000;
   await expect.poll(() => callOf(ana)?.videoPaused).toBe(true);
-  expect(budget()).toEqual({ audioBitsPerSecond: healthy?.audioBitsPerSecond });
+  expect(budget()).toEqual({ audioBitsPerSecond: healthy.audioBitsPerSecond });
   await expect
     .poll(() => callOf(ben)?.others)
     .toMatchObject([{ microphone: true, picture: undefined }]);

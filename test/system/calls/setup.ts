@@ -1,9 +1,11 @@
-import { callParties } from '@waxwing/api/db/schema/calls';
+import { callSessions } from '@waxwing/api/db/schema/calls';
 import type { EndReason, Phase } from '@waxwing/client/calls/phase';
+import { groupChat } from '@waxwing/client/groups/shelves';
 import type { CallKind } from '@waxwing/shared/calls/session';
+import { invariant } from 'es-toolkit';
 import { afterAll, afterEach, expect } from 'vitest';
 import { Wiretap } from '../../support/group-wiretap';
-import { linesIn } from '../../support/groups';
+import { linesIn, makeGroup } from '../../support/groups';
 import { befriend, createPeople, type Person } from '../../support/people';
 import { ScriptedMedia } from '../../support/scripted-media';
 import { startTestServer } from '../../support/server';
@@ -20,7 +22,7 @@ export async function startCallTests(settings: Record<string, string> = {}) {
 
   afterEach(async () => {
     await people.close();
-    await server.db.delete(callParties);
+    await server.db.delete(callSessions);
   });
   afterAll(() => server.close());
 
@@ -41,7 +43,34 @@ export async function startCallTests(settings: Record<string, string> = {}) {
     return cast as { [Index in keyof Names]: Talker };
   }
 
-  return { server, people, signUp, contacts };
+  /** Ben and Cleo are strangers to each other. */
+  async function family() {
+    const [ana, ben, cleo] = await contacts('Ana', 'Ben', 'Cleo');
+    const id = await makeGroup(ana, [ben, cleo]);
+    const call = (starter: Talker) => starter.messenger.calls.start(groupChat(id), 'video');
+    async function gather() {
+      await call(ana);
+      await pickUp(ben, cleo);
+      await meshed(ana, ben, cleo);
+    }
+    return { ana, ben, cleo, id, call, gather };
+  }
+
+  return { server, people, signUp, contacts, family };
+}
+
+export async function bannerOf({ messenger: { calls } }: Person, groupId: string) {
+  await expect.poll(() => calls.liveIn(groupId)).toBeDefined();
+  const live = await calls.liveIn(groupId);
+  invariant(live, 'The call is over.');
+  return { join: () => calls.join(live), size: () => calls.sizeOf(live) };
+}
+
+/** The phone knows of the group's call, has asked the server about it, and does not ring. */
+export async function staysSilent(person: Person, groupId: string) {
+  await bannerOf(person, groupId);
+  await person.messenger.calls.refresh();
+  expect(callOf(person)).toBeUndefined();
 }
 
 export const callOf = ({ messenger }: Person) => messenger.calls.current.getState();

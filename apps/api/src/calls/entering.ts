@@ -81,8 +81,8 @@ async function admit(
     .values({ callId, userId, member: standing.member, ...place })
     .onConflictDoUpdate({ target: [callParties.callId, callParties.userId], set: place });
   await stopRinging(context, tx, callId, userId);
-  const view = await settle(context, tx, session);
-  return { view, relay: grantRelayAccess(context, session, userId) };
+  const viewFor = await settle(context, tx, session);
+  return { view: viewFor(userId), relay: grantRelayAccess(context, session, userId) };
 }
 
 export async function placeCall(context: Context, caller: Caller, placing: Placing) {

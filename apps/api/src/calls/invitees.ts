@@ -1,14 +1,12 @@
-import { and, eq, ne, notExists } from 'drizzle-orm';
+import { and, ne } from 'drizzle-orm';
 import type { Database } from '../db/connection';
-import { contacts } from '../db/schema/accounts';
 import { groupMembers } from '../db/schema/groups';
-import { isIn } from '../groups/membership';
-import type { CallSession, Party } from './queries';
+import { isSeatedIn } from '../groups/membership';
 import type { Standing } from './place-in-chat';
+import type { CallSession, Party } from './queries';
 
 export type Invitee = Pick<Party, 'userId' | 'member'>;
 
-/** Nobody is rung by someone they have blocked, unless silence would show whose a protected seat is. */
 export async function inviteesOf(
   db: Database,
   { chat, rings }: CallSession,
@@ -19,19 +17,8 @@ export async function inviteesOf(
   }
   if (!rings) return [];
   const { userId, seatId } = groupMembers;
-  const blocks = db
-    .select()
-    .from(contacts)
-    .where(
-      and(
-        eq(contacts.ownerId, userId),
-        eq(contacts.contactId, starter.userId),
-        eq(contacts.state, 'blocked'),
-      ),
-    );
-  const isWilling = starter.roster.settings.protection ? undefined : notExists(blocks);
   return db
     .select({ userId, member: seatId })
     .from(groupMembers)
-    .where(and(isIn(chat.id, 'active'), ne(userId, starter.userId), isWilling));
+    .where(and(isSeatedIn(chat.id), ne(userId, starter.userId)));
 }

@@ -6,7 +6,7 @@ import type { Transaction } from '../db/transaction';
 import { deviceIdsOf } from '../users/queries';
 import type { CallSession, Party } from './queries';
 
-function entryOf(session: CallSession, missedBy: string[]): LoggedCall {
+export function entryOf(session: CallSession, missedBy: string[] = []): LoggedCall {
   const { id, chat, kind, startedAs: from, startedAt, rings, outcome } = session;
   const { answeredAt, endedAt } = session;
   const durationMs = answeredAt && endedAt ? Math.max(endedAt - answeredAt, 0) : 0;
@@ -38,7 +38,7 @@ export async function logCall(
   const calling = await deviceIdsOf(tx, [startedBy]);
   const called = wasReached ? await deviceIdsOf(tx, [chat.id]) : [];
   await relay.lock(tx, [...calling, ...called]);
-  await relay.append(tx, calling, callLogged, entryOf(session, []));
+  await relay.append(tx, calling, callLogged, entryOf(session));
   const theirs = { ...entry, chat: { ...chat, id: startedBy } };
   const urgency = entry.ending && missedBy.length > 0 ? 'alert' : undefined;
   await relay.append(tx, called, callLogged, theirs, { senderId: startedBy, urgency });

@@ -1,4 +1,3 @@
-import type { CallView } from '@waxwing/shared/calls/session';
 import { Refusal } from '@waxwing/shared/errors';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../context';
@@ -56,10 +55,3 @@ export async function readOwnCall(db: Database, { deviceId }: Caller, callId: st
   if (!session || !(isIn || session.outcome)) throw new Refusal('CALL_OVER');
   return { session, parties };
 }
-
-export const viewOf = ({ id, revision, outcome }: CallSession, parties: Party[]): CallView => ({
-  id,
-  revision,
-  legs: parties.flatMap(({ leg, member }) => (leg ? { ...leg, member } : [])),
-  outcome: outcome ?? undefined,
-});

@@ -7,6 +7,7 @@ import { callParties } from '../db/schema/calls';
 import type { Transaction } from '../db/transaction';
 import { ringByPush } from '../push/ring';
 import { deviceIdsOf } from '../users/queries';
+import { blocksAmong } from './blocks';
 import type { Invitee } from './invitees';
 import { logCall } from './log';
 import type { CallSession, Party } from './queries';
@@ -37,7 +38,9 @@ export async function startRinging(
   await logCall(context, tx, session, parties);
 
   const groupId = session.chat.kind === 'group' ? session.chat.id : undefined;
-  const ring = { callId: session.id, userIds: rung.map(({ userId }) => userId), groupId };
+  const hasBlocked = await blocksAmong(tx, session, rung);
+  const willing = rung.filter(({ userId }) => !hasBlocked(userId, session.startedBy));
+  const ring = { callId: session.id, userIds: willing.map(({ userId }) => userId), groupId };
   tx.afterCommit(() => ringByPush(context, ring));
 }
 

@@ -6,8 +6,10 @@ import { partition } from 'es-toolkit';
 import type { Context } from '../context';
 import { callParties, callSessions } from '../db/schema/calls';
 import type { Transaction } from '../db/transaction';
+import { blocksAmong } from './blocks';
 import { logCall } from './log';
-import { partiesOf, viewOf, type CallSession, type Party } from './queries';
+import { partiesOf, type CallSession, type Party } from './queries';
+import { viewOf } from './view';
 
 function progressOf(
   session: CallSession,
@@ -32,7 +34,10 @@ function progressOf(
   return someone('declined') ? end('declined', 'declined') : end('missed', 'busy');
 }
 
-/** Follows every change to a call's parties: works out its state, and tells those concerned. */
+/**
+ * Follows every change to a call's parties: works out its state, and tells those concerned.
+ * Answers with each account's view.
+ */
 export async function settle(
   context: Context,
   tx: Transaction,
@@ -49,8 +54,12 @@ export async function settle(
     await tx.delete(callParties).where(eq(callParties.callId, session.id));
     await logCall(context, tx, session, parties);
   }
-  const view = viewOf(session, parties);
-  const deviceIds = parties.flatMap(({ deviceId }) => deviceId ?? []);
-  tx.afterCommit(() => context.relay.notify(deviceIds, callChanged, view));
-  return view;
+  const hasBlocked = await blocksAmong(tx, session, parties);
+  const viewFor = (userId: string) => viewOf(session, parties, hasBlocked, userId);
+  tx.afterCommit(() => {
+    for (const { userId, deviceId } of parties) {
+      if (deviceId) context.relay.notify([deviceId], callChanged, viewFor(userId));
+    }
+  });
+  return viewFor;
 }

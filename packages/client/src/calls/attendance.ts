@@ -1,18 +1,6 @@
-import { STAY_EVERY_MS } from '@waxwing/shared/calls/limits';
-import {
-  joinCall,
-  leaveCall,
-  placeCall,
-  stayInCall,
-  type SealedSignal,
-} from '@waxwing/shared/calls/requests';
-import {
-  callFailure,
-  type Admission,
-  type CallView,
-  type NewLeg,
-} from '@waxwing/shared/calls/session';
-import { isRefusal, Refusal } from '@waxwing/shared/errors';
+import { joinCall, placeCall, type SealedSignal } from '@waxwing/shared/calls/requests';
+import type { Admission, CallView, NewLeg } from '@waxwing/shared/calls/session';
+import { Refusal } from '@waxwing/shared/errors';
 import { SECOND_MS } from '@waxwing/shared/time';
 import { isEqual } from 'es-toolkit';
 import { isLive, type Call } from './call';
@@ -20,6 +8,7 @@ import type { CallContext } from './context';
 import type { Capturing, Rig } from './media';
 import { Mesh } from './mesh';
 import { advance, ended, type EndReason } from './phase';
+import { Place, type Entry } from './place';
 import { makeLeg, myStanding } from './trust';
 
 /** Quicker would mark the speaker sooner, but each tick reads every connection's statistics. */
@@ -30,11 +19,8 @@ const SILENT: Capturing = { microphone: false, camera: undefined };
 /** This device's part in one call, from opening the microphone to letting go of it. */
 export class Attendance {
   private readonly ticker = setInterval(() => this.tick(), TICK_MS);
-  private readonly heartbeat = setInterval(() => this.stay(), STAY_EVERY_MS);
+  private place: Place | undefined;
   private mesh: Mesh | undefined;
-  private view: CallView | undefined;
-  /** A notice may overtake the answer that admits me. */
-  private readonly early: CallView[] = [];
 
   constructor(
     private readonly context: CallContext,
@@ -45,19 +31,17 @@ export class Attendance {
   }
 
   /** Nobody is rung until the microphone and the camera work. */
-  async place() {
+  async start() {
     const { chat, kind } = this.call;
-    await this.checkStanding();
-    await this.capture({});
+    await this.openDevices();
     await this.enter((leg) => this.context.socket.request(placeCall, { chat, kind, leg }));
   }
 
   /** Connects while the camera is still starting. */
-  async join(callId: string) {
-    await this.checkStanding();
+  async join(callId: string, entry?: Entry) {
     await Promise.all([
-      this.capture({}),
-      this.enter((leg) => this.context.socket.request(joinCall, { callId, leg })),
+      this.enter((leg) => this.context.socket.request(joinCall, { callId, leg }), entry),
+      this.openDevices(),
     ]);
   }
 
@@ -85,67 +69,63 @@ export class Attendance {
   }
 
   see(view: CallView) {
-    const { mesh } = this;
-    if (!mesh) return void this.early.push(view);
-    if (view.id !== mesh.place.callId || view.revision < (this.view?.revision ?? 0)) return;
-    this.view = view;
-    if (view.outcome) this.end(view.outcome);
-    else if (!view.legs.some(({ id }) => id === mesh.place.legId)) this.end('lost');
-    else this.context.inBackground(mesh.follow(view.legs));
-    this.refresh();
+    this.place?.see(view);
   }
 
   hear(signal: SealedSignal) {
-    if (this.mesh) this.context.inBackground(this.mesh.hear(signal));
+    void this.place?.onceIn(() => this.mesh?.hear(signal));
   }
 
-  /** After a change to a roster or to my contacts. */
-  async recheck() {
+  async followRoster() {
     await this.checkStanding();
-    if (this.view) this.see(this.view);
+    if (this.place?.view) this.follow(this.place.view);
+  }
+
+  /** Only the server knows which seat in a group is someone whom I have just blocked. */
+  async followContacts() {
+    if (this.call.chat.kind === 'group') this.place?.stay();
+    else await this.checkStanding();
   }
 
   /** After the socket has come back. */
   resume() {
     this.mesh?.resume();
-    this.stay();
+    this.place?.stay();
   }
 
-  private async enter(ask: (leg: NewLeg) => Promise<Admission>) {
-    const { chat } = this.call;
-    const { leg, keys } = await makeLeg(this.context, chat);
+  private async openDevices() {
+    await this.checkStanding();
+    await this.capture({});
+  }
+
+  private async enter(ask: (leg: NewLeg) => Promise<Admission>, prepared?: Entry) {
+    const { context, rig, call } = this;
+    const entry: Entry = prepared ?? (await makeLeg(context, call.chat));
     if (!isLive(this.call)) return;
-    const { view, relay } = await ask(leg);
-    const place = { chat, callId: view.id, legId: leg.id, keys, relay };
-    this.mesh = new Mesh(this.context, place, this.rig, () => this.refresh());
-    const { phase } = this.call;
-    if (phase.status === 'ended') this.leave(phase.reason);
-    else for (const each of [view, ...this.early.splice(0)]) this.see(each);
+    this.place = new Place(context, entry, ask(entry.leg), {
+      onView: (view) => this.follow(view),
+      onEnd: (reason) => this.end(reason),
+    });
+    this.mesh = new Mesh(context, call.chat, this.place, rig, () => this.refresh());
+    // My offers are made while the server lets me in.
+    if (entry.invitation) this.follow(entry.invitation.view);
+    await this.place.admitted;
+  }
+
+  private follow({ legs }: CallView) {
+    if (this.mesh) this.context.inBackground(this.mesh.follow(legs));
+    this.refresh();
   }
 
   /** When a mute is over, the microphone stays off until I turn it on. */
   private async checkStanding() {
     const { chat } = this.call;
     const standing = await myStanding(this.context, chat);
-    if (!standing && this.mesh) this.end(chat.kind === 'group' ? 'removed' : 'completed');
+    if (!standing && this.place?.view) this.end(chat.kind === 'group' ? 'removed' : 'completed');
     const { mutedUntil = 0 } = standing ?? {};
     const isMuted = this.context.now() < mutedUntil;
     this.update({ mutedUntil: isMuted ? mutedUntil : undefined });
     if (isMuted) await this.capture(SILENT);
-  }
-
-  private stay() {
-    if (!this.mesh) return;
-    const { socket, inBackground } = this.context;
-    inBackground(
-      socket.request(stayInCall, { callId: this.mesh.place.callId }).then(
-        (view) => this.see(view),
-        (error: unknown) => {
-          if (isRefusal(error, 'CALL_OVER')) this.end('lost');
-          if (isRefusal(error, 'NOT_A_MEMBER')) this.end('removed');
-        },
-      ),
-    );
   }
 
   private tick() {
@@ -156,7 +136,8 @@ export class Attendance {
   }
 
   private refresh() {
-    const { mesh, view, call } = this;
+    const { mesh, call } = this;
+    const view = this.place?.view;
     if (!mesh || !view) return;
     mesh.adjust(call);
     const situation = { ...mesh.health, now: this.context.now(), hasCompany: view.legs.length > 1 };
@@ -174,20 +155,10 @@ export class Attendance {
     if (phase.status === 'ended') {
       this.call = { ...after, others: [], picture: undefined };
       clearInterval(this.ticker);
-      clearInterval(this.heartbeat);
-      this.leave(phase.reason);
+      this.place?.leave(phase.reason);
+      this.mesh?.close();
       this.rig.close();
     }
     this.context.current.setState(this.call, true);
-  }
-
-  private leave(reason: EndReason) {
-    if (!this.mesh) return;
-    this.mesh.close();
-    if (this.view?.outcome) return;
-    const { socket, inBackground } = this.context;
-    const { callId, legId } = this.mesh.place;
-    const failure = callFailure.safeParse(reason).data;
-    inBackground(socket.request(leaveCall, { callId, legId, failure }));
   }
 }

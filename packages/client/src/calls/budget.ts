@@ -15,6 +15,12 @@ export function budgetFor(callSize: number): Required<Budget> {
   return budget(24, 110, 180, 15);
 }
 
+/**
+ * A new connection assumes 300 kbit/s. WebRTC drops frames that are too large for that, one after
+ * another, until it has scaled them down to this.
+ */
+export const OPENING_SHORT_SIDE_PIXELS = 180;
+
 /** Below this, even the poorest picture would crowd out the voice. */
 const STARVED_BITS_PER_SECOND = 70_000;
 

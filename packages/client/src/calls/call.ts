@@ -9,6 +9,8 @@ export interface Participant {
   connected: boolean;
   microphone: boolean;
   picture?: Picture;
+  /** I have blocked them, so neither of us sees or hears the other. */
+  blocked?: boolean;
 }
 
 /** The one call that this device is in, is rung for, or has just seen end. */

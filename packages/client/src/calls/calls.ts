@@ -10,12 +10,10 @@ import type { ConversationRef } from '../messaging/channel';
 import { Attendance } from './attendance';
 import { isLive, newCall, type Call } from './call';
 import type { CallContext } from './context';
-import { liveCalls, peek } from './log';
+import { findCallsInNewGroups, liveCalls, peek } from './log';
 import type { Facing } from './media';
 import { connecting } from './phase';
 import { Ringer } from './ringing';
-
-const STANDING_SHELVES = [groupRecords.name, acquaintances.name];
 
 /** Voice and video calls, one at a time. */
 export class Calls {
@@ -27,16 +25,23 @@ export class Calls {
 
   constructor(core: Core, devices: Devices) {
     const { socket, store, signal, inBackground } = core;
-    this.context = { ...core, devices, current: this.current };
+    this.context = { ...core, devices, current: this.current, heldLegIds: new Set() };
     this.ringer = new Ringer(this.context);
+    findCallsInNewGroups(core);
 
     socket.onNotice(callChanged, (view) => this.attendance?.see(view));
     socket.onNotice(callSignalled, (sealed) => this.attendance?.hear(sealed));
     socket.events.on('ready', () => this.attendance?.resume());
     signal.addEventListener('abort', () => this.attendance?.end('left'));
     store.watch((shelfNames) => {
-      if (this.attendance && STANDING_SHELVES.some((name) => shelfNames.includes(name))) {
-        inBackground(this.attendance.recheck());
+      const { attendance } = this;
+      if (shelfNames.includes(groupRecords.name)) {
+        // Its card may be signed by a key that my seat no longer has.
+        this.ringer.dropEntry();
+        if (attendance) inBackground(attendance.followRoster());
+      }
+      if (attendance && shelfNames.includes(acquaintances.name)) {
+        inBackground(attendance.followContacts());
       }
     });
     this.current.subscribe((call, before) => {
@@ -53,7 +58,7 @@ export class Calls {
     const isCallingMe = this.incoming?.chat.id === chat.id;
     return isCallingMe
       ? this.accept({ camera: kind === 'video' })
-      : this.attend(call, (attendance) => attendance.place());
+      : this.attend(call, (attendance) => attendance.start());
   }
 
   /** Joins a call that goes on without ringing me. */
@@ -71,7 +76,8 @@ export class Calls {
       camera: (camera ?? incoming.kind === 'video') ? 'front' : undefined,
       phase: connecting(this.context.now()),
     };
-    await this.attend(call, (attendance) => attendance.join(call.id));
+    const entry = this.ringer.takeEntry(call.id);
+    await this.attend(call, (attendance) => attendance.join(call.id, entry));
   }
 
   async decline() {
@@ -127,9 +133,11 @@ export class Calls {
     const call = { ...wanted, speaker: wanted.speaker && !rig.hasHeadset };
     const attendance = new Attendance(this.context, rig, call);
     this.attendance = attendance;
+    // The request goes out before the screen is drawn.
+    const entering = enter(attendance);
     this.current.setState(call, true);
     try {
-      await enter(attendance);
+      await entering;
     } catch (error) {
       attendance.end('lost');
       this.dismiss();

@@ -6,4 +6,6 @@ import type { Call } from './call';
 export interface CallContext extends Core {
   devices: Devices;
   current: StoreApi<Call | undefined>;
+  /** The legs that this run of the app is in, or is still leaving. */
+  heldLegIds: Set<string>;
 }

@@ -25,6 +25,7 @@ export class Dialler {
   peer: Peer | undefined;
   picture: Picture | undefined;
   connected = false;
+  hasDescribed = false;
   relay: Situation['relay'] = 'reached';
   private readonly turns = new Mutex();
   private attempt = 0;
@@ -47,7 +48,7 @@ export class Dialler {
     this.inTurn(async () => {
       const attempt = this.attempt + 1;
       const peer = await this.begin(attempt);
-      this.line.send({ type: 'offer', attempt, sdp: await peer.offer() });
+      this.describe({ type: 'offer', attempt, sdp: await peer.offer() });
     });
   }
 
@@ -57,7 +58,7 @@ export class Dialler {
       if (signal.type === 'offer') {
         if (this.offers) return;
         const peer = await this.begin(attempt);
-        this.line.send({ type: 'answer', attempt, sdp: await peer.answer(signal.sdp) });
+        this.describe({ type: 'answer', attempt, sdp: await peer.answer(signal.sdp) });
       } else if (attempt === this.attempt) {
         if (signal.type === 'answer') await this.takeAnswer(signal.sdp);
         else await this.peer?.addCandidate(signal);
@@ -69,6 +70,12 @@ export class Dialler {
     this.closed = true;
     this.peer?.close();
     this.peer = undefined;
+  }
+
+  private describe(description: Signal) {
+    this.line.send(description);
+    this.hasDescribed = true;
+    this.host.onChange();
   }
 
   /** An attempt that is getting on has its time again, or two slow phones would redial for ever. */

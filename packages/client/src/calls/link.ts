@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { budgetFor, judgeUplink, type Uplink } from './budget';
+import { budgetFor, judgeUplink, OPENING_SHORT_SIDE_PIXELS, type Uplink } from './budget';
 import type { Participant } from './call';
 import { Dialler, type DiallerHost } from './dialler';
 import type { Capturing } from './media';
@@ -14,8 +14,11 @@ interface Sending {
 export class Link {
   readonly dialler: Dialler;
   mutedUntil = 0;
+  /** To them I am just someone whose microphone and camera are off. */
+  blocked: boolean | undefined;
   loudness = 0;
   uplink: Uplink = { state: 'fine' };
+  private isOpening = true;
   private mine: Sending | undefined;
   private theirs: Sending = { microphone: true, camera: false };
 
@@ -29,37 +32,49 @@ export class Link {
   }
 
   /** A mute is applied where the media arrives, so it holds against an app that ignores it. */
-  private get isMuted() {
-    return this.host.now() < this.mutedUntil;
+  private get isShutOut() {
+    return this.blocked === true || this.host.now() < this.mutedUntil;
   }
 
   get participant(): Participant {
-    const { member, theirs, isMuted } = this;
+    const { member, theirs, isShutOut, blocked } = this;
     const { connected, picture } = this.dialler;
     return {
       member,
       connected,
-      microphone: theirs.microphone && !isMuted,
-      picture: connected && theirs.camera && !isMuted ? picture : undefined,
+      blocked,
+      microphone: theirs.microphone && !isShutOut,
+      picture: connected && theirs.camera && !isShutOut ? picture : undefined,
     };
   }
 
   adjust({ microphone, camera }: Capturing, callSize: number) {
-    const mine = { microphone, camera: camera !== undefined && this.uplink.state !== 'paused' };
-    if (!isEqual(mine, this.mine)) this.line.send({ type: 'sending', ...mine });
-    this.mine = mine;
-
-    const { peer } = this.dialler;
+    const { peer, hasDescribed } = this.dialler;
     if (!peer) return;
-    const budget = budgetFor(callSize);
-    peer.setAudible(!this.isMuted);
-    this.host.inBackground(peer.limit(mine.camera ? budget : { ...budget, video: undefined }));
+    const mine = {
+      microphone: microphone && !this.blocked,
+      camera: camera !== undefined && !this.blocked && this.uplink.state !== 'paused',
+    };
+    const { audioBitsPerSecond, video } = budgetFor(callSize);
+    if (this.isOpening) video.shortSidePixels = OPENING_SHORT_SIDE_PIXELS;
+    const budget = {
+      ...(mine.microphone && { audioBitsPerSecond }),
+      ...(mine.camera && { video }),
+    };
+    peer.setAudible(!this.isShutOut);
+    this.host.inBackground(peer.limit(budget));
+
+    // Sent any sooner, it would hold my description back for a round trip.
+    if (!hasDescribed || isEqual(mine, this.mine)) return;
+    this.line.send({ type: 'sending', ...mine });
+    this.mine = mine;
   }
 
   async measure() {
     const { peer, connected } = this.dialler;
     const reading = connected ? await peer?.measure() : undefined;
     const estimate = this.mine?.camera ? reading?.uplinkBitsPerSecond : undefined;
+    this.isOpening = !reading;
     this.loudness = this.participant.microphone ? (reading?.loudness ?? 0) : 0;
     this.uplink = judgeUplink(this.uplink, this.host.now(), estimate);
   }

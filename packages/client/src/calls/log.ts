@@ -1,5 +1,7 @@
 import { callLogged, type LoggedCall } from '@waxwing/shared/calls/events';
-import { peekAtCall } from '@waxwing/shared/calls/requests';
+import { listGroupCalls, peekAtCall } from '@waxwing/shared/calls/requests';
+import { Mutex } from 'async-mutex';
+import { readConversation } from '../conversations/shelves';
 import type { Core } from '../core';
 import { groupRecords } from '../groups/shelves';
 import type { Shelf } from '../store/shelf';
@@ -18,6 +20,29 @@ export async function peek({ socket, store }: Core, call: LoggedCall) {
   const glimpse = await socket.request(peekAtCall, { callId: call.id });
   if (glimpse.size === 0) await store.write((tx) => forget(tx, call));
   return glimpse;
+}
+
+/** A newcomer's stream begins after the event that announced the group's call. */
+export function findCallsInNewGroups({ store, socket, inBackground }: Core) {
+  const turns = new Mutex();
+  let askedFor = new Set<string>();
+
+  async function askIfNewlySeated() {
+    const seatIds = (await store.list(groupRecords)).flatMap(({ seat }) => seat?.id ?? []);
+    if (seatIds.some((id) => !askedFor.has(id))) {
+      const { calls } = await socket.request(listGroupCalls, {});
+      await store.write(async (tx) => {
+        for (const call of calls) {
+          if (!(await tx.get(liveCalls, call.chat.id))) tx.put(liveCalls, call);
+        }
+      });
+    }
+    askedFor = new Set(seatIds);
+  }
+
+  store.watch((shelfNames) => {
+    if (shelfNames.includes(groupRecords.name)) inBackground(turns.runExclusive(askIfNewlySeated));
+  });
 }
 
 export function keepCallLog(
@@ -43,6 +68,8 @@ export function keepCallLog(
       durationMs: ending.durationMs,
       missed: ending.missedBy.some((member) => member === me),
     };
-    await history.addLine(tx, chat, line, { id, sentAt });
+    const { lifetimeMs } = await readConversation(tx, chat);
+    const content = { type: 'system', line, ...(lifetimeMs && { lifetimeMs }) } as const;
+    await history.add(tx, chat, { id, sentAt, content, status: 'sent', mine: false });
   });
 }

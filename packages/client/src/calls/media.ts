@@ -15,9 +15,9 @@ export interface Candidate {
   sdpMid: string | null;
 }
 
-/** The most that one connection may send. */
+/** The most that one connection may send. What is left out is not sent at all. */
 export interface Budget {
-  audioBitsPerSecond: number;
+  audioBitsPerSecond?: number;
   video?: { bitsPerSecond: number; shortSidePixels: number; framesPerSecond: number };
 }
 

@@ -1,31 +1,21 @@
 import { agreeOnSecrets } from '@waxwing/crypto/calls/signalling';
 import { unlessForged } from '@waxwing/crypto/groups/unless-forged';
-import type { KeyPair } from '@waxwing/crypto/primitives';
-import { renewRelayAccess, type SealedSignal } from '@waxwing/shared/calls/requests';
-import type { Leg, RelayAccess } from '@waxwing/shared/calls/session';
-import { MINUTE_MS } from '@waxwing/shared/time';
+import type { SealedSignal } from '@waxwing/shared/calls/requests';
+import type { Leg } from '@waxwing/shared/calls/session';
 import { Mutex } from 'async-mutex';
-import { maxBy } from 'es-toolkit';
+import { maxBy, takeWhile } from 'es-toolkit';
 import type { ConversationRef } from '../messaging/channel';
 import type { Call } from './call';
 import type { CallContext } from './context';
 import { Link } from './link';
 import type { Capturing, PeerListener, Rig } from './media';
 import type { Situation } from './phase';
+import type { Place } from './place';
 import { SignalLine } from './signal-line';
 import { vet } from './trust';
 
 /** Above a quiet room after noise suppression, and below soft speech. */
 const SPEECH_LOUDNESS = 0.01;
-
-/** My own place in a call. */
-export interface Place {
-  chat: ConversationRef;
-  callId: string;
-  legId: string;
-  keys: KeyPair;
-  relay: RelayAccess;
-}
 
 /** A link to every other leg that belongs in the call. */
 export class Mesh {
@@ -38,7 +28,8 @@ export class Mesh {
 
   constructor(
     private readonly context: CallContext,
-    readonly place: Place,
+    private readonly chat: ConversationRef,
+    private readonly place: Place,
     private readonly rig: Rig,
     private readonly onChange: () => void,
   ) {}
@@ -70,9 +61,9 @@ export class Mesh {
     };
   }
 
-  /** Of any two, the one who joined later offers. */
+  /** Of any two, the one who joined later offers. If I am not listed yet, I come last. */
   follow(legs: Leg[]) {
-    const myIndex = legs.findIndex(({ id }) => id === this.place.legId);
+    const myIndex = takeWhile(legs, ({ id }) => id !== this.place.entry.leg.id).length;
     return this.turns.runExclusive(async () => {
       for (const legId of this.byLeg.keys()) {
         if (!legs.some(({ id }) => id === legId)) this.drop(legId);
@@ -110,7 +101,7 @@ export class Mesh {
   }
 
   private async review(leg: Leg, offers: boolean) {
-    const standing = await vet(this.context, this.place.chat, leg);
+    const standing = await vet(this.context, this.chat, leg);
     const isRenamed = (this.byLeg.get(leg.id) ?? leg).member !== leg.member;
     if (!standing || isRenamed) {
       this.drop(leg.id);
@@ -124,6 +115,7 @@ export class Mesh {
     const link = this.byLeg.get(leg.id) ?? new Link(host, line, leg.member, offers);
     this.byLeg.set(leg.id, link);
     link.mutedUntil = standing.mutedUntil ?? 0;
+    link.blocked = leg.blocked;
     link.dialler.dialIfDue();
   }
 
@@ -136,18 +128,13 @@ export class Mesh {
     const name = `${legId} ${card.key}`;
     const known = this.lines.get(name);
     if (known) return known;
-    const { callId, keys } = this.place;
-    const secrets = await agreeOnSecrets(this.context.parts.primitives, keys, card);
-    const line = new SignalLine(this.context, { callId, legId }, secrets);
+    const { context, place } = this;
+    const secrets = await agreeOnSecrets(context.parts.primitives, place.entry.keys, card);
+    const line = new SignalLine(context, place, legId, secrets);
     this.lines.set(name, line);
     return line;
   }
 
-  private readonly connect = async (listener: PeerListener) => {
-    const { context, place } = this;
-    if (place.relay.expiresAt - context.now() < MINUTE_MS) {
-      place.relay = await context.socket.request(renewRelayAccess, { callId: place.callId });
-    }
-    return this.rig.connect(place.relay.servers, listener);
-  };
+  private readonly connect = async (listener: PeerListener) =>
+    this.rig.connect(await this.place.relayServers(), listener);
 }

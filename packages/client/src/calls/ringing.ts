@@ -1,6 +1,7 @@
 import { callTaken, type LoggedCall } from '@waxwing/shared/calls/events';
 import { RING_TIMEOUT_MS } from '@waxwing/shared/calls/limits';
 import { declineCall, leaveCall } from '@waxwing/shared/calls/requests';
+import type { Admission } from '@waxwing/shared/calls/session';
 import { Mutex } from 'async-mutex';
 import { isMuted, readConversation } from '../conversations/shelves';
 import { reportFault } from '../faults';
@@ -8,7 +9,8 @@ import { isLive, newCall } from './call';
 import type { CallContext } from './context';
 import { keepCallLog, liveCalls, peek } from './log';
 import { ended, type EndReason } from './phase';
-import { myStanding } from './trust';
+import type { Entry } from './place';
+import { makeLeg, myStanding } from './trust';
 
 /** A stored event may be old, so the phone rings only once the server says that the call still does. */
 export class Ringer {
@@ -16,6 +18,7 @@ export class Ringer {
   /** Calls that must not ring again, whatever an answer that was under way says. */
   private readonly settled = new Set<string>();
   private timeout: ReturnType<typeof setTimeout> | undefined;
+  private entry: Entry | undefined;
 
   constructor(private readonly context: CallContext) {
     const { socket, inbox, signal, inBackground } = context;
@@ -42,16 +45,27 @@ export class Ringer {
     await this.context.socket.request(declineCall, { callId }).catch(reportFault);
   }
 
+  /** It serves once, so that no two legs have the same keys. */
+  takeEntry(callId: string) {
+    const { entry } = this;
+    this.dropEntry();
+    return entry?.invitation?.view.id === callId ? entry : undefined;
+  }
+
+  dropEntry() {
+    this.entry = undefined;
+  }
+
   private async check(call: LoggedCall) {
-    const { current, socket } = this.context;
+    const { heldLegIds, socket } = this.context;
     const { id } = call;
-    const { ringsMe, myLegId, size } = await peek(this.context, call);
-    if (myLegId && !isLive(current.getState())) {
+    const { invitation, myLegId, size } = await peek(this.context, call);
+    if (myLegId && !heldLegIds.has(myLegId)) {
       // The app was killed in this call, or hung up with no network.
       await socket.request(leaveCall, { callId: id, legId: myLegId, failure: 'lost' });
     }
-    if (!ringsMe) this.stop(id, size > 0 ? 'elsewhere' : 'missed');
-    else if (await this.isWelcome(call)) this.ring(call);
+    if (!invitation) this.stop(id, size > 0 ? 'elsewhere' : 'missed');
+    else if (await this.isWelcome(call)) this.ring(call, invitation);
   }
 
   /** A person gets through a muted chat, but a group does not. */
@@ -61,15 +75,20 @@ export class Ringer {
     return chat.kind === 'direct' || !isMuted(await readConversation(store, chat), now());
   }
 
-  private ring({ id, chat, kind, from, startedAt }: LoggedCall) {
-    const { current, now, signal, devices, inBackground } = this.context;
+  private ring({ id, chat, kind, from, startedAt }: LoggedCall, invitation: Admission) {
+    const { current, now, signal, inBackground } = this.context;
     if (isLive(current.getState()) || this.settled.has(id) || signal.aborted) return;
     const until = startedAt + RING_TIMEOUT_MS;
     clearTimeout(this.timeout);
     this.timeout = setTimeout(() => this.stop(id, 'missed'), until - now());
     current.setState(newCall({ id, chat, kind, from, phase: { status: 'incoming', until } }), true);
-    // Fetched while it rings, so that answering waits for nothing.
-    if (chat.kind === 'direct') inBackground(devices.known(chat.id));
+    inBackground(this.getReady(chat, invitation));
+  }
+
+  /** Keys only: nothing is captured, and no connection is made, until the call is accepted. */
+  private async getReady(chat: LoggedCall['chat'], invitation: Admission) {
+    this.entry = { invitation, ...(await makeLeg(this.context, chat)) };
+    if (chat.kind === 'direct') await this.context.devices.known(chat.id);
   }
 
   private stop(callId: string, reason: EndReason) {

@@ -1,11 +1,11 @@
 import { openCallSignal, sealCallSignal, type PairSecrets } from '@waxwing/crypto/calls/signalling';
 import { decode, encode } from '@waxwing/crypto/encoding';
 import { fromBase64, toBase64 } from '@waxwing/shared/bytes';
-import { sendCallSignal } from '@waxwing/shared/calls/requests';
 import { count } from '@waxwing/shared/fields';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import type { Core } from '../core';
+import type { Place } from './place';
 
 const signal = z.discriminatedUnion('type', [
   z.object({ type: z.literal('offer'), attempt: count, sdp: z.string() }),
@@ -33,13 +33,14 @@ export class SignalLine {
 
   constructor(
     private readonly core: Core,
-    private readonly address: { callId: string; legId: string },
+    private readonly place: Place,
+    private readonly legId: string,
     private readonly secrets: PairSecrets,
   ) {}
 
   /** Whatever gathers while one batch is on its way shares the next. */
-  send(...signals: Signal[]) {
-    this.waiting.push(...signals);
+  send(signal: Signal) {
+    this.waiting.push(signal);
     this.core.inBackground(this.turns.runExclusive(() => this.flush()));
   }
 
@@ -54,11 +55,12 @@ export class SignalLine {
   }
 
   private async flush() {
-    const { parts, socket } = this.core;
+    const { primitives } = this.core.parts;
+    await this.place.admitted;
     const signals = this.waiting.splice(0);
     if (signals.length === 0) return;
     const content = encode({ number: ++this.sent, signals });
-    const ciphertext = toBase64(await sealCallSignal(parts.primitives, this.secrets, content));
-    await socket.request(sendCallSignal, { ...this.address, ciphertext });
+    const sealed = await sealCallSignal(primitives, this.secrets, content);
+    await this.place.signal(this.legId, toBase64(sealed));
   }
 }

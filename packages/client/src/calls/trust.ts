@@ -33,6 +33,8 @@ async function signerFor({ store, identity }: CallContext, { kind, id }: Convers
   return { member: seat.id, signing };
 }
 
+export type OwnLeg = Awaited<ReturnType<typeof makeLeg>>;
+
 export async function makeLeg(context: CallContext, chat: ConversationRef) {
   const { parts, identity, newId } = context;
   const { member, signing } = await signerFor(context, chat);

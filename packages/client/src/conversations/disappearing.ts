@@ -5,6 +5,7 @@ import { reportFault } from '../faults';
 import type { ConversationRef } from '../messaging/channel';
 import type { Shelf } from '../store/shelf';
 import type { Transaction } from '../store/transaction';
+import { isIncoming } from './message';
 import { readConversation } from './shelves';
 
 /** Timers stand still while a phone sleeps, so a long wait is made of short looks at the clock. */
@@ -35,7 +36,7 @@ const unseenOf = (
   rankOf: ({ sentAt }) => sentAt,
 });
 
-/** My own message counts down from its sending, and anyone else's from my seeing it. */
+/** What comes as unread counts down from my seeing it, and anything else from its sending. */
 function keepCountdowns({ history, now }: Core) {
   const start = (
     tx: Transaction,
@@ -50,6 +51,8 @@ function keepCountdowns({ history, now }: Core) {
     const { id, sentAt, mine, status } = after;
     if (mine) {
       if (status !== 'sending' && status !== 'failed') start(tx, chat, id, sentAt + lifetimeMs);
+    } else if (!before && !isIncoming(after)) {
+      start(tx, chat, id, sentAt + lifetimeMs);
     } else if (!before) {
       const { seenElsewhereUpTo = 0 } = await readConversation(tx, chat);
       if (sentAt <= seenElsewhereUpTo) start(tx, chat, id, now() + lifetimeMs);

@@ -9,6 +9,7 @@ import {
   callFailure,
   callKind,
   callView,
+  loggedCall,
   newLeg,
   relayAccess,
 } from './session';
@@ -58,8 +59,21 @@ export const stayInCall = defineSocketRequest({
 export const peekAtCall = defineSocketRequest({
   name: 'call.peek',
   input: inCall,
-  output: z.object({ size: count, ringsMe: z.boolean(), myLegId: uuid.optional() }),
+  output: z.object({
+    size: count,
+    myLegId: uuid.optional(),
+    /** Only while the call rings me: whom I would meet, so that accepting need not wait to hear. */
+    invitation: admission.optional(),
+  }),
   rate: perMinute(240),
+});
+
+/** What goes on in my groups, for a device that came to one after its call had begun. */
+export const listGroupCalls = defineSocketRequest({
+  name: 'call.list',
+  input: nothing,
+  output: z.object({ calls: z.array(loggedCall) }),
+  rate: perMinute(120),
 });
 
 export const renewRelayAccess = defineSocketRequest({

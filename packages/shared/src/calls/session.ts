@@ -33,7 +33,11 @@ export const newLeg = z.object({ id: uuid, card: callCard });
 export type NewLeg = z.infer<typeof newLeg>;
 
 /** One device's stay in a call, under a random id. */
-const leg = newLeg.extend({ member: uuid });
+const leg = newLeg.extend({
+  member: uuid,
+  /** By the account that this view is for. */
+  blocked: z.boolean().optional(),
+});
 export type Leg = z.infer<typeof leg>;
 
 /** A call as those in it see it. Views can overtake each other, and the higher revision counts. */
@@ -45,6 +49,18 @@ export const callView = z.object({
   outcome: callOutcome.optional(),
 });
 export type CallView = z.infer<typeof callView>;
+
+/** A call as everyone in its chat knows it. */
+export const loggedCall = z.object({
+  id: uuid,
+  chat: callChat,
+  kind: callKind,
+  from: uuid,
+  startedAt: timestamp,
+  /** False in a group too large for everyone to join. */
+  rings: z.boolean(),
+  ending: z.object({ outcome: callOutcome, durationMs: count, missedBy: z.array(uuid) }).optional(),
+});
 
 export const relayAccess = z.object({
   servers: z.array(

@@ -14,6 +14,12 @@ export const callRows = [
   row('call.leave', users('ok'), ({ callId, legId }) => ({ callId, legId })),
   // The owner is still in it, although everyone has tried to hang up for her.
   row('call.peek', members('3', '0'), call, ({ size }: { size: number }) => String(size)),
+  row(
+    'call.list',
+    members('1', '0'),
+    () => ({}),
+    ({ calls }: { calls: unknown[] }) => String(calls.length),
+  ),
   row('call.place', members('ok'), ({ groupId }) => ({
     chat: { kind: 'group', id: groupId },
     kind: 'voice',

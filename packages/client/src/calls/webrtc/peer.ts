@@ -9,7 +9,11 @@ type Kind = (typeof KINDS)[number];
 export type Feeds = Partial<Record<Kind, Feed>>;
 
 function encodingFor(kind: Kind, { audioBitsPerSecond, video }: Budget, track?: Track): Encoding {
-  if (kind === 'audio') return { maxBitrate: audioBitsPerSecond };
+  if (kind === 'audio') {
+    return audioBitsPerSecond
+      ? { active: true, maxBitrate: audioBitsPerSecond }
+      : { active: false };
+  }
   if (!video || !track) return { active: false };
   const { width = 0, height = 0 } = track.getSettings();
   return {
