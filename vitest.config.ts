@@ -27,8 +27,9 @@ const CLUSTER_TESTS = 'test/deployment/{cluster,faults}/*.test.ts';
 
 export default defineConfig({
   test: {
-    // More would use up the 100 connections of a stock PostgreSQL.
-    maxWorkers: Math.min(availableParallelism(), 3),
+    // One more than there are cores, since tests wait out real timers for much of their time.
+    // More than three would use up the 100 connections of a stock PostgreSQL.
+    maxWorkers: Math.min(availableParallelism() + 1, 3),
     projects: [
       project('unit', ['{apps,packages}/*/src/**/*.test.ts']),
       project('system', ['test/system/**/*.test.ts']),

@@ -1,5 +1,5 @@
 import { build, createServer, mergeConfig, preview } from 'vite';
-import type { InlineConfig, PreviewServer, ViteDevServer } from 'vite';
+import type { InlineConfig, Plugin, PreviewServer, ViteDevServer } from 'vite';
 import { LOOPBACK, type Listener } from '../loopback';
 import { SetupError } from '../setup-error';
 import { bundlerConfig } from './bundler-config';
@@ -42,7 +42,24 @@ export async function buildSite(outDir: string) {
   await build(mergeConfig(bundlerConfig('production'), { build: { outDir, emptyOutDir: true } }));
 }
 
+/** Vite would gzip some 15 MB again for every phone, which costs more than the phone's start. */
+const uncompressed: Plugin = {
+  name: 'uncompressed',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use((request, _, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
+
 export async function serveBuild(outDir: string, options: SiteOptions): Promise<Listener> {
-  const built = { configFile: false, appType: 'mpa', logLevel: 'silent', build: { outDir } };
+  const built: InlineConfig = {
+    configFile: false,
+    appType: 'mpa',
+    logLevel: 'silent',
+    build: { outDir },
+    plugins: [uncompressed],
+  };
   return asListener(await preview(mergeConfig(built, servingConfig(options))));
 }

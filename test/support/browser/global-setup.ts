@@ -10,14 +10,16 @@ declare module 'vitest' {
   }
 }
 
-/** Builds the browser phone once, for every test file of the run. */
-export async function setup(project: TestProject) {
+/** Builds the browser phone once, for every project and test file of the run. */
+export async function setup({ vitest }: TestProject) {
+  const root = vitest.getRootProject();
+  if ('siteDirectory' in root.getProvidedContext()) return undefined;
   const directory = await mkdtemp(join(tmpdir(), 'waxwing-site-'));
   // Under Vitest's NODE_ENV, Vite would bundle React's slow development runtime.
   const { NODE_ENV } = process.env;
   if (NODE_ENV === 'test') process.env.NODE_ENV = 'production';
   await buildSite(directory);
   process.env.NODE_ENV = NODE_ENV;
-  project.provide('siteDirectory', directory);
+  root.provide('siteDirectory', directory);
   return () => rm(directory, { recursive: true });
 }
