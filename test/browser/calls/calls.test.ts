@@ -29,11 +29,11 @@ const toggle = ({ page }: BrowserPerson, name: string) => page.getByRole('switch
 const tile = ({ page }: BrowserPerson, name: string) =>
   page.getByRole('group', { name, exact: true });
 
-const denyCamera = (person: BrowserPerson, camera: boolean) =>
-  person.run(({ platform }, denied) => platform.permissions.denied.setState(denied), { camera });
+const deny = (person: BrowserPerson, parts: { camera?: boolean; microphone?: boolean }) =>
+  person.run(({ platform }, denied) => platform.permissions.denied.setState(denied), parts);
 
 test('acceptance 11: with the camera denied, video offers "Open settings" and places no call', async () => {
-  await denyCamera(ana, true);
+  await deny(ana, { camera: true });
   await button(ana, 'Video call').click();
   await button(ana, 'Open settings').waitFor();
   await ana.screenshot('call-permission');
@@ -41,7 +41,17 @@ test('acceptance 11: with the camera denied, video offers "Open settings" and pl
 
   expect(await phones.server.db.$count(callSessions)).toBe(0);
   expect(await button(ben, 'Accept').count()).toBe(0);
-  await denyCamera(ana, false);
+  await deny(ana, { camera: false });
+});
+
+test('with the microphone denied, a voice call offers "Open settings" and is not placed', async () => {
+  await deny(ana, { microphone: true });
+  await button(ana, 'Voice call').click();
+  await button(ana, 'Open settings').waitFor();
+  await choose(ana, 'Cancel');
+
+  expect(await phones.server.db.$count(callSessions)).toBe(0);
+  await deny(ana, { microphone: false });
 });
 
 test('two people see and hear each other, and go on chatting meanwhile', async () => {

@@ -29,6 +29,7 @@ export const videoLimitsOf = (phone: BrowserPhone) =>
 interface Report {
   id: string;
   type: string;
+  timestamp: number;
   kind?: string;
   framesDecoded?: number;
   totalAudioEnergy?: number;
@@ -49,6 +50,9 @@ function summarise({ reports, sdp }: { reports: Report[]; sdp: string }) {
     audioEnergy: find('inbound-rtp', 'audio')?.totalAudioEnergy ?? 0,
     /** Of the candidates that the other side sent. */
     offeredTypes: [...new Set(sdp.match(/(?<= typ )\w+/g))],
+    at: transport?.timestamp ?? 0,
+    videoBytesSent: find('outbound-rtp', 'video')?.bytesSent ?? 0,
+    audioBytesSent: find('outbound-rtp', 'audio')?.bytesSent ?? 0,
     bytesSent: transport?.bytesSent ?? 0,
     packetsSent: transport?.packetsSent ?? 0,
     relayProtocol: byId(byId(transport?.selectedCandidatePairId)?.localCandidateId)?.relayProtocol,

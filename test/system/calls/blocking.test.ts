@@ -26,12 +26,9 @@ const seenBy = (viewer: Talker, seat: string) =>
   callOf(viewer)?.others.find(({ member }) => member === seat);
 
 async function nothingPasses(blocker: Talker, blocked: Talker) {
-  await expect
-    .poll(() => blocker.media.peerTo(blocked.media))
-    .toMatchObject({ audible: false, budget: expect.toSatisfy((sent) => isEmpty(sent)) });
+  const peer = () => blocker.media.peerTo(blocked.media);
+  await expect.poll(() => [peer()?.audible, peer()?.budget]).toEqual([false, {}]);
 }
-
-const isEmpty = (budget: object) => Object.keys(budget).length === 0;
 
 describe.each([false, true])('in a group whose protection is %s', (protection) => {
   test('a blocked member does not ring the blocker, and cannot tell', async () => {

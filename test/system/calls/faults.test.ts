@@ -69,6 +69,21 @@ test("a call outlives its relay's credentials, and reconnects with new ones", as
   expect(second.name).toBe(first.name);
 });
 
+test('a phone keeps its place for as long as it says that it is there', async () => {
+  const [ana, ben] = await contacts('Ana', 'Ben');
+  await talk(ana, ben);
+  for (let round = 0; round < 2; round++) {
+    await server.skip(PLACE_KEPT_MS * 0.6);
+    for (const { tap, network } of [ana, ben]) {
+      tap.reset();
+      network.dropSockets();
+    }
+    for (const { tap } of [ana, ben]) await expect.poll(() => tap.heard).toContain('"legs"');
+  }
+  const live = await ana.messenger.calls.liveIn(ben.userId);
+  expect(live && (await ana.messenger.calls.sizeOf(live))).toBe(2);
+});
+
 test('the relay sees a new name for each person in each call', async () => {
   const [ana, ben] = await contacts('Ana', 'Ben');
   await talk(ana, ben);

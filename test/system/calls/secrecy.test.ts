@@ -7,9 +7,21 @@ import type { ServerFrame } from '@waxwing/shared/relay/frames';
 import { randomUUID } from 'node:crypto';
 import { CONNECT_TIMEOUT_MS } from '@waxwing/client/calls/phase';
 import { expect, test } from 'vitest';
-import { allAre, callOf, dial, endsAs, startCallTests, talk, type Talker } from './setup';
+import { makeGroup, seatOf } from '../../support/groups';
+import {
+  allAre,
+  bannerOf,
+  callOf,
+  dial,
+  endsAs,
+  meshed,
+  pickUp,
+  startCallTests,
+  talk,
+  type Talker,
+} from './setup';
 
-const { contacts } = await startCallTests();
+const { contacts, family } = await startCallTests();
 
 const noticesTo = ({ tap }: Talker, name: string) =>
   tap.frames.flatMap((frame) => (frame.type === 'notice' && frame.name === name ? frame : []));
@@ -58,6 +70,56 @@ test.each([
   ana.skewClock(CONNECT_TIMEOUT_MS);
   await endsAs('lost', ana);
   expect(mostLinks).toBe(links);
+});
+
+/** As a lying server would, lists one more leg first in every view that the phone is told of. */
+function slipIn({ tap }: Talker, leg: object) {
+  tap.alter = (frame) => {
+    if (frame.type !== 'notice' || frame.name !== 'call.changed') return frame;
+    const view = callView.parse(frame.data);
+    return { ...frame, data: { ...view, legs: [leg, ...view.legs] } };
+  };
+}
+
+async function legSignedBy({ identity }: Talker, conversationId: string, member: string) {
+  const legId = randomUUID();
+  const bearer = { conversationId, member, legId };
+  return {
+    id: legId,
+    member,
+    card: (await makeCard(primitives, identity.keys.signing, bearer)).card,
+  };
+}
+
+test('the server cannot bring a third account into a direct call', async () => {
+  const [ana, ben, cleo] = await contacts('Ana', 'Ben', 'Cleo');
+  const conversationId = conversationIdOf(ana.userId, { kind: 'direct', id: ben.userId });
+  slipIn(ana, await legSignedBy(cleo, conversationId, cleo.userId));
+  await talk(ana, ben);
+  expect(callOf(ana)?.others).toMatchObject([{ member: ben.userId }]);
+});
+
+test("the server cannot take a member's seat in a group's call", async () => {
+  const { ana, ben, cleo, id, call } = await family();
+  slipIn(ana, await legSignedBy(ben, id, await seatOf(cleo, id)));
+  await call(ana);
+  await pickUp(ben);
+  await allAre('connected', ana);
+  expect(callOf(ana)?.others).toMatchObject([{ member: await seatOf(ben, id) }]);
+});
+
+test('a seat whose keys its inviter still knows has no place in a call', async () => {
+  const [ana, ben, cleo] = await contacts('Ana', 'Ben', 'Cleo');
+  const id = await makeGroup(ana, [ben]);
+  cleo.tap.alter = (frame) => (frame.type === 'pong' ? frame : []);
+  await ana.messenger.groups.add(id, [cleo.userId]);
+  await ana.messenger.calls.start({ kind: 'group', id }, 'voice');
+  await pickUp(ben);
+  await meshed(ana, ben);
+
+  const { callId } = await bannerOf(ben, id);
+  const leg = await legSignedBy(cleo, id, randomUUID());
+  expect(await ask(cleo, 'call.join', { callId, leg })).toMatchObject({ code: 'MEMBER_NOT_READY' });
 });
 
 test('signals that the server plays again change nothing', async () => {

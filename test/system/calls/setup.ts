@@ -63,7 +63,7 @@ export async function bannerOf({ messenger: { calls } }: Person, groupId: string
   await expect.poll(() => calls.liveIn(groupId)).toBeDefined();
   const live = await calls.liveIn(groupId);
   invariant(live, 'The call is over.');
-  return { join: () => calls.join(live), size: () => calls.sizeOf(live) };
+  return { callId: live.id, join: () => calls.join(live), size: () => calls.sizeOf(live) };
 }
 
 /** The phone knows of the group's call, has asked the server about it, and does not ring. */

@@ -15,7 +15,7 @@ import {
   PART_BYTES,
   QUOTA_PARTS,
 } from '@waxwing/shared/media/limits';
-import { DAY_MS } from '@waxwing/shared/time';
+import { DAY_MS, HOUR_MS } from '@waxwing/shared/time';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { messagesIn, settled } from '../../support/groups';
@@ -84,6 +84,36 @@ test('deleting a message in mid-upload takes it off the server and lets the next
   expect(await messagesIn(ben, ana.userId)).toHaveLength(1);
   await expect.poll(() => isOnServer(id)).toBe(false);
   expect(await ana.files.paths()).toEqual([]);
+});
+
+test('a part that arrives after its message was deleted is not kept', async () => {
+  const { ana, ben, link } = await pairWithLink();
+  await settled(ana, ben.userId, await ben.messenger.messages.sendText(chatWith(ana), 'first'));
+  const release = link.hold();
+  const id = await ben.messenger.media.sendImage(chatWith(ana), image());
+  const opening = codeOf(ana.messenger.media.open(await settled(ana, ben.userId, id)));
+  await expect.poll(() => partsIn(link.passed)).toHaveLength(1);
+
+  await ana.messenger.messages.deleteForMe(chatWith(ben), id);
+  release();
+
+  expect(await opening).toBe('ATTACHMENT_GONE');
+  expect(await ana.files.paths()).toEqual([]);
+});
+
+test('an upload resumes within two hours and then starts again, and a part stands once', async () => {
+  const [ana, ben] = await people.contacts('Ana', 'Ben');
+  const upload = { id: randomUUID(), conversationId: ben.userId, partCount: 2 };
+  const first = { id: upload.id, position: 0 };
+  await ana.api.call(beginUpload, upload);
+  await ana.api.call(uploadPart, { ...first, bytes: Uint8Array.of(9, 1, 9).subarray(1, 2) });
+  await ana.api.call(uploadPart, { ...first, bytes: Uint8Array.of(2) });
+  expect([...(await ben.api.call(downloadPart, first))]).toEqual([1]);
+
+  await server.skip(HOUR_MS);
+  expect(await ana.api.call(beginUpload, upload)).toEqual({ held: [0] });
+  await server.skip(2 * HOUR_MS);
+  expect(await ana.api.call(beginUpload, upload)).toEqual({ held: [] });
 });
 
 test('past the quota an image fails with the cause, texts still go, and a retry later works', async () => {

@@ -7,6 +7,7 @@ export async function startLink(serverUrl: string) {
   const passed: string[] = [];
   const dropped: string[] = [];
   let cut: RegExp | undefined;
+  let held = Promise.resolve();
 
   const { url, close } = await serveOnLoopback(
     createServer((incoming, outgoing) => {
@@ -18,9 +19,11 @@ export async function startLink(serverUrl: string) {
         return;
       }
       passed.push(line);
-      const onward = request(serverUrl + path, { method, headers }, (answer) =>
-        answer.pipe(outgoing.writeHead(answer.statusCode ?? 502, answer.headers)),
-      );
+      const onward = request(serverUrl + path, { method, headers }, (answer) => {
+        void held.then(() =>
+          answer.pipe(outgoing.writeHead(answer.statusCode ?? 502, answer.headers)),
+        );
+      });
       incoming.pipe(onward.on('error', () => outgoing.destroy()));
     }),
   );
@@ -34,6 +37,12 @@ export async function startLink(serverUrl: string) {
     dropped,
     cut: (requests: RegExp) => (cut = requests),
     mend: () => (cut = undefined),
+    /** Keeps the server's answers back until the result is called. */
+    hold() {
+      let release: () => void;
+      held = new Promise((resolve) => (release = resolve));
+      return () => release();
+    },
     close,
   };
 }

@@ -5,14 +5,14 @@ import { loadPhoneLibrary } from './phone-library';
 
 type Listener = (event: unknown) => void;
 
-function newEmitter() {
-  const events = new EventEmitter();
-  return {
-    emit: (name: string, event: unknown) => events.emit(name, event),
-    addListener(name: string, listener: Listener) {
-      events.on(name, listener);
-      return { remove: () => events.off(name, listener) };
-    },
+class Emitter {
+  private readonly events = new EventEmitter();
+
+  emit = (name: string, event: unknown) => this.events.emit(name, event);
+
+  addListener = (name: string, listener: Listener) => {
+    this.events.on(name, listener);
+    return { remove: () => this.events.off(name, listener) };
   };
 }
 
@@ -57,7 +57,7 @@ function captureMethods(live: Map<string, boolean>, streams: Map<string, string>
 }
 
 export function fakeWebRtc() {
-  const events = newEmitter();
+  const events = new Emitter();
   /** By id, whether each track is enabled. */
   const tracks = new Map<string, boolean>();
   /** By id, the track that each stream holds. */
@@ -101,17 +101,13 @@ export function fakeWebRtc() {
     'react-native': {
       NativeModules: { WebRTCModule },
       NativeEventEmitter: class {
-        addListener = events.addListener.bind(events);
+        addListener = events.addListener;
       },
       Platform: { OS: 'ios' },
       requireNativeComponent: (name: string) => name,
     },
-    'react-native/Libraries/vendor/emitter/EventEmitter': class {
-      constructor() {
-        Object.assign(this, newEmitter());
-      }
-    },
-    debug: Object.assign(() => Object.assign(() => undefined), { enable: () => undefined }),
+    'react-native/Libraries/vendor/emitter/EventEmitter': Emitter,
+    debug: Object.assign(() => () => undefined, { enable: () => undefined }),
   });
   return { library, events, tracks, streams, senders, connection };
 }

@@ -4,6 +4,7 @@ import { HOUR_MS } from '@waxwing/shared/time';
 import { GIFT_ITEMS } from '@waxwing/shared/wallet/gift-items';
 import { expect, test } from 'vitest';
 import { allSee, makeGroup, post, textsIn } from '../../support/groups';
+import { befriend } from '../../support/people';
 import { giveCoins } from '../../support/wallet';
 import { chatWith, isAsleep, say, startPushTests } from './setup';
 
@@ -105,6 +106,18 @@ test('an open app and a muted chat notify of nothing, while a contact request do
   ben.phone.system.setLocked(false);
   await ben.messenger.contacts.accept(cleo.userId);
   await ben.phone.shows();
+});
+
+test('news from two chats that a phone fetches together makes one sound', async () => {
+  const [[ana, ben], cleo] = await Promise.all([pair(), signUp('Cleo')]);
+  await befriend(cleo, ben);
+  await lock(ben);
+  ben.phone.isWakeable = false;
+  await Promise.all([say(ana, ben, 'One'), say(cleo, ben, 'Two')]);
+  ben.phone.push.fire({ type: 'alert' });
+  await expect
+    .poll(() => ben.phone.system.now.notes)
+    .toMatchObject([{ silent: true }, { silent: false }]);
 });
 
 test('a gift takes the place of the placeholder that iOS has sounded for', async () => {

@@ -6,7 +6,7 @@ import { makeGroup } from '../../support/groups';
 import { befriend } from '../../support/people';
 import { ScriptedMedia } from '../../support/scripted-media';
 import { allAre, callOf, dial, endsAs, TURN_SECRET } from '../calls/setup';
-import { isAsleep, startPushTests } from './setup';
+import { chatWith, isAsleep, startPushTests } from './setup';
 
 const { server, signUp, pair, lock } = await startPushTests({
   TURN_URLS: 'turn:relay.invalid:3478',
@@ -92,6 +92,28 @@ test('Accept needs the microphone, does without the camera, and obeys no other c
   press('accept');
   await allAre('connected', ana, ben);
   await displays(ben, { stage: 'ongoing', video: false });
+});
+
+test('a contact rings through a muted chat, and unnamed if previews are off', async () => {
+  const [ana, ben] = await pair(withMedia);
+  const until = server.clock() + HOUR_MS;
+  await ben.messenger.conversations.mute(chatWith(ana), until);
+  await ben.messenger.news.setPreview('nothing');
+  await expect.poll(server.dump).toContain(String(until));
+  await lock(ben);
+  await dial(ana, ben);
+  await displays(ben, { stage: 'ringing', title: 'Waxwing' });
+});
+
+test("a group's call wakes nobody who has blocked the caller", async () => {
+  const [[ana, ben], cleo] = await Promise.all([pair(withMedia), signUp('Cleo', withMedia())]);
+  await befriend(ana, cleo);
+  const group = groupChat(await makeGroup(ana, [ben, cleo]));
+  await cleo.messenger.contacts.block(ana.userId);
+  await Promise.all([lock(ben), lock(cleo)]);
+  await ana.messenger.calls.start(group, 'voice');
+  await displays(ben, { stage: 'ringing' });
+  expect(cleo.phone.pushes).toEqual([]);
 });
 
 test('a group rings each member who has not muted it', async () => {

@@ -1,5 +1,6 @@
 import { pushTokens } from '@waxwing/api/db/schema/push';
 import { envelopes } from '@waxwing/api/db/schema/relay';
+import { suspensions } from '@waxwing/api/db/schema/support';
 import { groupChat } from '@waxwing/client/groups/shelves';
 import { registerPush } from '@waxwing/shared/push/endpoints';
 import { HOUR_MS, MINUTE_MS } from '@waxwing/shared/time';
@@ -91,6 +92,15 @@ test('a muted chat wakes nobody, not even once the mute has run out', async () =
   await say(ana, ben, 'Heard');
   await sweep();
   await expect.poll(() => alertsTo(ben)).toHaveLength(1);
+});
+
+test('a suspended account is not woken, since it could fetch nothing', async () => {
+  const [ana, ben] = await pair();
+  await lock(ben);
+  await server.db.insert(suspensions).values({ userId: ben.userId, since: server.clock() });
+  await say(ana, ben, 'Still there?');
+  await sweep();
+  expect(ben.phone.pushes).toEqual([]);
 });
 
 test('a mute made on my tablet reaches my sleeping phone', async () => {

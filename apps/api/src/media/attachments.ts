@@ -1,8 +1,9 @@
 import { Refusal } from '@waxwing/shared/errors';
 import { QUOTA_PARTS } from '@waxwing/shared/media/limits';
 import { HOUR_MS } from '@waxwing/shared/time';
-import { and, eq, lt, sum } from 'drizzle-orm';
+import { and, eq, lt, sql, sum } from 'drizzle-orm';
 import type { Caller, Context } from '../context';
+import type { Database } from '../db/connection';
 import { attachmentParts, attachments } from '../db/schema/media';
 import type { Transaction } from '../db/transaction';
 import { lockUser } from '../users/queries';
@@ -25,8 +26,8 @@ const isOwn = ({ userId }: Caller, id: string) =>
   and(eq(attachments.id, id), eq(attachments.ownerId, userId));
 
 /** Also keeps the attachment from being deleted until the transaction ends. */
-async function requireOwn(tx: Transaction, caller: Caller, id: string) {
-  const [attachment] = await tx
+async function requireOwn(db: Database, caller: Caller, id: string) {
+  const [attachment] = await db
     .select()
     .from(attachments)
     .where(isOwn(caller, id))
@@ -62,21 +63,23 @@ export const openUpload = ({ transact, clock }: Context, caller: Caller, upload:
     return { held: parts.map(({ position }) => position) };
   });
 
-export const savePart = (
-  { transact }: Context,
+/** One statement, since a large file has a hundred parts. */
+export async function savePart(
+  { db }: Context,
   caller: Caller,
   { id, position, bytes }: PartName & { bytes: Uint8Array },
-) =>
-  transact(async (tx) => {
-    const { partCount } = await requireOwn(tx, caller, id);
-    if (position >= partCount) {
-      throw new Refusal('BAD_REQUEST', { message: `The attachment has ${partCount} parts.` });
-    }
-    await tx
-      .insert(attachmentParts)
-      .values({ attachmentId: id, position, bytes })
-      .onConflictDoNothing();
-  });
+) {
+  const { rowCount } = await db.execute(sql`
+    INSERT INTO attachment_parts (attachment_id, position, bytes)
+    SELECT id, ${position}::integer, ${bytes}::bytea FROM attachments
+    WHERE id = ${id} AND owner_id = ${caller.userId} AND part_count > ${position} FOR KEY SHARE
+    ON CONFLICT DO NOTHING`);
+  if (rowCount) return;
+  const { partCount } = await requireOwn(db, caller, id);
+  if (position >= partCount) {
+    throw new Refusal('BAD_REQUEST', { message: `The attachment has ${partCount} parts.` });
+  }
+}
 
 /** Knowing the random id is the right to read it. No answer says whose it is. */
 export async function readPart({ db }: Context, { id, position }: PartName) {

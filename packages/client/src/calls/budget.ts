@@ -12,7 +12,7 @@ export function budgetFor(callSize: number): Required<Budget> {
   if (callSize === 3) return budget(32, 550, 360, 24);
   if (callSize === 4) return budget(32, 350, 360, 20);
   if (callSize <= 6) return budget(24, 200, 270, 15);
-  return budget(24, 110, 180, 15);
+  return budget(24, 100, 180, 15);
 }
 
 /**

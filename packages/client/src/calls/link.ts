@@ -18,7 +18,8 @@ export class Link {
   blocked: boolean | undefined;
   loudness = 0;
   uplink: Uplink = { state: 'fine' };
-  private isOpening = true;
+  /** Since the connection was last made. The first may come at once, so the second ends its opening. */
+  private readings = 0;
   private mine: Sending | undefined;
   private theirs: Sending = { microphone: true, camera: false };
 
@@ -31,7 +32,7 @@ export class Link {
     this.dialler = new Dialler(host, line, offers);
   }
 
-  /** A mute is applied where the media arrives, so it holds against an app that ignores it. */
+  /** A mute or a block is applied where the media arrives, so it holds against an app that ignores it. */
   private get isShutOut() {
     return this.blocked === true || this.host.now() < this.mutedUntil;
   }
@@ -56,7 +57,7 @@ export class Link {
       camera: camera !== undefined && !this.blocked && this.uplink.state !== 'paused',
     };
     const { audioBitsPerSecond, video } = budgetFor(callSize);
-    if (this.isOpening) video.shortSidePixels = OPENING_SHORT_SIDE_PIXELS;
+    if (this.readings < 2) video.shortSidePixels = OPENING_SHORT_SIDE_PIXELS;
     const budget = {
       ...(mine.microphone && { audioBitsPerSecond }),
       ...(mine.camera && { video }),
@@ -74,7 +75,7 @@ export class Link {
     const { peer, connected } = this.dialler;
     const reading = connected ? await peer?.measure() : undefined;
     const estimate = this.mine?.camera ? reading?.uplinkBitsPerSecond : undefined;
-    this.isOpening = !reading;
+    this.readings = reading ? this.readings + 1 : 0;
     this.loudness = this.participant.microphone ? (reading?.loudness ?? 0) : 0;
     this.uplink = judgeUplink(this.uplink, this.host.now(), estimate);
   }

@@ -51,7 +51,9 @@ export class Place {
 
   /** A notice may overtake the answer that admits me. Steps keep their order. */
   onceIn(step: (latest: CallView) => unknown) {
-    const take = async () => void (await (this.view && step(this.view)));
+    const take = async () => {
+      if (this.view) await step(this.view);
+    };
     const taking = this.view ? take() : this.admitted.then(take);
     this.context.inBackground(taking);
     return taking;

@@ -13,7 +13,8 @@ export const BINARY_BODIES: Record<'input' | 'output', AxiosRequestConfig> = {
     timeout,
     transformRequest({ bytes }: { bytes: Uint8Array }, headers) {
       headers.setContentType(BINARY_CONTENT_TYPE);
-      return new Uint8Array(bytes).buffer;
+      // axios sends a view's whole buffer.
+      return (bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes)).buffer;
     },
   },
   output: {

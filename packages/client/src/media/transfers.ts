@@ -2,7 +2,7 @@ import { digestOf } from '@waxwing/crypto/media/attachment';
 import { toBase64 } from '@waxwing/shared/bytes';
 import { Refusal } from '@waxwing/shared/errors';
 import { beginUpload, downloadPart, uploadPart } from '@waxwing/shared/media/endpoints';
-import { chunk, isNotNil, omit, range } from 'es-toolkit';
+import { isNotNil, omit, range } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { Core } from '../core';
 import type { Attachment } from './content';
@@ -11,6 +11,23 @@ import type { Vault } from './vault';
 
 /** More hide a link's latency; fewer bound what one phone makes the server hold. */
 const PARTS_IN_FLIGHT = 4;
+
+type Move = (position: number) => Promise<void>;
+
+/** Starts the next part as soon as any has ended, and no more once one has failed. */
+async function inLanes(partCount: number, move: Move) {
+  let next = 0;
+  const lanes = range(PARTS_IN_FLIGHT).map(async () => {
+    try {
+      while (next < partCount) await move(next++);
+    } finally {
+      next = partCount;
+    }
+  });
+  // None may still be running when a failure lets the transfer start again.
+  await Promise.allSettled(lanes);
+  await Promise.all(lanes);
+}
 
 /** Moves sealed parts between the vault and the server. Either way, it moves only those missing. */
 export class Transfers {
@@ -52,14 +69,17 @@ export class Transfers {
     const kept = await Promise.all(
       range(partCount).map((position) => this.vault.read(message, position)),
     );
-    const complete = () =>
-      this.eachPart(
-        message.id,
-        partCount,
-        async (position) => kept[position] ?? this.fetch(message, position),
-      );
-    const parts = kept.every(isNotNil) ? kept : await this.tracked(message.id, complete);
-    const hashes = await Promise.all(parts.map((part) => primitives.sha256(part)));
+    const parts: Uint8Array[] = [];
+    const hashes: Uint8Array[] = [];
+    // Each is hashed while the next ones are on their way.
+    const take = async (position: number) => {
+      const part = kept[position] ?? (await this.fetch(message, position));
+      parts[position] = part;
+      hashes[position] = await primitives.sha256(part);
+    };
+    if (kept.every(isNotNil)) await inLanes(partCount, take);
+    else await this.tracked(message.id, () => this.eachPart(message.id, partCount, take));
+
     if (toBase64(await digestOf(primitives, hashes)) === digest) return parts;
     await this.vault.discard(message);
     throw new Refusal('ATTACHMENT_DAMAGED');
@@ -71,24 +91,12 @@ export class Transfers {
     return part;
   }
 
-  private async eachPart<Result>(
-    id: string,
-    partCount: number,
-    move: (position: number) => Promise<Result>,
-  ) {
-    const results: Result[] = [];
+  private eachPart(id: string, partCount: number, move: Move) {
     let moved = 0;
-    const moveAndTell = async (position: number) => {
-      results[position] = await move(position);
+    return inLanes(partCount, async (position) => {
+      await move(position);
       this.progress.setState({ [id]: ++moved / partCount });
-    };
-    for (const positions of chunk(range(partCount), PARTS_IN_FLIGHT)) {
-      const moves = positions.map(moveAndTell);
-      // None may still be running when a failure lets the transfer start again.
-      await Promise.allSettled(moves);
-      await Promise.all(moves);
-    }
-    return results;
+    });
   }
 
   private tracked<Result>(id: string, transfer: () => Promise<Result>) {
