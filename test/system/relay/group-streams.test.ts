@@ -1,5 +1,5 @@
 import { envelopes } from '@waxwing/api/db/schema/relay';
-import { defineEvent } from '@waxwing/shared/contracts';
+import { defineEvent, defineNotice } from '@waxwing/shared/contracts';
 import { DAY_MS } from '@waxwing/shared/time';
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
@@ -70,6 +70,20 @@ test('a device that follows again while away gets each span that it followed, an
   const heard = await socket.collect('event', 4);
   expect(words(heard)).toEqual(['first', 'out', 'out again', 'out for good']);
   expect(socket.all('ready')).toMatchObject([{ backlog: [{ stream: stream.id, seq: 5 }] }]);
+});
+
+test('a notice does not reach a device that has had its last row', async () => {
+  const [leaver, stayer] = await pair();
+  const stream = await streamFor([leaver, stayer]);
+  const [left, stayed] = [await connect(leaver), await connect(stayer)];
+  await stream.say('out', { lastFor: [leaver.deviceId] });
+  await left.collect('event');
+
+  relay.notify([stream.id], defineNotice('typing', z.null()), null);
+  await stayed.collect('notice');
+  left.send({ type: 'ping' });
+  await left.collect('pong');
+  expect(left.all('notice')).toEqual([]);
 });
 
 test('after seven days a gap stands for what expired, and a lasting row still waits', async () => {

@@ -120,12 +120,22 @@ test('what a reader does not read waits in the database, and not in memory', asy
   expect(reader.all('envelope').length).toBeLessThan(sent.length / 2);
 });
 
-test('a socket whose session has ended is closed, even if word of it was lost', async () => {
+async function connectWithHeartbeatInHand(account) {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   const other = await startTestServer({ settings: { DATABASE_URL: settings.DATABASE_URL } });
   onTestFinished(() => other.close().finally(() => vi.useRealTimers()));
+  return openRawSocket(other, account.token);
+}
+
+test('a socket that answers no ping is closed', async () => {
+  const socket = await connectWithHeartbeatInHand((await pair())[0]);
+  vi.advanceTimersByTime(2 * MINUTE_MS);
+  expect(await socket.closed).toBe(1006);
+});
+
+test('a socket whose session has ended is closed, even if word of it was lost', async () => {
   const [ana] = await pair();
-  const socket = await openRawSocket(other, ana.token);
+  const socket = await connectWithHeartbeatInHand(ana);
 
   await server.db.delete(sessions).where(eq(sessions.userId, ana.userId));
   vi.advanceTimersByTime(MINUTE_MS);
