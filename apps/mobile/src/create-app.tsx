@@ -15,7 +15,7 @@ import { notificationWording } from './i18n/notification-wording';
 import { CallNavigator } from './navigation/CallNavigator';
 import { Navigator } from './navigation/Navigator';
 import type { Platform } from './platform';
-import { createQueryClient, rereadOnWrite } from './queries/query-client';
+import { createQueryClient, rereadOnWrite, retryOnReconnect } from './queries/query-client';
 import { Shell } from './Shell';
 import { openInApp } from './store/opened-link';
 import { openNotification } from './store/opened-topic';
@@ -71,13 +71,15 @@ function followLanguage({ locales, lifecycle }: Platform, preferences: Services[
 
 /** Ties what the screens hold to one session, so that none of it reaches the next. */
 function followSessions(client: Client, queryClient: QueryClient) {
-  let stopRereading: (() => void) | undefined;
+  let stops: (() => void)[] = [];
   client.state.subscribe((state, before) => {
     const messenger = messengerOf(state);
     if (messenger === messengerOf(before)) return;
-    stopRereading?.();
+    for (const stop of stops) stop();
     queryClient.removeQueries();
     closePrompt();
-    stopRereading = messenger && rereadOnWrite(queryClient, messenger);
+    stops = messenger
+      ? [rereadOnWrite(queryClient, messenger), retryOnReconnect(queryClient, messenger)]
+      : [];
   });
 }

@@ -37,12 +37,20 @@ async function generate(curve: Curve): Promise<KeyPair> {
   return keys;
 }
 
+/** The local database opens every record with one key. */
+const importedAes = new WeakMap<Uint8Array, Promise<CryptoKey>>();
+
+function importAes(key: Uint8Array) {
+  const aesKey = importedAes.get(key) ?? importRaw(key, 'AES-GCM', 'encrypt', 'decrypt');
+  importedAes.set(key, aesKey);
+  return aesKey;
+}
+
 const gcm =
   (direction: 'encrypt' | 'decrypt') =>
   async ({ key, nonce, associatedData }: AeadInput, data: Uint8Array) => {
     const algorithm = { name: 'AES-GCM', iv: view(nonce), additionalData: view(associatedData) };
-    const aesKey = await importRaw(key, 'AES-GCM', direction);
-    return bytes(subtle[direction](algorithm, aesKey, view(data)));
+    return bytes(subtle[direction](algorithm, await importAes(key), view(data)));
   };
 
 export const webPrimitives: Primitives = {

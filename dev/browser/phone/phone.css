@@ -27,6 +27,15 @@ textarea {
   field-sizing: content;
 }
 
+/* A chat is an inverted list, newest first. An iPhone reads it as it is drawn, and so does this. */
+[role='region'] > div {
+  reading-flow: source-order;
+}
+
+[role='region'] > div > div {
+  reading-order: calc(-1 * sibling-index());
+}
+
 .notice {
   margin: auto;
   padding: 32px;

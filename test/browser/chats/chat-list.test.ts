@@ -57,9 +57,15 @@ test('a muted chat shows its icon and leaves the count on the tab', async () => 
   await expect.poll(() => mark('Cleo', 'Muted').count()).toBe(0);
 });
 
-test('a chat with a former contact keeps its name, and says why I cannot write', async () => {
+test('a chat with a former contact keeps its name, says why I cannot write, and offers the way back', async () => {
   await ben.run(({ signedIn }, id) => signedIn().messenger.contacts.remove(id), ana.userId);
   await openChat(ana, 'Ben');
   await words(ana, 'You can write once you are contacts.').waitFor();
   expect(await field(ana, 'Message').count()).toBe(0);
+  await reviewScreen(ana, 'conversation-former-contact');
+
+  await button(ana, 'Send request').click();
+  await button(ana, 'Withdraw request').waitFor();
+  await ben.run(({ signedIn }, id) => signedIn().messenger.contacts.accept(id), ana.userId);
+  await field(ana, 'Message').waitFor();
 });

@@ -12,6 +12,25 @@ export const enlargeText = (page: Page, scale: number) =>
     });
   }, scale);
 
+/** Controls that come before the one above them. A chat's inverted list has a test of its own. */
+export const orderFaults = (page: Page) =>
+  page.evaluate(() => {
+    const stops = [...document.querySelectorAll('button, input, textarea, [role][tabindex="0"]')]
+      .filter(
+        (stop) => !stop.closest('[role=region]') && getComputedStyle(stop).position !== 'absolute',
+      )
+      .map((stop) => ({ stop, box: stop.getBoundingClientRect() }))
+      .filter(({ stop, box }) =>
+        stop.contains(document.elementFromPoint(box.x + box.width / 2, box.y + box.height / 2)),
+      );
+    return stops.flatMap(({ stop, box }, index) => {
+      const before = stops[index - 1]?.box;
+      const isAbove =
+        before && box.bottom <= before.top && box.left < before.right && before.left < box.right;
+      return isAbove ? `out of order: ${stop.ariaLabel ?? stop.textContent}` : [];
+    });
+  });
+
 /** What axe does not look for: untranslated words, words off the edge, and small controls. */
 export const layoutFaults = (page: Page) =>
   page.evaluate(() => {

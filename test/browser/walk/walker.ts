@@ -5,7 +5,7 @@ import { isApiTraffic } from '../../support/browser/page-errors';
 import type { BrowserPhone } from '../../support/browser/phone';
 import { reviewScreen } from '../access';
 import { button, choose, field } from '../gestures';
-import { layoutFaults } from './layout';
+import { layoutFaults, orderFaults } from './layout';
 
 const ROLES = ['button', 'tab', 'switch', 'radio', 'checkbox'] as const;
 
@@ -44,7 +44,8 @@ export function createWalker(phone: BrowserPhone, locale: string) {
     walked.push(screen);
     const name = `${locale.slice(0, 2)}-${String(walked.length).padStart(2, '0')}-${screen}`;
     await reviewScreen(phone, name);
-    expect.soft(await layoutFaults(page), `faults on ${name}`).toEqual([]);
+    const faults = [...(await layoutFaults(page)), ...(await orderFaults(page))];
+    expect.soft(faults, `faults on ${name}`).toEqual([]);
   }
 
   const back = () => button(phone, t('common.back')).click();

@@ -2,14 +2,21 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../theme/theme';
 import { space } from '../theme/tokens';
+import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import type { IconName } from './icon-paths';
 import { Text } from './Text';
 
-type CalloutProps = PropsWithChildren<{ icon: IconName; title: string; message: string }>;
+interface CalloutProps extends PropsWithChildren {
+  icon: IconName;
+  title: string;
+  message: string;
+  dismissal?: Pick<ButtonProps, 'label' | 'onPress'>;
+  remedy?: Pick<ButtonProps, 'label' | 'onPress'>;
+}
 
 /** A band across the screen, for something that needs attention. */
-export function Callout({ icon, title, message, children }: CalloutProps) {
+export function Callout({ icon, title, message, dismissal, remedy, children }: CalloutProps) {
   const styles = useStyles();
   return (
     <View style={styles.band}>
@@ -23,6 +30,12 @@ export function Callout({ icon, title, message, children }: CalloutProps) {
         </View>
       </View>
       {children}
+      {(dismissal ?? remedy) && (
+        <View style={styles.buttons}>
+          {dismissal && <Button compact variant="quiet" {...dismissal} />}
+          {remedy && <Button compact variant="secondary" {...remedy} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -31,4 +44,5 @@ const useStyles = themedStyles((theme) => ({
   band: { gap: space.m, padding: space.l, backgroundColor: theme.surface },
   line: { flexDirection: 'row', gap: space.m },
   words: { flex: 1, gap: 2 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.s },
 }));

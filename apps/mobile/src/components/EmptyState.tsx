@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icon-paths';
 import { Text } from './Text';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   /** Without one, the waxwing shows. */
   icon?: IconName;
   title: string;

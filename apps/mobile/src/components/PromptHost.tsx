@@ -28,13 +28,15 @@ export function PromptHost() {
       title={prompt?.title ?? ''}
       onClose={cancel}
       onHidden={finishPrompt}
+      footer={
+        <View style={styles.cancel}>
+          <Button variant="quiet" label={t('common.cancel')} onPress={cancel} />
+        </View>
+      }
     >
       {prompt?.kind === 'menu' && isSignedIn && prompt.content}
       {prompt?.kind === 'menu' && <MenuChoices {...prompt} />}
       {prompt?.kind === 'confirmation' && <Question {...prompt} />}
-      <View style={styles.cancel}>
-        <Button variant="quiet" label={t('common.cancel')} onPress={cancel} />
-      </View>
     </Sheet>
   );
 }

@@ -8,6 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsTab } from '../hooks/use-is-tab';
+import { useOverflow } from '../hooks/use-overflow';
 import { CallBar } from '../screens/calls/CallBar';
 import { ThemeContext, useTheme } from '../theme/theme';
 import { size, space, themes } from '../theme/tokens';
@@ -66,18 +67,15 @@ function ScrollingBody({ children, padded, footer }: BodyProps) {
   const { canvas, hairline } = useTheme();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
-  const [frameHeight, setFrameHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
-  // A line tells that the content goes on under the footer.
-  const borderColor = contentHeight > Math.ceil(frameHeight) ? hairline : canvas;
+  const { overflows, scrollProps } = useOverflow();
+  const borderColor = overflows ? hairline : canvas;
   return (
     <View style={[styles.fill, { paddingBottom: bottomInset }]}>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + space.xxxl}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        {...scrollProps}
         contentContainerStyle={[styles.grow, padded && styles.padded]}
       >
         {children}

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOverflow } from '../hooks/use-overflow';
 import { ThemeContext, useTheme } from '../theme/theme';
 import { motionMs, size, space, themes } from '../theme/tokens';
 import { Text } from './Text';
@@ -35,6 +36,7 @@ export function Sheet({ visible, title, header, children, footer, onClose, onHid
   const theme = useTheme().isDark ? DARK_SHEET : themes.light;
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
+  const { overflows, scrollProps } = useOverflow();
   const still = useReducedMotion();
   const inMs = still ? INSTANT_MS : motionMs.calm;
   const outMs = still ? INSTANT_MS : motionMs.quick;
@@ -66,10 +68,20 @@ export function Sheet({ visible, title, header, children, footer, onClose, onHid
               {title}
             </Text>
           )}
-          <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            {...scrollProps}
+          >
             {children}
           </ScrollView>
-          {footer}
+          {footer ? (
+            <View
+              style={[styles.footer, { borderColor: overflows ? theme.hairline : theme.canvas }]}
+            >
+              {footer}
+            </View>
+          ) : null}
         </ThemeContext>
         <View style={{ height: insets.bottom }} />
       </KeyboardAvoidingView>
@@ -80,5 +92,6 @@ export function Sheet({ visible, title, header, children, footer, onClose, onHid
 const styles = StyleSheet.create({
   modal: { margin: 0, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1 },
+  footer: { borderTopWidth: size.hairline },
   title: { marginHorizontal: space.l, marginTop: space.xl, marginBottom: space.s },
 });

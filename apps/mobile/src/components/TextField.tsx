@@ -35,6 +35,6 @@ export function TextField({ label, hint, error, action, style, ...rest }: TextFi
 
 const styles = StyleSheet.create({
   field: { gap: space.s },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  line: { flexDirection: 'row', gap: space.s },
   input: { flex: 1, minWidth: 0 },
 });

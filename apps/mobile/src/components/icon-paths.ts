@@ -34,18 +34,16 @@ export const ICON_PATHS = {
   flipCamera: `M4 10a8.2 8.2 0 0 1 15-2.5M19.5 3.5v4h-4M20 14a8.2 8.2 0 0 1-15 2.5M4.5 20.5v-4h4${circle(12, 12, 2.5)}`,
   forward: 'M9 5l7 7-7 7',
   gift: 'M3.5 8h17v4h-17zM5 12v8.5h14V12M12 8v12.5M12 8L9 3.5 6.5 5.5 9 8M12 8l3-4.5 2.5 2L15 8',
-  globe: `${RING}M3.5 12h17M12 3.5c-5 5-5 12 0 17 5-5 5-12 0-17`,
   hangUp: 'M2.5 12.5c5-5 14-5 19 0L19.5 16l-4-1.5V12a12 12 0 0 0-7 0v2.5l-4 1.5z',
   image: `M3.5 4.5h17v15h-17zM3.5 16.5L9 11l5 5 2.5-2.5 4 4${circle(15.5, 9, 1.2)}`,
-  info: `${RING}M12 11.5v5${dot(12, 8)}`,
   key: `${circle(8, 15.5, 4.2)}M11 12.5L19.5 4M16.5 7l3 3`,
-  leave: 'M10 4H4.5v16H10M9.5 12h11M16 7.5l4.5 4.5-4.5 4.5',
   link: 'M9.5 14.5l5-5M11 7l2-2a4.2 4.2 0 0 1 6 6l-2 2M13 17l-2 2a4.2 4.2 0 0 1-6-6l2-2',
   lock: 'M5 10.5h14v10H5zM8 10.5v-3a4 4 0 0 1 8 0v3M12 14.5v2',
   mask: 'M2.5 8h19v4a4.5 4.5 0 0 1-8 2.8L12 13.5l-1.5 1.3a4.5 4.5 0 0 1-8-2.8zM6 11.5l2.5.5M18 11.5l-2.5.5',
   microphone: MICROPHONE,
   microphoneOff: MICROPHONE + STRIKE,
   more: dot(12, 5.5) + dot(12, 12) + dot(12, 18.5),
+  offline: `M3 9a13 13 0 0 1 18 0M6.3 12.5a8.3 8.3 0 0 1 11.4 0M9.5 16a3.7 3.7 0 0 1 5 0${dot(12, 19.3)}${STRIKE}`,
   outward: 'M6 18L18 6M8.5 6H18v9.5',
   pause: 'M8.5 5v14M15.5 5v14',
   people: `${SHOULDERS}M15.5 5a3.2 3.2 0 0 1 0 6M18.5 14.4a5 5 0 0 1 3 4.6v1`,
@@ -61,12 +59,8 @@ export const ICON_PATHS = {
   retry: 'M19.5 13a7.5 7.5 0 1 1-2.2-6.3L20 9.5M20 4.5v5h-5',
   search: `${circle(10.5, 10.5, 6.5)}M15.5 15.5l5 5`,
   send: 'M12 19.5v-15M5.5 11L12 4.5l6.5 6.5',
-  settings: `M4 7.5h9M18 7.5h2M4 16.5h2M11 16.5h9${circle(15.5, 7.5, 2.5)}${circle(8.5, 16.5, 2.5)}`,
-  share: 'M12 15V3.5M8 7l4-3.5L16 7M8 11H5v9.5h14V11h-3',
   shield: 'M12 3l7.5 3v6c0 4-3 7.5-7.5 9-4.5-1.5-7.5-5-7.5-9V6zM9 12l2 2 4-4',
-  smile: `${RING}M8.5 14a4 4 0 0 0 7 0${dot(9, 10)}${dot(15, 10)}`,
   speaker: 'M3.5 9.5H7L12 5v14l-5-4.5H3.5zM15.5 9a4 4 0 0 1 0 6M18 6a8 8 0 0 1 0 12',
-  swap: 'M4 8.5h16L16 4.5M20 15.5H4l4 4',
   timer: `${circle(12, 13.5, 7.5)}M12 9.5v4M9.5 2.5h5`,
   trash: 'M4 6.5h16M9 6.5v-3h6v3M6 6.5l1 14h10l1-14M10 10.5v6M14 10.5v6',
   video: VIDEO,
@@ -76,10 +70,4 @@ export const ICON_PATHS = {
 export type IconName = keyof typeof ICON_PATHS;
 
 /** These point along the line of text, so they turn round with it. */
-export const DIRECTIONAL_ICONS = new Set<IconName>([
-  'back',
-  'forward',
-  'leave',
-  'outward',
-  'reply',
-]);
+export const DIRECTIONAL_ICONS = new Set<IconName>(['back', 'forward', 'outward', 'reply']);

@@ -17,7 +17,7 @@ export function useAction<Input = void, Output = unknown>(
 ) {
   const { t } = useTranslation();
   const { haptics } = usePlatform();
-  const { mutate, isPending, error, reset } = useMutation({
+  const { mutate, isPending, isSuccess, error, reset } = useMutation({
     mutationFn: (input: Input) => perform(input),
     onSuccess: (output, input) => onSuccess?.(output, input),
     onError: (cause) => {
@@ -28,8 +28,13 @@ export function useAction<Input = void, Output = unknown>(
   return {
     run: mutate,
     busy: isPending,
+    done: isSuccess,
     error: error ? describeError(t, error) : undefined,
     cause: error,
     reset,
+    /** For when the input changes. Unlike `reset`, it does not lose track of a run under way. */
+    clearError: () => {
+      if (error) reset();
+    },
   };
 }

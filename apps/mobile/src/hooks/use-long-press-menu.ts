@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import type { KeyDownEvent } from 'react-native';
 import { showMenu, type Menu } from '../store/prompt';
 import { usePlatform } from './services';
 
-/** A menu behind a long press, with the props that offer it to a screen reader too. */
+const isMenuKey = ({ nativeEvent: { key, shiftKey } }: KeyDownEvent) =>
+  key === 'ContextMenu' || (shiftKey && key === 'Enter');
+
+/** A menu behind a long press, with the props that offer it to a screen reader and a keyboard too. */
 export function useLongPressMenu(menu: Menu) {
   const { t } = useTranslation();
   const { haptics } = usePlatform();
@@ -11,5 +15,15 @@ export function useLongPressMenu(menu: Menu) {
     showMenu(menu);
   }
   const accessibilityActions = [{ name: 'longpress', label: t('common.more') }];
-  return { show, accessibility: { accessibilityActions, onAccessibilityAction: show } };
+  function onKeyDownCapture(event: KeyDownEvent) {
+    if (!isMenuKey(event)) return;
+    event.preventDefault();
+    event.stopPropagation();
+    show();
+  }
+  return {
+    show,
+    accessibility: { accessibilityActions, onAccessibilityAction: show },
+    keyboard: { onKeyDownCapture },
+  };
 }

@@ -39,3 +39,9 @@ test("the clock follows the phone's region", () => {
   expect(formatsIn('en-GB').time(afternoon)).toBe('14:52');
   expect(formatsIn('en-US').time(afternoon)).toMatch(/^2:52\sPM$/);
 });
+
+test('facts in one line leave out the missing ones, and set apart one that runs the other way', () => {
+  const factsIn = (locale) => createFormats(createI18n(locale).t, locale).facts;
+  expect(factsIn('en')(false, 'Admin', undefined, 'Invited')).toBe('Admin · Invited');
+  expect(factsIn('ar')('7:57 م', 'ana_7')).toBe('7:57 م · \u200f\u2068ana_7\u2069');
+});

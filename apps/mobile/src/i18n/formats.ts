@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@waxwing/shared/time';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
-import { memoize } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -59,6 +59,12 @@ export function createFormats(t: TFunction, locale: string) {
       differenceInCalendarDays(now, at) === 0
         ? time(at)
         : t('common.timeOnDate', { time: time(at), date: date(at, now, 'short') }),
+    /** Short facts in one line. Each keeps its own direction. */
+    facts: (...facts: (string | false | null | undefined)[]) =>
+      compact(facts).reduce(
+        (first, next): string => (first ? t('common.facts', { first, next }) : next),
+        '',
+      ),
     /** In its largest whole unit. */
     duration: (durationMs: number): string => {
       const [unit, unitMs] =

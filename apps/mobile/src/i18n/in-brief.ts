@@ -1,6 +1,6 @@
 import { firstGraphemes } from '@waxwing/shared/text';
 import type { TFunction } from 'i18next';
-import { formatDuration } from '../media/waveform';
+import { asStopwatch } from './stopwatch';
 
 // A message in one line, for the list of chats, a quote or a notification.
 
@@ -14,7 +14,7 @@ export const imageInBrief = (t: TFunction, { body }: { body?: string }): string 
   body ? t('media.photoWithCaption', { caption: asOneLine(body) }) : t('media.photo');
 
 export const voiceInBrief = (t: TFunction, { durationMs }: { durationMs: number }): string =>
-  t('media.voiceNote', { duration: formatDuration(durationMs) });
+  t('media.voiceNote', { duration: asStopwatch(durationMs) });
 
 export const bagInBrief = (t: TFunction, { body }: { body?: string }): string =>
   body ? t('bags.preview', { note: asOneLine(body) }) : t('bags.title');

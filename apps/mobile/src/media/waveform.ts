@@ -1,5 +1,4 @@
 import { FULL_BAR, WAVEFORM_BARS } from '@waxwing/client/media/content';
-import { MINUTE_MS, SECOND_MS } from '@waxwing/shared/time';
 import { clamp, range } from 'es-toolkit';
 
 /** A quiet room. Anything softer draws as silence. */
@@ -14,12 +13,3 @@ export const waveformOf = (levels: readonly number[]) =>
     const edge = (index: number) => (index * levels.length) / WAVEFORM_BARS;
     return Math.max(0, ...levels.slice(Math.floor(edge(bar)), Math.ceil(edge(bar + 1))));
   });
-
-const twoDigits = (count: number) => String(Math.floor(count) % 60).padStart(2, '0');
-
-/** As a stopwatch shows it: 0:42, 12:08 or 1:02:03. */
-export function formatDuration(ms: number) {
-  const minutes = Math.floor(ms / MINUTE_MS);
-  const lead = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes)}`;
-  return `${lead}:${twoDigits(ms / SECOND_MS)}`;
-}

@@ -65,5 +65,5 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.canvas,
   },
   tab: { flex: 1, minHeight: size.bar, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  badge: { position: 'absolute', top: space.xs, start: '50%', marginStart: space.s },
+  badge: { position: 'absolute', top: space.xs, start: '50%', marginStart: space.m },
 }));

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { readReceiptsSetting } from '@waxwing/client/conversations/receipt-setting';
 import { pins } from '@waxwing/client/devices/pins';
 import { useClient, useMessenger } from '../hooks/services';
 import { useAction } from '../hooks/use-action';
@@ -21,11 +22,11 @@ export const useFingerprint = () =>
 
 export function useReadReceipts() {
   const { receipts } = useMessenger();
-  const { data, refetch } = useLocalQuery({
+  const { data } = useLocalQuery({
     key: ['read-receipts'],
-    shelves: [],
+    shelves: [readReceiptsSetting],
     read: receipts.sharesReading,
   });
-  const { run } = useAction(receipts.shareReading, { onSuccess: () => refetch() });
+  const { run } = useAction(receipts.shareReading);
   return { areOn: data, turn: run };
 }

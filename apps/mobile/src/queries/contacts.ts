@@ -7,14 +7,14 @@ import { useLocalQuery } from '../hooks/use-local-query';
 
 const alphabet = new Intl.Collator();
 
-/** My list by nickname: all of it, or those in one state. */
-export const useContacts = (state?: ContactState) =>
+/** Those on my list who are in one of these states, by nickname. */
+export const useContacts = (states: ContactState[]) =>
   useLocalQuery({
-    key: ['contacts', state ?? 'all'],
+    key: ['contacts', states],
     shelves: [acquaintances],
     read: async ({ contacts }) =>
       (await contacts.list())
-        .filter((contact) => !state || contact.state === state)
+        .filter(({ state }) => states.includes(state))
         .sort((a, b) => alphabet.compare(a.nickname, b.nickname)),
   });
 

@@ -19,6 +19,19 @@ export const createQueryClient = () =>
     },
   });
 
+/** Reads that failed run again when the server is back, which may be long after the network was. */
+export const retryOnReconnect = (
+  queryClient: QueryClient,
+  { connection }: Pick<Messenger, 'connection'>,
+) =>
+  connection.subscribe(({ status }, before) => {
+    if (status !== 'online' || before.status === 'online') return;
+    void queryClient.refetchQueries({
+      type: 'active',
+      predicate: ({ state }) => state.status === 'error',
+    });
+  });
+
 /** Too short to notice, and enough that a backlog is not held up by a redraw after each write. */
 const REST_BETWEEN_ROUNDS_MS = 50;
 

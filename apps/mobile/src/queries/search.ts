@@ -24,4 +24,4 @@ export const useFoundChats = (typed: string) =>
     key: ['found chats', typed],
     shelves: [acquaintances, groupRecords],
     read: (messenger) => messenger.conversations.findByName(typed, RESULT_PAGE_SIZE),
-  }).data ?? [];
+  }).data;

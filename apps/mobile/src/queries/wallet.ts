@@ -1,10 +1,11 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { messagesOf } from '@waxwing/client/conversations/shelves';
-import { celebrations, knownBalances } from '@waxwing/client/wallet/shelves';
+import { celebrations, knownBalances, knownStatements } from '@waxwing/client/wallet/shelves';
 import type { BagProgress } from '@waxwing/shared/wallet/bag';
 import type { UserAccount } from '@waxwing/shared/wallet/ledger';
 import { useMessenger } from '../hooks/services';
 import { useLocalQuery } from '../hooks/use-local-query';
+import { orKnown } from './or-known';
 
 /** Unknown until this device has first reached the server. */
 export const useBalances = () =>
@@ -14,10 +15,15 @@ export const useBalances = () =>
     read: async ({ wallet }) => (await wallet.balances()) ?? null,
   }).data ?? undefined;
 
-/** Read again whenever the balance moves. */
+/** Read again whenever the balance moves. Until the server answers, its last answer stands. */
 export function useStatement(account: UserAccount) {
   const { wallet } = useMessenger();
-  return useInfiniteQuery({
+  const known = useLocalQuery({
+    key: ['known statement', account],
+    shelves: [knownStatements],
+    read: () => wallet.knownStatement(account),
+  });
+  const query = useInfiniteQuery({
     queryKey: ['statement', account, useBalances()?.[account]],
     initialPageParam: undefined as number | undefined,
     queryFn: ({ pageParam: before }) => wallet.statement({ account, before }),
@@ -26,6 +32,7 @@ export function useStatement(account: UserAccount) {
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
+  return orKnown(query, known.data);
 }
 
 /** Read again whenever the bag's card moves on. */

@@ -19,6 +19,7 @@ export const calls = {
   places: '{{size}} of {{limit, number}} in the call',
   speaking: 'Speaking',
   microphoneOff: 'Microphone off',
+  blocked: 'Blocked. You cannot see or hear each other.',
   videoPaused: 'Weak connection. Your video is paused so that your voice gets through.',
   mutedByAdmin: 'An admin has muted you. You can watch and listen.',
   status: {

@@ -166,6 +166,8 @@ export const groups = {
     searchNames: 'Search by name',
     adminHint: 'Mute or remove a member',
     noMatch: 'No member matches that',
+    offline:
+      'These are the members that your phone knows by name. The full list loads once you are back online.',
     select: 'Select',
     selectAll: 'Select these {{listed, number}}',
     invited: 'Invited',

@@ -27,6 +27,7 @@ export const media = {
     message: 'It has not been sent.',
     action: 'Discard',
   },
+  afterCall: 'Voice notes can be played and recorded after the call.',
   play: 'Play',
   pause: 'Pause',
   position: 'Position',

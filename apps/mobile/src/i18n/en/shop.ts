@@ -2,6 +2,8 @@ export const shop = {
   badges: { vip: 'VIP', svip: 'SVIP', blackgold: 'BLACK GOLD' },
   tiers: { vip: 'Member', svip: 'Super member', blackgold: 'Black-gold' },
   offline: 'Purchases need a connection.',
+  nothingOnSale:
+    'The store offers nothing just now. Check that you are signed in to it, and try again.',
   pending: 'Waiting for approval or payment. Your purchase arrives when the store confirms it.',
   delayed: 'Your purchase is safe. It arrives as soon as Waxwing can confirm it with the store.',
 

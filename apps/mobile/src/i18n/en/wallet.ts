@@ -15,6 +15,7 @@ export const wallet = {
       empty: 'Gifts that people send you appear here',
     },
   },
+  offline: 'This is what your phone last saw. The rest loads once you are back online.',
   inDebt:
     'The store refunded coins that you had spent. You can spend again once this is above zero.',
   entries: {

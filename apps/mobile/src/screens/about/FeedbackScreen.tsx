@@ -33,7 +33,7 @@ export function FeedbackScreen() {
         value={text}
         onChangeText={(typed) => {
           setText(typed);
-          if (submit.error) submit.reset();
+          submit.clearError();
         }}
       />
       <ScreenshotField jpeg={screenshot} onChange={setScreenshot} />

@@ -48,7 +48,7 @@ export function ReportScreen({ route }: StaticScreenProps<{ target: ReportTarget
           value={text}
           onChangeText={(typed) => {
             setText(typed);
-            if (submit.error) submit.reset();
+            submit.clearError();
           }}
         />
         <Text variant="caption" tone="quiet">

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppBar } from '../../components/AppBar';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,19 +6,16 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/services';
 import { useIsSuspended } from '../../hooks/use-is-suspended';
+import { useLeaveWhen } from '../../hooks/use-leave-when';
 import { ContactUsRow } from './ContactUsRow';
 import { LegalRows } from './LegalLinks';
 import { useOpenPage } from './use-open-page';
 
 export function SuspendedScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { publicId } = useAccount();
   const open = useOpenPage();
-  const isSuspended = useIsSuspended();
-  useEffect(() => {
-    if (!isSuspended) navigation.goBack();
-  }, [navigation, isSuspended]);
+  useLeaveWhen(!useIsSuspended());
 
   // The bar is not the screen's header, which would bring the banner that leads here.
   return (

@@ -1,12 +1,11 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { Refusal } from '@waxwing/shared/errors';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
 import { useConfirmLeaving } from '../../hooks/use-confirm-leaving';
+import { useLeaveWhen } from '../../hooks/use-leave-when';
+import { useUntil } from '../../hooks/use-until';
 import { showToast } from '../../store/toast';
-import { useUntil } from '../groups/use-until';
 
 /** Sends a form to the operator, says thanks and leaves. Until then it guards what was typed. */
 export function useSubmission<Input = void>(
@@ -14,25 +13,18 @@ export function useSubmission<Input = void>(
   { hasDraft, thanks }: { hasDraft: boolean; thanks: string },
 ) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { haptics } = usePlatform();
   const wordTime = useUntil();
-  const [isSent, setSent] = useState(false);
   const action = useAction(send, {
     inline: true,
     onSuccess() {
       haptics.play('success');
       showToast(thanks);
-      setSent(true);
     },
   });
 
-  useConfirmLeaving(hasDraft && !isSent, t('about.discard', { returnObjects: true }));
-  // In an effect, because the guard stands until the next render.
-  useEffect(() => {
-    if (isSent && isFocused) navigation.goBack();
-  }, [navigation, isSent, isFocused]);
+  useConfirmLeaving(hasDraft && !action.done, t('about.discard', { returnObjects: true }));
+  useLeaveWhen(action.done);
 
   const until = action.cause instanceof Refusal ? action.cause.details.until : undefined;
   const error =

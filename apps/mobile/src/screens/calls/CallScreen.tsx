@@ -1,7 +1,6 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { Call } from '@waxwing/client/calls/call';
-import { useEffect } from 'react';
 import { Screen } from '../../components/Screen';
+import { useLeaveWhen } from '../../hooks/use-leave-when';
 import { useCall } from '../../queries/calls';
 import { ThemeContext } from '../../theme/theme';
 import { themes } from '../../theme/tokens';
@@ -11,12 +10,8 @@ import { OngoingCall } from './OngoingCall';
 
 /** Going back leaves the call running. It is dark in any theme, so that faces stand out. */
 export function CallScreen() {
-  const navigation = useNavigation();
   const call = useCall((current) => current);
-  const isSpent = useIsFocused() && !call;
-  useEffect(() => {
-    if (isSpent) navigation.goBack();
-  }, [navigation, isSpent]);
+  useLeaveWhen(!call);
 
   return (
     <ThemeContext value={themes.dark}>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text, type TextProps } from '../../components/Text';
 import { useMessenger } from '../../hooks/services';
-import { formatDuration } from '../../media/waveform';
+import { asStopwatch } from '../../i18n/stopwatch';
 import { useGroupOf } from '../../queries/groups';
 import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 
@@ -34,7 +34,7 @@ export function CallStatus({ call: { chat, phase }, ...text }: CallStatusProps) 
 function Duration({ since }: { since: number }) {
   const { t } = useTranslation();
   const { now } = useMessenger();
-  const read = () => formatDuration(Math.max(now() - since, 0));
+  const read = () => asStopwatch(Math.max(now() - since, 0));
   const { data: duration } = useQuery({
     queryKey: ['call-duration', since],
     queryFn: read,

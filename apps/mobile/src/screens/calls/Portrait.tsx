@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
 import { useChatName } from '../../queries/names';
 import { space } from '../../theme/tokens';
-import { ChatAvatar } from '../media/ChatAvatar';
+import { ChatAvatar } from '../conversation/ChatAvatar';
 import { Ripples } from './Ripples';
 
 interface PortraitProps {

@@ -14,7 +14,8 @@ interface TileProps extends Partial<VideoProps> {
   unnamed?: boolean;
   muted?: boolean;
   speaking?: boolean;
-  connecting?: boolean;
+  /** Why there is no picture or sound, if so. */
+  hindrance?: 'connecting' | 'blocked';
 }
 
 /** One person in a call: their picture, or else the children. */
@@ -23,7 +24,7 @@ export function Tile({
   unnamed,
   muted,
   speaking,
-  connecting,
+  hindrance,
   picture,
   children,
   ...video
@@ -34,9 +35,9 @@ export function Tile({
   return (
     <View role="group" aria-label={name} style={[styles.tile, video.inset && styles.inset]}>
       {picture ? <Video picture={picture} {...video} /> : children}
-      {connecting && (
-        <Text variant="small" tone="quiet" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {t('calls.status.connecting')}
+      {hindrance && (
+        <Text variant="small" tone="quiet" centered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {t(hindrance === 'blocked' ? 'calls.blocked' : 'calls.status.connecting')}
         </Text>
       )}
       {speaking && <View style={[StyleSheet.absoluteFill, styles.speaking]} />}

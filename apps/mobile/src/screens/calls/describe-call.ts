@@ -1,7 +1,7 @@
 import type { Call } from '@waxwing/client/calls/call';
 import type { CallLine } from '@waxwing/client/calls/line';
 import type { TFunction } from 'i18next';
-import { formatDuration } from '../../media/waveform';
+import { asStopwatch } from '../../i18n/stopwatch';
 
 export const KIND_ICONS = { voice: 'phone', video: 'video' } as const;
 
@@ -11,7 +11,7 @@ export function describeCall(t: TFunction, line: CallLine): string {
   const call = outgoing ? t(`calls.line.outgoing.${callKind}`) : t(`calls.kind.${callKind}`);
   const detail =
     outcome === 'completed' || outcome === 'lost'
-      ? formatDuration(durationMs)
+      ? asStopwatch(durationMs)
       : t(`calls.line.outcomes.${outcome}`);
   return t('calls.line.withDetail', { call, detail });
 }

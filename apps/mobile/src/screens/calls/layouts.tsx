@@ -5,7 +5,7 @@ import { Avatar } from '../../brand/Avatar';
 import { useAccount } from '../../hooks/services';
 import { useChatName, useSeatProfile } from '../../queries/names';
 import { space } from '../../theme/tokens';
-import { ChatAvatar } from '../media/ChatAvatar';
+import { ChatAvatar } from '../conversation/ChatAvatar';
 import { Ripples } from './Ripples';
 import { Tile } from './Tile';
 
@@ -70,7 +70,7 @@ function MemberTile({ call, other, size }: { call: Call; other: Participant; siz
       picture={other.picture}
       muted={!other.microphone}
       speaking={call.speaking === other.member}
-      connecting={!other.connected}
+      hindrance={other.connected ? undefined : 'connecting'}
     >
       <Avatar id={other.member} avatarId={profile?.avatarId} size={size} />
     </Tile>

@@ -47,6 +47,7 @@ export const ChatRow = memo(function ChatRow({ conversation, now }: ChatRowProps
       onPress={() => navigation.navigate('Conversation', chat)}
       onLongPress={menu.show}
       {...menu.accessibility}
+      {...menu.keyboard}
     >
       <Latest chat={chat} {...conversation} />
       {unreadMentions > 0 && (

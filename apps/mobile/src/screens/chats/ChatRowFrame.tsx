@@ -6,8 +6,8 @@ import { Text } from '../../components/Text';
 import { useFormats } from '../../i18n/formats';
 import { themedStyles } from '../../theme/theme';
 import { size, space } from '../../theme/tokens';
+import { ChatAvatar } from '../conversation/ChatAvatar';
 import { ChatName } from '../conversation/ChatName';
-import { ChatAvatar } from '../media/ChatAvatar';
 
 interface ChatRowFrameProps extends TappableProps {
   chat: ConversationRef;

@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppBar } from '../../components/AppBar';
-import { ContactPicker } from '../../components/ContactPicker';
 import { Screen } from '../../components/Screen';
+import { ContactPicker } from '../contacts/ContactPicker';
 
 export function NewChatScreen() {
   const { t } = useTranslation();

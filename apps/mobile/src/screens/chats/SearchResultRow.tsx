@@ -22,7 +22,7 @@ export const SearchResultRow = memo(function SearchResultRow({
     navigation.navigate('Conversation', { ...chat, at: { id, sentAt } }, { pop: true });
   return (
     <ChatRowFrame chat={chat} at={sentAt} now={useNow()} onPress={open}>
-      <MessagePreview chat={chat} message={message}>
+      <MessagePreview chat={chat} message={message} lines={2}>
         {lead}
         <Text variant="strongCaption" tone="accent">
           {match}

@@ -7,13 +7,14 @@ import { AppBar } from '../../components/AppBar';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
+import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { SearchInput } from '../../components/SearchInput';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useFoundChats, useFoundMessages } from '../../queries/search';
 import { size, space } from '../../theme/tokens';
+import { ChatAvatar } from '../conversation/ChatAvatar';
 import { ChatName } from '../conversation/ChatName';
-import { ChatAvatar } from '../media/ChatAvatar';
 import { SearchResultRow } from './SearchResultRow';
 
 type Scope = { within?: ConversationRef };
@@ -39,39 +40,38 @@ export function SearchScreen({ route }: StaticScreenProps<Scope | undefined>) {
   );
 }
 
+/** Names are found at once, and do not wait for the search through every message. */
 function Results({ typed, within }: Scope & { typed: string }) {
   const { t } = useTranslation();
   const chats = useFoundChats(within ? '' : typed);
   const { query, showMore } = useFoundMessages(typed, within);
+  if (!chats) return <LoadingState />;
+  const nothing = chats.length === 0 && (
+    <EmptyState
+      icon="search"
+      title={t('conversation.search.none')}
+      message={t('conversation.search.noneHint')}
+    />
+  );
   return (
-    <Loaded query={query}>
-      {(results) =>
-        results.length + chats.length === 0 ? (
-          <EmptyState
-            icon="search"
-            title={t('conversation.search.none')}
-            message={t('conversation.search.noneHint')}
-          />
-        ) : (
-          <FlatList
-            data={results}
-            keyExtractor={({ chat, message }) => chat.id + message.id}
-            renderItem={({ item }) => <SearchResultRow {...item} typed={typed} />}
-            onEndReached={showMore}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            ListHeaderComponent={
-              <>
-                {chats.length > 0 && <FoundChats chats={chats} />}
-                {results.length > 0 && (
-                  <SectionLabel>{t('conversation.search.messages')}</SectionLabel>
-                )}
-              </>
-            }
-          />
-        )
+    <FlatList
+      data={query.data}
+      keyExtractor={({ chat, message }) => chat.id + message.id}
+      renderItem={({ item }) => <SearchResultRow {...item} typed={typed} />}
+      onEndReached={showMore}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <>
+          {chats.length > 0 && <FoundChats chats={chats} />}
+          {query.data?.length ? (
+            <SectionLabel>{t('conversation.search.messages')}</SectionLabel>
+          ) : null}
+        </>
       }
-    </Loaded>
+      ListEmptyComponent={<Loaded query={query}>{() => nothing}</Loaded>}
+    />
   );
 }
 
@@ -94,5 +94,6 @@ function FoundChats({ chats }: { chats: ConversationRef[] }) {
 }
 
 const styles = StyleSheet.create({
+  list: { flexGrow: 1 },
   input: { flex: 1, minWidth: 0, minHeight: size.target, marginEnd: space.m },
 });

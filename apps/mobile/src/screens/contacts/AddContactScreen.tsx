@@ -27,7 +27,7 @@ export function AddContactScreen() {
   function changeId(text: string) {
     setTyped(text);
     setFound(undefined);
-    if (search.error) search.reset();
+    search.clearError();
   }
 
   return (

@@ -51,13 +51,12 @@ function actionsFor({ id, state }: Contact) {
 }
 
 export const ContactRow = memo(function ContactRow({ contact }: { contact: Contact }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <ListRow
       leading={<Avatar id={contact.id} avatarId={contact.avatarId} />}
       title={<PersonName person={contact} />}
-      subtitle={t('me.id', { publicId: contact.publicId })}
+      subtitle={contact.publicId}
       actions={actionsFor(contact)}
       onPress={() => navigation.navigate('Contact', { userId: contact.id })}
     />

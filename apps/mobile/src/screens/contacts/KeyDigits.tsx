@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useCopy } from '../../hooks/use-copy';
+import { useIsNarrow } from '../../hooks/use-is-narrow';
 import { themedStyles } from '../../theme/theme';
 import { MAX_BAR_FONT_SCALE, space } from '../../theme/tokens';
 
@@ -14,6 +15,7 @@ export function KeyDigits({ groups }: { groups: string[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const copy = useCopy();
+  const isNarrow = useIsNarrow();
   return (
     <>
       <View style={styles.panel}>
@@ -23,7 +25,7 @@ export function KeyDigits({ groups }: { groups: string[] }) {
             variant="title"
             centered
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.line}
+            style={[styles.line, isNarrow && styles.tight]}
           >
             {line.join('\u2002')}
           </Text>
@@ -37,4 +39,5 @@ export function KeyDigits({ groups }: { groups: string[] }) {
 const useStyles = themedStyles((theme) => ({
   panel: { gap: space.m, paddingVertical: space.xxl, backgroundColor: theme.surface },
   line: { fontSize: 19, fontVariant: ['tabular-nums'], letterSpacing: 1, writingDirection: 'ltr' },
+  tight: { fontSize: 17, letterSpacing: 0.5 },
 }));

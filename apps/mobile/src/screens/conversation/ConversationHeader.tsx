@@ -15,8 +15,9 @@ import { useChatName } from '../../queries/names';
 import { showMenu, type MenuChoice } from '../../store/prompt';
 import { MAX_BAR_FONT_SCALE, size, space } from '../../theme/tokens';
 import { CallButtons } from '../calls/CallButtons';
-import { ChatAvatar } from '../media/ChatAvatar';
+import { moderates } from '../groups/standing';
 import { useDeletionChoice, useLifetimeChoice, usePinChoice } from './chat-choices';
+import { ChatAvatar } from './ChatAvatar';
 import { ChatName } from './ChatName';
 import { ChatStatus } from './ChatStatus';
 import { useMuteChoice } from './use-mute-choice';
@@ -36,7 +37,7 @@ export function ConversationHeader({ chat }: { chat: ConversationRef }) {
             <ChatName
               chat={chat}
               withoutBadge
-              variant="subtitle"
+              variant={isNarrow ? 'button' : 'subtitle'}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             />
             <ChatStatus chat={chat} />
@@ -59,7 +60,8 @@ function useChatChoices(chat: ConversationRef) {
   const conversation = useConversation(chat);
   const now = useNow();
   const takesPart = useTakesPart(chat);
-  const role = useGroupOf(chat).data?.myRole;
+  const group = useGroupOf(chat).data;
+  const isDirect = chat.kind === 'direct';
   const lifetime = useLifetimeChoice(chat, conversation?.lifetimeMs);
   const wipe = useDeletionChoice(chat, 'wipe');
   return compact<MenuChoice | false>([
@@ -70,8 +72,8 @@ function useChatChoices(chat: ConversationRef) {
     },
     usePinChoice(chat, conversation?.pinned),
     useMuteChoice(chat, conversation !== undefined && isMuted(conversation, now)),
-    takesPart && role !== 'member' && lifetime,
-    takesPart && (chat.kind === 'direct' || role === 'owner') && wipe,
+    takesPart && (isDirect || moderates(group)) && lifetime,
+    takesPart && (isDirect || group?.myRole === 'owner') && wipe,
   ]);
 }
 

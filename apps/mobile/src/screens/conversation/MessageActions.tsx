@@ -55,12 +55,12 @@ export function MessageActions({ quote, children, chat, message }: MessageAction
   });
   return (
     <GestureDetector gesture={useCompetingGestures(longPress, swipe.gesture)} touchAction="pan-y">
-      <Animated.View style={[styles.target, swipe.style]}>
+      <Animated.View style={[styles.target, swipe.style]} {...menu.keyboard}>
         {quote}
         {hasControls ? (
           <SpokenActionsContext value={spoken}>{children}</SpokenActionsContext>
         ) : (
-          <View accessible {...spoken}>
+          <View accessible role="article" tabIndex={0} {...spoken}>
             {children}
           </View>
         )}

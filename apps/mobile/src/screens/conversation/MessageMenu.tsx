@@ -9,6 +9,7 @@ import { useCopy } from '../../hooks/use-copy';
 import { useGroupOf } from '../../queries/groups';
 import { askToConfirm, type MenuChoice } from '../../store/prompt';
 import { useMuteAliasChoice } from '../groups/posting/use-mute-alias-choice';
+import { moderates } from '../groups/standing';
 import type { MessageProps } from './bodies/message-type';
 import { ReactionBar } from './reactions/ReactionBar';
 import { useTakesPart } from './use-takes-part';
@@ -67,11 +68,11 @@ function useDeleteForEveryone({
 }: MessageProps): MenuChoice | undefined {
   const { t } = useTranslation();
   const { messages, groups } = useMessenger();
-  const role = useGroupOf(chat).data?.myRole ?? 'member';
+  const group = useGroupOf(chat).data;
   const remove = useAction(() =>
     mine ? messages.unsend(chat, id) : groups.deletePost(chat.id, id),
   );
-  if (!mine && role === 'member') return undefined;
+  if (!mine && !moderates(group)) return undefined;
   if (isPresent(content) && !content.body) return undefined;
   const words = isPresent(content) ? 'gifts.deleteNote' : 'conversation.unsend';
   const label = t(`${words}.label`);

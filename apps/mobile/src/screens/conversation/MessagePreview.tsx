@@ -16,10 +16,14 @@ export function PreviewWords({ chat, message }: MessageProps) {
 }
 
 /** A message in one line. Children take the place of its first words. */
-export function MessagePreview({ children, ...props }: PropsWithChildren<MessageProps>) {
+export function MessagePreview({
+  children,
+  lines,
+  ...props
+}: PropsWithChildren<MessageProps & { lines?: number }>) {
   const name = useAuthorName(props.chat, props.message);
   return (
-    <PreviewLine name={isBubble(props.message) ? name : ''}>
+    <PreviewLine name={isBubble(props.message) ? name : ''} lines={lines}>
       {children ?? <PreviewWords {...props} />}
     </PreviewLine>
   );
@@ -29,8 +33,9 @@ export function MessagePreview({ children, ...props }: PropsWithChildren<Message
 export function PreviewLine({
   name,
   tone = 'quiet',
+  lines = 1,
   children,
-}: PropsWithChildren<{ name: string; tone?: Tone }>) {
+}: PropsWithChildren<{ name: string; tone?: Tone; lines?: number }>) {
   const { t } = useTranslation();
   return (
     <View style={styles.line}>
@@ -39,7 +44,7 @@ export function PreviewLine({
           {t('chats.author', { name })}
         </Text>
       )}
-      <Text variant="caption" tone="quiet" numberOfLines={1} style={styles.words}>
+      <Text variant="caption" tone="quiet" numberOfLines={lines} style={styles.words}>
         {children}
       </Text>
     </View>
@@ -48,6 +53,6 @@ export function PreviewLine({
 
 const styles = StyleSheet.create({
   line: { flex: 1, flexDirection: 'row', gap: space.xs },
-  author: { flexShrink: 0, maxWidth: '50%' },
+  author: { flexShrink: 0, maxWidth: '75%' },
   words: { flexShrink: 1 },
 });

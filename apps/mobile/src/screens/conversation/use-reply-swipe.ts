@@ -3,6 +3,7 @@ import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import { Animated } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 import { usePlatform } from '../../hooks/services';
 import { motionMs, space } from '../../theme/tokens';
 
@@ -15,6 +16,7 @@ const FULL_DISTANCE = space.xxxl;
 export function useReplySwipe(enabled: boolean, onReply: () => void) {
   const { haptics } = usePlatform();
   const sign = useLocale().direction === 'rtl' ? -1 : 1;
+  const duration = useReducedMotion() ? 0 : motionMs.quick;
   const [offset] = useState(() => new Animated.Value(0));
   const gesture = usePanGesture({
     enabled,
@@ -26,7 +28,7 @@ export function useReplySwipe(enabled: boolean, onReply: () => void) {
     onDeactivate: ({ translationX }) => {
       Animated.timing(offset, {
         toValue: 0,
-        duration: motionMs.quick,
+        duration,
         useNativeDriver: false,
       }).start();
       if (sign * translationX < REPLY_DISTANCE) return;

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Applicant } from '@waxwing/client/devices/own-devices';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useMessenger, usePlatform } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
+import { useLeaveWhen } from '../../hooks/use-leave-when';
 import { askToConfirm } from '../../store/prompt';
 import { showToast } from '../../store/toast';
 import { space } from '../../theme/tokens';
@@ -18,19 +18,14 @@ import { space } from '../../theme/tokens';
 /** Finds the device behind a code, and links it once its name has been confirmed. */
 function useLinking(withHistory: boolean) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { ownDevices } = useMessenger();
   const { model: ownName } = usePlatform().deviceInfo;
 
   const link = useAction(
     (applicant: Applicant) => ownDevices.link(applicant, { withHistory, ownName }),
-    {
-      onSuccess: (_, { name }) => {
-        showToast(t('devices.link.linked', { name }));
-        if (navigation.isFocused()) navigation.goBack();
-      },
-    },
+    { onSuccess: (_, { name }) => showToast(t('devices.link.linked', { name })) },
   );
+  useLeaveWhen(link.done);
   const find = useAction(ownDevices.findApplicant, {
     inline: true,
     onSuccess: (applicant) => {
@@ -69,7 +64,7 @@ export function LinkDeviceScreen() {
           value={typed}
           onChangeText={(text) => {
             setTyped(text);
-            if (linking.error) linking.reset();
+            linking.clearError();
           }}
           onSubmitEditing={submit}
           autoCapitalize="characters"

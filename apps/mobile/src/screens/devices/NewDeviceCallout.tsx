@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { useMessenger } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
 import { useNewlyLinkedCount } from '../../queries/devices';
-import { space } from '../../theme/tokens';
 
 export function NewDeviceCallout() {
   const { t } = useTranslation();
@@ -26,25 +23,8 @@ export function NewDeviceCallout() {
       icon="device"
       title={t('devices.newlyLinked.title', { count })}
       message={t('devices.newlyLinked.message')}
-    >
-      <View style={styles.buttons}>
-        <Button
-          compact
-          variant="quiet"
-          label={t('devices.newlyLinked.dismiss')}
-          onPress={takeNote.run}
-        />
-        <Button
-          compact
-          variant="secondary"
-          label={t('devices.newlyLinked.review')}
-          onPress={review}
-        />
-      </View>
-    </Callout>
+      dismissal={{ label: t('devices.newlyLinked.dismiss'), onPress: takeNote.run }}
+      remedy={{ label: t('devices.newlyLinked.review'), onPress: review }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.s },
-});

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../brand/Avatar';
 import { AppBar } from '../../components/AppBar';
 import { EmptyState } from '../../components/EmptyState';
+import { Footnote } from '../../components/Footnote';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
 import { PersonName } from '../../components/PersonName';
@@ -123,16 +124,11 @@ function Ending({ state, expiresAt, remainingCoins }: BagClaims) {
     emptied: t('bags.emptied'),
     expired: t('bags.refunded', { count: remainingCoins }),
   };
-  return (
-    <Text variant="caption" tone="quiet" centered style={styles.ending}>
-      {words[state]}
-    </Text>
-  );
+  return <Footnote>{words[state]}</Footnote>;
 }
 
 const styles = StyleSheet.create({
   banner: { alignItems: 'center', gap: space.l, padding: space.xl, backgroundColor: fills.wax },
   lines: { gap: space.xs },
   share: { alignItems: 'flex-end' },
-  ending: { padding: space.xl },
 });

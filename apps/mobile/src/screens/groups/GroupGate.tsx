@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useGroup } from '../../queries/groups';
-import { endingOf } from './ending';
+import { endingOf, moderates } from './standing';
 
 export type GroupScreenProps = StaticScreenProps<{ groupId: string }>;
 
@@ -25,7 +25,7 @@ export function GroupGate({ groupId, title, adminsOnly, children }: GroupGatePro
   const query = useGroup(groupId);
   const group = query.data;
   const ending = group && endingOf(group);
-  const isOutranked = adminsOnly && group?.myRole === 'member';
+  const isOutranked = adminsOnly && group && !moderates(group);
   if (group && !ending && !isOutranked) return children(group);
 
   const refusal = isOutranked ? 'errors.ADMINS_ONLY' : 'errors.NOT_A_MEMBER';

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
 import { Button } from '../../components/Button';
-import { ContactPicker } from '../../components/ContactPicker';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { TextField } from '../../components/TextField';
@@ -12,6 +11,7 @@ import { useMessenger } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
 import { useConfirmLeaving } from '../../hooks/use-confirm-leaving';
 import { space } from '../../theme/tokens';
+import { ContactPicker } from '../contacts/ContactPicker';
 import { useAddContacts } from './use-add-contacts';
 import { useEnterGroup } from './use-enter-group';
 
@@ -34,7 +34,7 @@ export function NewGroupScreen() {
             error={create.error}
             enterKeyHint="done"
             onChangeText={(typed) => {
-              if (create.error) create.reset();
+              create.clearError();
               setName(typed);
             }}
           />

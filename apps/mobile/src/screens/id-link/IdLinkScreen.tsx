@@ -1,13 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { isPassing } from '@waxwing/client/faults';
 import { useTranslation } from 'react-i18next';
 import { AppBar } from '../../components/AppBar';
-import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useMessenger } from '../../hooks/services';
-import { describeError } from '../../i18n/describe-error';
 import { FoundPerson } from '../contacts/FoundPerson';
 
 /** Someone's ID, opened as a link. It sends no request until that is asked for. */
@@ -24,15 +21,9 @@ export function IdLinkScreen({ route }: StaticScreenProps<{ publicId: string }>)
   });
   return (
     <Screen padded header={<AppBar title={t('contacts.add')} />}>
-      {query.error && !isPassing(query.error) ? (
-        <EmptyState
-          icon="person"
-          title={t('me.id', { publicId })}
-          message={describeError(t, query.error)}
-        />
-      ) : (
-        <Loaded query={query}>{(person) => <FoundPerson person={person} />}</Loaded>
-      )}
+      <Loaded query={query} refused={{ icon: 'person', title: t('me.id', { publicId }) }}>
+        {(person) => <FoundPerson person={person} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function useProfileForm(onSaved?: () => void) {
 
   function edit(change: Partial<Draft>) {
     setEdits({ ...edits, ...change });
-    if (save.error) save.reset();
+    save.clearError();
   }
 
   function submit() {

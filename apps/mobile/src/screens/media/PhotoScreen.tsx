@@ -1,6 +1,6 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
@@ -9,6 +9,7 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useMessenger } from '../../hooks/services';
+import { useLeaveWhen } from '../../hooks/use-leave-when';
 import { useFormats } from '../../i18n/formats';
 import { useGalleryPlace, usePhotoUri } from '../../queries/media';
 import { useChatName, useSpeakerName } from '../../queries/names';
@@ -20,13 +21,10 @@ export function PhotoScreen({
   route,
 }: StaticScreenProps<{ chat: ConversationRef; messageId: string }>) {
   const { chat, messageId } = route.params;
-  const navigation = useNavigation();
   const [shownId, show] = useState(messageId);
   const query = useGalleryPlace(chat.id, shownId);
   const wasDeleted = query.data === null;
-  useEffect(() => {
-    if (wasDeleted) navigation.goBack();
-  }, [navigation, wasDeleted]);
+  useLeaveWhen(wasDeleted);
 
   return (
     <Screen stage scroll={false} header={<AppBar title={useChatName(chat)} />}>
@@ -73,7 +71,7 @@ function GalleryPage({ chat, message, content, previousId, nextId, onTurn }: Gal
             {senderName}
           </Text>
           <Text variant="small" tone="quiet" centered>
-            {`${formats.day(message.sentAt, now())} · ${formats.time(message.sentAt)}`}
+            {formats.facts(formats.day(message.sentAt, now()), formats.time(message.sentAt))}
           </Text>
         </View>
         <IconButton

@@ -10,7 +10,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { formatDuration } from '../../media/waveform';
+import { asStopwatch } from '../../i18n/stopwatch';
 import { size, space } from '../../theme/tokens';
 import type { Tone } from '../../theme/tones';
 import { Waveform } from './Waveform';
@@ -62,8 +62,8 @@ export function Scrubber({
         aria-valuemax={durationMs}
         aria-valuenow={within(positionMs)}
         aria-valuetext={t('media.positionValue', {
-          position: formatDuration(positionMs),
-          duration: formatDuration(durationMs),
+          position: asStopwatch(positionMs),
+          duration: asStopwatch(durationMs),
         })}
         accessibilityActions={STEPS}
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>

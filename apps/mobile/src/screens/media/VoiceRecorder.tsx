@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { useMessenger } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
 import { useConfirmLeaving } from '../../hooks/use-confirm-leaving';
-import { formatDuration } from '../../media/waveform';
+import { asStopwatch } from '../../i18n/stopwatch';
 import { themedStyles } from '../../theme/theme';
 import { size, space } from '../../theme/tokens';
 import type { ComposerProps } from './composer-props';
@@ -48,7 +48,7 @@ export function VoiceRecorder({
           <Icon name="microphone" size={18} tone="accent" label={t('media.recording')} />
         )}
         <Text role="timer" variant="strongCaption" style={styles.time}>
-          {formatDuration(elapsedMs)}
+          {asStopwatch(elapsedMs)}
         </Text>
         <View style={styles.waveform}>
           <Waveform bars={bars} tone="accent" />

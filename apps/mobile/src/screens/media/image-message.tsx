@@ -13,8 +13,8 @@ import { usePhotoUri } from '../../queries/media';
 import { fills, radius, space } from '../../theme/tokens';
 import type { BodyProps, MessageType } from '../conversation/bodies/message-type';
 import { Bubble } from '../conversation/Bubble';
+import { BubbleButton } from '../conversation/BubbleButton';
 import { RichText } from '../conversation/RichText';
-import { BubbleButton } from './BubbleButton';
 import { frameOf } from './photo-frame';
 import { TransferBadge } from './TransferBadge';
 

@@ -1,3 +1,4 @@
+import { isLive } from '@waxwing/client/calls/call';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../hooks/services';
@@ -5,12 +6,13 @@ import { useIsWatched } from '../../hooks/use-is-watched';
 import { describeError } from '../../i18n/describe-error';
 import { stopPlaying } from '../../media/voice-player';
 import { JUST_STARTED, recordVoiceNote, type VoiceRecording } from '../../media/voice-recorder';
+import { useCall } from '../../queries/calls';
 import { showToast } from '../../store/toast';
 
 /** The system's permission prompt leaves the app inactive for a moment after it is answered. */
 const PROMPT_FADE_MS = 1000;
 
-/** Records from the moment it mounts. The microphone is never on while the screen is out of sight. */
+/** Records from the moment it mounts, until the screen is out of sight or a call needs the microphone. */
 export function useRecording(onFailure: () => void) {
   const { t } = useTranslation();
   const { audio, haptics } = usePlatform();
@@ -33,9 +35,10 @@ export function useRecording(onFailure: () => void) {
   }, [audio, haptics]);
 
   const isUnattended = !isWatched && state.elapsedMs > PROMPT_FADE_MS;
+  const mustStop = useCall(isLive) || isUnattended;
   useEffect(() => {
-    if (isUnattended) recording?.stop();
-  }, [isUnattended, recording]);
+    if (mustStop) recording?.stop();
+  }, [mustStop, recording]);
 
   return { ...state, recording };
 }

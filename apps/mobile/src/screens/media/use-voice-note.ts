@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useMessenger, usePlatform } from '../../hooks/services';
 import { useAction } from '../../hooks/use-action';
 import { playOrPause, seekTo, stopPlaying, usePlayerStore } from '../../media/voice-player';
+import { useOutsideCalls } from './use-outside-calls';
 
 /** Plays one message's note. It falls silent when its bubble goes, as in a wipe. */
 export function useVoiceNote(message: Message) {
@@ -10,8 +11,8 @@ export function useVoiceNote(message: Message) {
   const { audio } = usePlatform();
   const { media } = useMessenger();
   const note = { id, open: () => media.open(message) };
-  const toggle = useAction(() => playOrPause(audio, note));
-  const seek = useAction((positionMs: number) => seekTo(audio, note, positionMs));
+  const toggle = useAction(useOutsideCalls(() => playOrPause(audio, note)));
+  const seek = useAction(useOutsideCalls((positionMs: number) => seekTo(audio, note, positionMs)));
   useEffect(() => () => stopPlaying(id), [id]);
 
   const positionMs = usePlayerStore((player) =>

@@ -5,11 +5,11 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { voiceInBrief } from '../../i18n/in-brief';
-import { formatDuration } from '../../media/waveform';
+import { asStopwatch } from '../../i18n/stopwatch';
 import { radius, size, space } from '../../theme/tokens';
 import type { BodyProps, MessageType } from '../conversation/bodies/message-type';
 import { Bubble, tonesOn } from '../conversation/Bubble';
-import { BubbleButton } from './BubbleButton';
+import { BubbleButton } from '../conversation/BubbleButton';
 import { Scrubber } from './Scrubber';
 import { useTransfer } from './use-transfer';
 import { useVoiceNote } from './use-voice-note';
@@ -35,7 +35,7 @@ function VoiceBody({ message, content }: BodyProps<'voice'>) {
           </BubbleButton>
           <Scrubber note={content} positionMs={positionMs ?? 0} tone={tone} onSeek={seek} />
           <Text variant="strongCaption" tone={tone} style={styles.time}>
-            {formatDuration(positionMs ?? content.durationMs)}
+            {asStopwatch(positionMs ?? content.durationMs)}
           </Text>
         </View>
         {transfer && <ProgressBar {...transfer} />}

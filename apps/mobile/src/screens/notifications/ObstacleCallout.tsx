@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { usePreferences } from '../../hooks/services';
-import { space } from '../../theme/tokens';
 import { useObstacles, type Obstacle } from './use-obstacles';
 
 export function ObstacleCallout({
@@ -17,21 +14,9 @@ export function ObstacleCallout({
       icon="bellOff"
       title={t(`notifications.obstacles.${name}.title`)}
       message={t(`notifications.obstacles.${name}.message`)}
-    >
-      {(remedy ?? onDismiss) && (
-        <View style={styles.buttons}>
-          {onDismiss && (
-            <Button
-              compact
-              variant="quiet"
-              label={t('notifications.dismiss')}
-              onPress={onDismiss}
-            />
-          )}
-          {remedy && <Button compact variant="secondary" {...remedy} />}
-        </View>
-      )}
-    </Callout>
+      dismissal={onDismiss && { label: t('notifications.dismiss'), onPress: onDismiss }}
+      remedy={remedy}
+    />
   );
 }
 
@@ -42,7 +27,3 @@ export function FirstObstacle() {
   const first = useObstacles().find((obstacle) => !dismissedHints.includes(hintFor(obstacle)));
   return first && <ObstacleCallout {...first} onDismiss={() => dismissHint(hintFor(first))} />;
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.s },
-});

@@ -23,7 +23,7 @@ export function CodeScreen({ route }: StaticScreenProps<{ address: Address }>) {
 
   function changeCode(text: string) {
     setCode(text);
-    if (verify.error) verify.reset();
+    verify.clearError();
   }
 
   const footer = (

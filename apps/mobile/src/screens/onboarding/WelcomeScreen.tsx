@@ -51,7 +51,7 @@ function AddressForm() {
         value={typed}
         onChangeText={(text) => {
           setTyped(text);
-          if (send.error) send.reset();
+          send.clearError();
         }}
         onSubmitEditing={() => send.run()}
         inputMode="email"

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
-import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useFormats } from '../../i18n/formats';
@@ -16,6 +15,7 @@ import { Coins } from '../wallet/Coins';
 import { BuyButton } from './BuyButton';
 import { CoinPile } from './CoinPile';
 import { Offer } from './Offer';
+import { OnSale } from './OnSale';
 
 /** When coins are `missing` for a present, it opens at the smallest pack that covers them. */
 export function CoinShopScreen({ route }: StaticScreenProps<{ missing: number } | undefined>) {
@@ -35,7 +35,7 @@ export function CoinShopScreen({ route }: StaticScreenProps<{ missing: number } 
       footer={chosen && <Checkout pack={chosen} />}
     >
       <Balance />
-      <Loaded query={packs}>
+      <OnSale query={packs}>
         {(offered) => (
           <View role="radiogroup" aria-label={t('shop.coins.packs')} style={styles.grid}>
             {offered.map((pack, rank) => (
@@ -55,7 +55,7 @@ export function CoinShopScreen({ route }: StaticScreenProps<{ missing: number } 
             ))}
           </View>
         )}
-      </Loaded>
+      </OnSale>
       <View>
         <Text variant="caption" tone="quiet" centered>
           {t('shop.coins.terms')}

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
-import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useMessenger } from '../../hooks/services';
@@ -13,6 +12,7 @@ import { LegalLinks } from '../about/LegalLinks';
 import { GiftArt } from '../gifts/art/GiftArt';
 import { Benefits } from './Benefits';
 import { BuyButton } from './BuyButton';
+import { OnSale } from './OnSale';
 import { PlanOffer } from './PlanOffer';
 import { RestoreButton } from './RestoreButton';
 import { SubscriptionStatus } from './SubscriptionStatus';
@@ -36,7 +36,7 @@ export function MembershipScreen() {
     >
       {latest ? <SubscriptionStatus subscription={latest} /> : <Pitch />}
       {chosen && <Benefits tier={chosen.tier} />}
-      <Loaded query={plans}>
+      <OnSale query={plans}>
         {(offered) => (
           <View role="radiogroup" style={styles.plans}>
             {offered.map((plan) => (
@@ -50,7 +50,7 @@ export function MembershipScreen() {
             ))}
           </View>
         )}
-      </Loaded>
+      </OnSale>
       <View style={styles.smallPrint}>
         <RestoreButton />
         <LegalLinks />

@@ -1,5 +1,4 @@
 import type { StatementEntry } from '@waxwing/shared/wallet/ledger';
-import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +28,8 @@ function Emblem({ kind, giftItemId }: StatementEntry) {
 
 export function StatementRow({ entry }: { entry: StatementEntry }) {
   const { t } = useTranslation();
-  const when = useFormats().deadline(entry.at, useNow());
+  const { deadline, facts } = useFormats();
+  const when = deadline(entry.at, useNow());
   return (
     <ListRow
       leading={
@@ -38,7 +38,7 @@ export function StatementRow({ entry }: { entry: StatementEntry }) {
         </View>
       }
       title={titleOf(t, entry)}
-      subtitle={compact([when, entry.groupName]).join(' · ')}
+      subtitle={facts(when, entry.groupName)}
       trailing={<Coins amount={entry.coins} signed tone={entry.coins < 0 ? 'quiet' : 'text'} />}
     />
   );

@@ -33,6 +33,7 @@ function Statement({ account }: { account: UserAccount }) {
   );
   return (
     <Screen header={<AppBar title={t(`wallet.accounts.${account}.history`)} />} scroll={false}>
+      {!query.data && <Balance account={account} />}
       <Loaded query={query}>
         {(entries) => (
           <FlatList
@@ -43,7 +44,7 @@ function Statement({ account }: { account: UserAccount }) {
             ListHeaderComponent={<Balance account={account} />}
             ListEmptyComponent={empty}
             tabIndex={0}
-            {...pagedBy(query)}
+            {...pagedBy(query, t('wallet.offline'))}
           />
         )}
       </Loaded>

@@ -11,6 +11,7 @@ import { ErrorText } from '../../../components/ErrorText';
 import { IconButton } from '../../../components/IconButton';
 import { Input } from '../../../components/Input';
 import { useMessenger } from '../../../hooks/services';
+import { useIsNarrow } from '../../../hooks/use-is-narrow';
 import { size, space } from '../../../theme/tokens';
 import { GiftButton } from '../../gifts/picker/GiftButton';
 import { usePostBlock } from '../../groups/posting/post-blocks';
@@ -39,6 +40,9 @@ export function TextComposer({ chat }: { chat: ConversationRef }) {
   const input = useFocusOn(edit?.id ?? draft.replyTo);
   const [cursor, setCursor] = useState(text.length);
   const [isRecording, setRecording] = useState(false);
+  // A fourth button would leave a narrow phone's box room for one word.
+  const isNarrow = useIsNarrow();
+  const toggle = <AnonymousToggle chat={chat} />;
   const isHeld = usePostBlock(chat, anonymous) !== undefined && !edit;
   const isBlank = text.trim() === '';
   const isGroup = chat.kind === 'group';
@@ -46,7 +50,7 @@ export function TextComposer({ chat }: { chat: ConversationRef }) {
   if (isRecording) return <VoiceRecorder {...media} onClose={() => setRecording(false)} />;
 
   function change(typed: string) {
-    if (sending.error) sending.reset();
+    sending.clearError();
     write({ text: typed });
     if (typed && !edit) typing.announce(chat);
   }
@@ -57,10 +61,12 @@ export function TextComposer({ chat }: { chat: ConversationRef }) {
         <MentionPicker chat={chat} cursor={cursor} onPicked={() => input.current?.focus()} />
       )}
       {sending.error ? <ErrorText>{sending.error}</ErrorText> : null}
-      {isGroup && !edit && <PostingNotice chat={chat} anonymous={anonymous} />}
+      {isGroup && !edit && (
+        <PostingNotice chat={chat} anonymous={anonymous} toggle={isNarrow && toggle} />
+      )}
       <View style={styles.line}>
         {!edit && !isHeld && <AttachButton {...media} />}
-        {isGroup && !edit && <AnonymousToggle chat={chat} />}
+        {isGroup && !edit && !isNarrow && toggle}
         <Input
           ref={input}
           multiline

@@ -6,7 +6,7 @@ import type { TappableProps } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { radius, space } from '../../../theme/tokens';
 import { Stamp } from '../../conversation/Bubble';
-import { BubbleButton } from '../../media/BubbleButton';
+import { BubbleButton } from '../../conversation/BubbleButton';
 
 interface PresentCardProps extends Pick<TappableProps, 'onPress' | 'disabled' | 'aria-busy'> {
   message: Message;

@@ -13,7 +13,7 @@ import { asOneLine, bagInBrief } from '../../../i18n/in-brief';
 import { useGroupOf } from '../../../queries/groups';
 import { size, space } from '../../../theme/tokens';
 import type { BodyProps, MessageType } from '../../conversation/bodies/message-type';
-import { BubbleButton } from '../../media/BubbleButton';
+import { BubbleButton } from '../../conversation/BubbleButton';
 import { paints } from '../art/facets';
 import { BagArt } from '../art/GiftArt';
 import { PresentCard } from './PresentCard';

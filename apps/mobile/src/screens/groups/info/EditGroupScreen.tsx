@@ -1,9 +1,8 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { Group } from '@waxwing/client/groups/view';
 import { isRefusal } from '@waxwing/shared/errors';
 import { MAX_DESCRIPTION_GRAPHEMES } from '@waxwing/shared/groups/limits';
 import { checkDescription, checkGroupName } from '@waxwing/shared/groups/typed';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppBar } from '../../../components/AppBar';
@@ -13,6 +12,7 @@ import { TextField } from '../../../components/TextField';
 import { useMessenger } from '../../../hooks/services';
 import { useAction } from '../../../hooks/use-action';
 import { useConfirmLeaving } from '../../../hooks/use-confirm-leaving';
+import { useLeaveWhen } from '../../../hooks/use-leave-when';
 import { size, space } from '../../../theme/tokens';
 import { GroupGate, type GroupScreenProps } from '../GroupGate';
 
@@ -58,11 +58,8 @@ function GroupForm({ group }: { group: Group }) {
 
 function useGroupForm(group: Group) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { groups } = useMessenger();
   const [edits, setEdits] = useState<Edits>({});
-  const [isSaved, setSaved] = useState(false);
   const { name, description } = { ...group, ...edits };
   const isEdited = name !== group.name || description !== group.description;
 
@@ -73,17 +70,14 @@ function useGroupForm(group: Group) {
       if (isRenamed) await groups.changeSettings(group.id, { name });
       if (isDescribed) await groups.describe(group.id, description);
     },
-    { inline: true, onSuccess: () => setSaved(true) },
+    { inline: true },
   );
 
-  useConfirmLeaving(isEdited && !isSaved, t('groups.edit.discard', { returnObjects: true }));
-  // In an effect, because the guard stands until the next render.
-  useEffect(() => {
-    if (isSaved && isFocused) navigation.goBack();
-  }, [navigation, isSaved, isFocused]);
+  useConfirmLeaving(isEdited && !save.done, t('groups.edit.discard', { returnObjects: true }));
+  useLeaveWhen(save.done);
 
   function edit(change: Edits) {
-    if (save.error) save.reset();
+    save.clearError();
     setEdits({ ...edits, ...change });
   }
   return { name, description, isEdited, edit, save };

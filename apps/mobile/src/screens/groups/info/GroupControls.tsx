@@ -11,6 +11,7 @@ import { useMessenger } from '../../../hooks/services';
 import { useAction } from '../../../hooks/use-action';
 import { useFormats } from '../../../i18n/formats';
 import { showMenu } from '../../../store/prompt';
+import { moderates } from '../standing';
 
 const SLOW_MODES_MS = [
   0,
@@ -31,7 +32,7 @@ interface ControlProps {
 export function GroupControls({ group }: { group: Group }) {
   const { t } = useTranslation();
   const forOwner = { group, mayChange: group.myRole === 'owner' };
-  const forAdmins = { group, mayChange: group.myRole !== 'member' };
+  const forAdmins = { group, mayChange: moderates(group) };
   return (
     <>
       <SectionLabel>{t(`groups.controls.${group.myRole}`)}</SectionLabel>

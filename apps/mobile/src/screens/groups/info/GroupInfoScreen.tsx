@@ -15,6 +15,7 @@ import { ReportRow } from '../../about/ReportRow';
 import { GroupGate, type GroupScreenProps } from '../GroupGate';
 import { GroupHeading } from '../GroupHeading';
 import { OwnKeyClaim } from '../members/KeyClaims';
+import { moderates } from '../standing';
 import { ExitRows } from './ExitRows';
 import { GroupControls } from './GroupControls';
 
@@ -31,7 +32,7 @@ function GroupInfo({ group }: { group: Group }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: groupId, name, description, memberCount, memberCap } = group;
-  const edit = group.myRole !== 'member' && (
+  const edit = moderates(group) && (
     <IconButton
       icon="edit"
       label={t('groups.edit.title')}
@@ -65,7 +66,8 @@ function GroupInfo({ group }: { group: Group }) {
   );
 }
 
-function PeopleRows({ group: { id: groupId, myRole, memberCount } }: { group: Group }) {
+function PeopleRows({ group }: { group: Group }) {
+  const { id: groupId, memberCount } = group;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formats = useFormats();
@@ -74,11 +76,11 @@ function PeopleRows({ group: { id: groupId, myRole, memberCount } }: { group: Gr
       <ListRow
         drillDown
         title={t('groups.members.title')}
-        subtitle={myRole === 'member' ? undefined : t('groups.members.adminHint')}
+        subtitle={moderates(group) ? t('groups.members.adminHint') : undefined}
         value={formats.number(memberCount)}
         onPress={() => navigation.navigate('Members', { groupId })}
       />
-      {myRole !== 'member' && (
+      {moderates(group) && (
         <>
           <JoinRequestsRow groupId={groupId} />
           <ListRow

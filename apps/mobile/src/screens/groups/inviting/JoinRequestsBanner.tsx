@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { useJoinRequests } from '../../../queries/group-members';
 import { useGroupOf } from '../../../queries/groups';
-import { endingOf } from '../ending';
+import { endingOf, moderates } from '../standing';
 
 /** Above a conversation, where an admin is far more often than in Group info. */
 export function JoinRequestsBanner({ chat }: { chat: ConversationRef }) {
   const group = useGroupOf(chat).data;
-  const isMyJob = group?.approveJoins && group.myRole !== 'member' && !endingOf(group);
+  const isMyJob = group?.approveJoins && moderates(group) && !endingOf(group);
   return isMyJob ? <WaitingRow groupId={chat.id} /> : null;
 }
 

@@ -1,6 +1,5 @@
 import type { Group } from '@waxwing/client/groups/view';
 import type { JoinRequest } from '@waxwing/shared/groups/endpoints';
-import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -109,7 +108,7 @@ const RequestRow = memo(function RequestRow({
     <ListRow
       leading={<Avatar id={seatId} avatarId={request.avatarId} />}
       title={<PersonName person={request} />}
-      subtitle={compact([account?.publicId, formats.moment(requestedAt, now)]).join(' · ')}
+      subtitle={formats.facts(formats.moment(requestedAt, now), account?.publicId)}
       busy={answer.busy}
       actions={!answer.busy && buttons}
     />

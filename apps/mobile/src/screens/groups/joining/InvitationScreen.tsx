@@ -1,15 +1,12 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { isPassing } from '@waxwing/client/faults';
 import type { LinkPreview } from '@waxwing/shared/groups/endpoints';
 import { useTranslation } from 'react-i18next';
 import { AppBar } from '../../../components/AppBar';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { useMessenger } from '../../../hooks/services';
 import { useAction } from '../../../hooks/use-action';
-import { describeError } from '../../../i18n/describe-error';
 import { useLinkPreview, usePendingJoins } from '../../../queries/groups';
 import { Doorstep } from './Doorstep';
 
@@ -21,15 +18,9 @@ export function InvitationScreen({ route }: StaticScreenProps<{ link: string }>)
   if (query.data) return <Invitation key={link} link={link} preview={query.data} />;
   return (
     <Screen stage header={<AppBar title={t('groups.join.title')} />}>
-      {query.error && !isPassing(query.error) ? (
-        <EmptyState
-          icon="link"
-          title={t('groups.join.cannot')}
-          message={describeError(t, query.error)}
-        />
-      ) : (
-        <Loaded query={query}>{() => null}</Loaded>
-      )}
+      <Loaded query={query} refused={{ icon: 'link', title: t('groups.join.cannot') }}>
+        {() => null}
+      </Loaded>
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export function PasteLinkScreen() {
   const submit = () => check.run(typed);
 
   function change(text: string) {
-    if (check.error) check.reset();
+    check.clearError();
     setTyped(text);
   }
   const paste = useAction(clipboard.read, { onSuccess: change });

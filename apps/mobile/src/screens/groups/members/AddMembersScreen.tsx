@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Group } from '@waxwing/client/groups/view';
 import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppBar } from '../../../components/AppBar';
 import { Button } from '../../../components/Button';
-import { ContactPicker } from '../../../components/ContactPicker';
 import { Screen } from '../../../components/Screen';
+import { useLeaveWhen } from '../../../hooks/use-leave-when';
 import { useMembers } from '../../../queries/group-members';
+import { ContactPicker } from '../../contacts/ContactPicker';
 import { GroupGate, type GroupScreenProps } from '../GroupGate';
 import { useAddContacts } from '../use-add-contacts';
 
@@ -22,13 +22,11 @@ export function AddMembersScreen({ route }: GroupScreenProps) {
 
 function AddMembers({ group }: { group: Group }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [userIds, setUserIds] = useState<string[]>([]);
   // Only the first page. The server turns away anyone else who is already in.
   const knownMembers = new Set(useMembers(group).data?.map(({ account }) => account?.id));
-  const add = useAddContacts(() => {
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  const add = useAddContacts();
+  useLeaveWhen(add.done);
   return (
     <Screen
       header={<AppBar title={t('groups.addMembers')} />}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { useMessenger } from '../../../hooks/services';
+import { useUntil } from '../../../hooks/use-until';
 import { useConfirmed } from '../use-confirmed';
-import { useUntil } from '../use-until';
 
 function useClaimWords({ maturesAt }: KeyClaim, reader: 'holder' | 'admin') {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { useMessenger } from '../../../hooks/services';
 import { useAction } from '../../../hooks/use-action';
 import { useConfirmed } from '../use-confirmed';
 import { useMuteMenu } from '../use-mute-menu';
-import { useRemoval } from './removal';
+import { useRemoval } from './use-removal';
 
 interface ControlProps {
   group: Group;

@@ -50,7 +50,7 @@ export function MemberList({ group, search, selection, onPick }: MemberListProps
           keyExtractor={({ seatId }) => seatId}
           renderItem={renderItem}
           windowSize={DRAWN_SCREENS}
-          {...pagedBy(query)}
+          {...pagedBy(query, t('groups.members.offline'))}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.list}

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Member } from '@waxwing/client/groups/members';
-import { compact, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
 import { memo, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../brand/Avatar';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { ListRow } from '../../../components/ListRow';
 import { PersonName } from '../../../components/PersonName';
+import { useFormats } from '../../../i18n/formats';
 import { useMemberStatus } from './use-member-status';
 
 export interface Selection {
@@ -20,7 +21,7 @@ function useRowContent(member: Member) {
   return {
     leading: <Avatar id={member.seatId} avatarId={member.avatarId} />,
     title: <PersonName person={member} />,
-    subtitle: compact([identity, useMemberStatus(member)]).join(' · '),
+    subtitle: useFormats().facts(identity, useMemberStatus(member)),
     value: member.role === 'member' ? undefined : t(`groups.roles.${member.role}`),
   };
 }

@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { Member } from '@waxwing/client/groups/members';
 import type { Group } from '@waxwing/client/groups/view';
 import { outranks } from '@waxwing/shared/groups/roster';
-import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../brand/Avatar';
@@ -15,15 +14,17 @@ import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useMessenger } from '../../../hooks/services';
 import { useAction } from '../../../hooks/use-action';
+import { useFormats } from '../../../i18n/formats';
 import { useContact } from '../../../queries/contacts';
 import { useMember } from '../../../queries/group-members';
 import { space } from '../../../theme/tokens';
 import { ReportRow } from '../../about/ReportRow';
 import { NextStep } from '../../contacts/NextStep';
 import { GroupGate } from '../GroupGate';
+import { moderates } from '../standing';
 import { KeyClaimReview } from './KeyClaims';
 import { MemberControls } from './MemberControls';
-import { RemovalProgress } from './removal';
+import { RemovalProgress } from './RemovalProgress';
 import { useMemberStatus } from './use-member-status';
 
 export function MemberScreen({ route }: StaticScreenProps<{ groupId: string; seatId: string }>) {
@@ -49,8 +50,8 @@ function MemberDetails({ group, seatId }: { group: Group; seatId: string }) {
       {(member) =>
         member ? (
           <>
-            <MemberCard groupId={group.id} member={member} />
-            {member.claim && group.myRole !== 'member' && (
+            <MemberCard group={group} member={member} />
+            {member.claim && moderates(group) && (
               <KeyClaimReview groupId={group.id} member={member} claim={member.claim} />
             )}
             {outranks(group.myRole, member.role) && (
@@ -71,11 +72,11 @@ function MemberDetails({ group, seatId }: { group: Group; seatId: string }) {
   );
 }
 
-function MemberCard({ groupId, member }: { groupId: string; member: Member }) {
+function MemberCard({ group, member }: { group: Group; member: Member }) {
   const { t } = useTranslation();
   const { seatId, account, role, mine } = member;
   const status = useMemberStatus(member);
-  const standing = compact([role !== 'member' && t(`groups.roles.${role}`), status]);
+  const standing = useFormats().facts(role !== 'member' && t(`groups.roles.${role}`), status);
   return (
     <View style={styles.card}>
       <View style={styles.names}>
@@ -86,14 +87,14 @@ function MemberCard({ groupId, member }: { groupId: string; member: Member }) {
             {t('me.id', { publicId: account.publicId })}
           </Text>
         )}
-        {standing.length > 0 && (
+        {standing !== '' && (
           <Text role="status" variant="label" tone="accent" centered>
-            {standing.join(' · ')}
+            {standing}
           </Text>
         )}
       </View>
-      {!mine && account && <ContactStep groupId={groupId} seatId={seatId} userId={account.id} />}
-      {!mine && !account && (
+      {!mine && account && <ContactStep groupId={group.id} seatId={seatId} userId={account.id} />}
+      {!mine && group.protection && !moderates(group) && (
         <Text variant="caption" tone="quiet" centered>
           {t('groups.member.protected')}
         </Text>

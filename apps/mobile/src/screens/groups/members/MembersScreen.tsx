@@ -8,8 +8,10 @@ import { Screen } from '../../../components/Screen';
 import { SearchInput } from '../../../components/SearchInput';
 import { space } from '../../../theme/tokens';
 import { GroupGate, type GroupScreenProps } from '../GroupGate';
+import { moderates } from '../standing';
 import { MemberList } from './MemberList';
-import { RemovalProgress, useRemoval } from './removal';
+import { RemovalProgress } from './RemovalProgress';
+import { useRemoval } from './use-removal';
 
 export function MembersScreen({ route }: GroupScreenProps) {
   const { t } = useTranslation();
@@ -25,7 +27,7 @@ function Members({ group }: { group: Group }) {
   const [search, setSearch] = useState('');
   const [isSelecting, setSelecting] = useState(false);
   const [seatIds, setSeatIds] = useState<string[]>([]);
-  const isAdmin = group.myRole !== 'member';
+  const isAdmin = moderates(group);
   const selection = isAdmin && isSelecting ? { seatIds, change: setSeatIds } : undefined;
 
   function endSelection() {

@@ -1,6 +1,6 @@
 import type { Member } from '@waxwing/client/groups/members';
 import { useTranslation } from 'react-i18next';
-import { useUntil } from '../use-until';
+import { useUntil } from '../../../hooks/use-until';
 
 /** What is out of the ordinary about a member just now, if anything. */
 export function useMemberStatus({ claim, mutedUntil, invited }: Member): string | undefined {

@@ -1,34 +1,48 @@
 import type { PostBlock } from '@waxwing/client/groups/view';
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import { MINUTE_MS, SECOND_MS } from '@waxwing/shared/time';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import type { IconName } from '../../../components/icon-paths';
-import { Text, type TextProps } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { useAccount, useMessenger } from '../../../hooks/services';
 import { useAnnouncement } from '../../../hooks/use-announcement';
+import { useUntil } from '../../../hooks/use-until';
 import { useFormats } from '../../../i18n/formats';
 import { useGroupOf, useMyAlias } from '../../../queries/groups';
 import { space } from '../../../theme/tokens';
-import { useUntil } from '../use-until';
 import { usePostBlock } from './post-blocks';
 
 interface NoticeProps {
   chat: ConversationRef;
   anonymous?: boolean;
+  /** The mask, where it stands in this line and not beside the box. */
+  toggle?: ReactNode;
 }
 
 /** Above a group's composer: the name that the next post will carry, and what is holding it. */
-export function PostingNotice({ chat, anonymous }: NoticeProps) {
+export function PostingNotice({ chat, anonymous, toggle }: NoticeProps) {
   const hasTwoNames = useGroupOf(chat).data?.anonymousAllowed;
   const block = usePostBlock(chat, anonymous);
-  if (anonymous && block && block.code !== 'SLOW_MODE') return <AliasBlocked {...block} />;
+  const isAliasBlocked = anonymous && block && block.code !== 'SLOW_MODE';
   return (
     <>
-      {block?.until !== undefined && <SlowModeWait until={block.until} />}
-      {hasTwoNames && <PostingName chat={chat} anonymous={anonymous} />}
+      {!isAliasBlocked && block?.until !== undefined && (
+        <Line icon="clock">
+          <SlowModeWait until={block.until} />
+        </Line>
+      )}
+      {(hasTwoNames === true || anonymous) && (
+        <Line icon={anonymous ? 'mask' : 'person'} leading={toggle}>
+          {isAliasBlocked ? (
+            <AliasBlocked {...block} />
+          ) : (
+            <PostingName chat={chat} anonymous={anonymous} />
+          )}
+        </Line>
+      )}
     </>
   );
 }
@@ -41,9 +55,9 @@ function PostingName({ chat, anonymous = false }: NoticeProps) {
     ? t('conversation.anonymous', { alias: own.alias })
     : t('groups.posting.anonymous');
   return (
-    <Line role="status" icon={anonymous ? 'mask' : 'person'} tone={anonymous ? 'accent' : 'quiet'}>
+    <Text role="status" variant="caption" tone={anonymous ? 'accent' : 'quiet'}>
       {t('groups.posting.as', { name: anonymous ? alias : nickname })}
-    </Line>
+    </Text>
   );
 }
 
@@ -55,9 +69,9 @@ function AliasBlocked({ until }: PostBlock) {
     : t('groups.posting.anonymousOff');
   useAnnouncement(reason);
   return (
-    <Line role="alert" icon="mask" tone="danger">
+    <Text role="alert" variant="caption" tone="danger">
       {reason} {t('groups.posting.unmask')}
-    </Line>
+    </Text>
   );
 }
 
@@ -74,22 +88,36 @@ function SlowModeWait({ until }: { until: number }) {
   const unitMs = leftMs > MINUTE_MS ? MINUTE_MS : SECOND_MS;
   const wait = formats.duration(unitMs * Math.round(leftMs / unitMs));
   return (
-    <Line icon="clock" tone="quiet">
+    <Text variant="caption" tone="quiet">
       {t('groups.posting.slowMode', { wait })}
-    </Line>
+    </Text>
   );
 }
 
-function Line({ icon, ...text }: TextProps & { icon: IconName }) {
+function Line({
+  icon,
+  leading,
+  children,
+}: {
+  icon: IconName;
+  leading?: ReactNode;
+  children: ReactNode;
+}) {
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={16} tone={text.tone} />
-      <Text variant="caption" style={styles.words} {...text} />
+      {leading ? (
+        <View style={styles.leading}>{leading}</View>
+      ) : (
+        <Icon name={icon} size={16} tone="quiet" />
+      )}
+      <View style={styles.words}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.m },
+  // The button reaches into the gaps around the line, which stays nearly as low.
+  leading: { marginVertical: -space.s, marginStart: -space.m, marginEnd: space.xs },
   words: { flex: 1 },
 });

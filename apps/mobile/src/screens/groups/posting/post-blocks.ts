@@ -2,10 +2,10 @@ import type { PostBlock } from '@waxwing/client/groups/view';
 import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import { useTranslation } from 'react-i18next';
 import { useRefetchAt } from '../../../hooks/use-refetch-at';
+import { useUntil } from '../../../hooks/use-until';
 import { describeCode } from '../../../i18n/describe-error';
 import { useGroupOf, useMyAlias } from '../../../queries/groups';
-import { endingOf } from '../ending';
-import { useUntil } from '../use-until';
+import { endingOf } from '../standing';
 
 /** What would make the server refuse a post now, under my name or under my alias. */
 export function usePostBlock(chat: ConversationRef, anonymous = false): PostBlock | undefined {

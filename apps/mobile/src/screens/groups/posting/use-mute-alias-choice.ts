@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMessenger } from '../../../hooks/services';
 import { useGroupOf } from '../../../queries/groups';
 import type { MenuChoice } from '../../../store/prompt';
+import { moderates } from '../standing';
 import { useMuteMenu } from '../use-mute-menu';
 
 /** For an admin, on someone else's anonymous post. */
@@ -13,9 +14,9 @@ export function useMuteAliasChoice(
 ): MenuChoice | undefined {
   const { t } = useTranslation();
   const { groups } = useMessenger();
-  const role = useGroupOf(chat).data?.myRole ?? 'member';
+  const group = useGroupOf(chat).data;
   const menu = useMuteMenu();
-  if (alias === undefined || mine || role === 'member') return undefined;
+  if (alias === undefined || mine || !moderates(group)) return undefined;
   const name = t('conversation.anonymous', { alias });
   return {
     label: t('groups.mute.title', { name }),

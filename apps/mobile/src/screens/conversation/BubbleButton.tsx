@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { use } from 'react';
 import { Tappable, type TappableProps } from '../../components/Tappable';
-import { SpokenActionsContext } from '../conversation/spoken-actions';
+import { SpokenActionsContext } from './spoken-actions';
 
 /** Just short of the hold that opens a message's menu. */
 const LONGEST_TAP_MS = 340;

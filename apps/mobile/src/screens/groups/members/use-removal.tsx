@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
-import { Callout } from '../../../components/Callout';
 import { MenuHint } from '../../../components/MenuHint';
-import { ProgressBar } from '../../../components/ProgressBar';
 import { useMessenger } from '../../../hooks/services';
 import { useAction } from '../../../hooks/use-action';
 import { useInviteLinks } from '../../../queries/groups';
@@ -10,7 +8,9 @@ import { askToConfirm, showMenu } from '../../../store/prompt';
 import { showToast } from '../../../store/toast';
 
 /** By group, since sealing a key to thousands goes on after the screen that began it has closed. */
-const useProgress = create<Partial<Record<string, { done: number; total: number }>>>(() => ({}));
+export const useRemovalProgress = create<Partial<Record<string, { done: number; total: number }>>>(
+  () => ({}),
+);
 
 interface Removal {
   seatIds: string[];
@@ -28,14 +28,14 @@ export function useRemoval(groupId: string, onSuccess: () => void) {
 
   const { run, busy } = useAction(
     async (removal: Removal & { resetLink: boolean }) => {
-      useProgress.setState({ [groupId]: { done: 0, total: 0 } });
+      useRemovalProgress.setState({ [groupId]: { done: 0, total: 0 } });
       try {
         if (removal.resetLink) await groups.links.reset(groupId);
         await groups.remove(groupId, removal.seatIds, (progress) =>
-          useProgress.setState({ [groupId]: progress }),
+          useRemovalProgress.setState({ [groupId]: progress }),
         );
       } finally {
-        useProgress.setState({ [groupId]: undefined });
+        useRemovalProgress.setState({ [groupId]: undefined });
       }
       showToast(t('groups.removal.done', { who: whoIs(removal) }));
     },
@@ -66,21 +66,4 @@ export function useRemoval(groupId: string, onSuccess: () => void) {
     });
   }
   return { ask, busy };
-}
-
-export function RemovalProgress({ groupId }: { groupId: string }) {
-  const { t } = useTranslation();
-  const progress = useProgress((byGroup) => byGroup[groupId]);
-  if (!progress) return null;
-  const { done, total } = progress;
-  const title = t('groups.removal.rekeying');
-  return (
-    <Callout
-      icon="key"
-      title={title}
-      message={total > 0 ? t('groups.removal.sealed', progress) : t('groups.removal.starting')}
-    >
-      <ProgressBar label={title} fraction={total > 0 ? done / total : 0} />
-    </Callout>
-  );
 }
