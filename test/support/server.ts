@@ -56,6 +56,8 @@ export async function startTestServer({ settings = {}, parts }: Options = {}) {
     inbox,
     log: () => logLines.join(''),
     dump: () => dumpDatabase(server.context.db),
+    /** As between two runs of the timed work. */
+    moveClock: (ms: number) => void (skippedMs += ms),
     /** Moves the clock on, then does the timed work once. */
     async skip(ms: number) {
       skippedMs += ms;

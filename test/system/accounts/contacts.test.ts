@@ -1,5 +1,7 @@
+import { changeContact } from '@waxwing/api/contacts/change';
+import { request as requestMove } from '@waxwing/api/contacts/pair';
 import { contacts as contactRows } from '@waxwing/api/db/schema/accounts';
-import { findUser, listContacts } from '@waxwing/shared/contacts/endpoints';
+import { findUser, listContacts, requestContact } from '@waxwing/shared/contacts/endpoints';
 import { ID_LOOKUP_RATE, MAX_CONTACTS } from '@waxwing/shared/contacts/limits';
 import { DAY_MS } from '@waxwing/shared/time';
 import { eq, sql } from 'drizzle-orm';
@@ -107,6 +109,20 @@ describe('a request', () => {
     await expect.poll(ana.messenger.contacts.list).toEqual([]);
   });
 
+  it('does not reach someone who lets nobody add them, even from who knows their account', async () => {
+    const [ana, ben] = await strangers('Ana', 'Ben');
+    await ben.client.updateAccount({ whoCanAddMe: 'nobody' });
+    const asking = changeContact(server.context, ana.identity, ben.userId, requestMove);
+    await expect(asking).rejects.toMatchObject({ code: 'NO_SUCH_USER' });
+  });
+
+  it('is refused from someone who has no nickname yet', async () => {
+    const [{ publicId }, newcomer] = [await people.signUp('Ana'), await people.install('Ben')];
+    await newcomer.enterCode();
+    const asking = newcomer.state.session.api.call(requestContact, { publicId });
+    await expect(asking).rejects.toMatchObject({ code: 'FORBIDDEN' });
+  });
+
   it('is refused once my list is full', async () => {
     const [ana, ben] = await strangers('Ana', 'Ben');
     await server.db.execute(sql`
@@ -132,6 +148,21 @@ describe('the list on a phone', () => {
     await expect(ana.messenger.contacts.remove(ben.userId)).rejects.toMatchObject({
       code: 'UNREACHABLE',
     });
+  });
+
+  it('is not set back by an answer that comes after newer news', async () => {
+    const [ana, ben] = await strangers('Ana', 'Ben');
+    const { call } = ana.api;
+    ana.api.call = async (endpoint, input) => {
+      const answer = await call(endpoint, input);
+      if (endpoint === requestContact) {
+        await ben.messenger.contacts.accept(ana.userId);
+        await ana.sees(ben, 'accepted');
+      }
+      return answer;
+    };
+    await ana.messenger.contacts.request(ben.publicId);
+    expect(await ana.messenger.contacts.list()).toMatchObject([{ state: 'accepted' }]);
   });
 
   it('follows a new nickname and ID', async () => {

@@ -6,12 +6,16 @@ import { nodePrimitives as primitives } from '@waxwing/dev/stand-ins/node-parts'
 import { getAccount } from '@waxwing/shared/accounts/endpoints';
 import {
   ACCESS_TOKEN_LIFETIME_MS,
+  DEVICE_CHOICE_LIFETIME_MS,
   SESSION_IDLE_LIFETIME_MS,
 } from '@waxwing/shared/accounts/limits';
 import { toBase64 } from '@waxwing/shared/bytes';
+import { MINUTE_MS } from '@waxwing/shared/time';
 import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
+import { decodeJwt } from 'jose';
 import { describe, expect, it } from 'vitest';
+import { openRawSocket } from '../../support/raw-socket';
 import { startAccountTests } from './setup';
 
 const { server, people, ask } = await startAccountTests();
@@ -21,8 +25,8 @@ async function verified(address = `${randomUUID()}@example.com`) {
   return ask('POST /auth/verify', { address, code: server.inbox.codeFor(address) });
 }
 
-async function register({ userId, sessionId, accessToken }, changes) {
-  const keys = await generateDeviceKeys(primitives);
+async function register({ userId, sessionId, accessToken }, changes, ownKeys) {
+  const keys = ownKeys ?? (await generateDeviceKeys(primitives));
   const list = await signRootList(primitives, keys, userId);
   const proof = toBase64(await proveSession(primitives, keys, sessionId));
   return ask('POST /devices', { list, proof, startOver: false, ...changes }, accessToken);
@@ -57,9 +61,25 @@ describe('tokens', () => {
   it('all stop working once a second party uses the same refresh token', async () => {
     const session = await registered();
     const first = await refresh(session);
+    const { socket } = await openRawSocket(server, first.accessToken);
     expect(await refresh(session)).toMatchObject({ status: 401 });
     expect(await statusWith(first.accessToken)).toBe(401);
     expect(await refresh(first)).toMatchObject({ status: 401 });
+    await expect.poll(() => socket.readyState).toBe(socket.CLOSED);
+  });
+
+  it('cannot be refreshed into themselves, which would hide a second party', async () => {
+    const session = await registered();
+    const { jti } = decodeJwt(session.refreshToken);
+    expect(await refresh(session, jti)).toMatchObject({ code: 'BAD_REQUEST' });
+  });
+
+  it('of a device stop working when it signs in again', async () => {
+    const [address, keys] = ['again@example.com', await generateDeviceKeys(primitives)];
+    const [earlier, later] = [await verified(address), await verified(address)];
+    for (const session of [earlier, later]) await register(session, {}, keys);
+    expect(await statusWith(later.accessToken)).toBe(200);
+    expect(await refresh(earlier)).toMatchObject({ status: 401 });
   });
 
   it('last while they are refreshed, and lapse when they are not', async () => {
@@ -76,6 +96,14 @@ describe('a right code alone', () => {
   it.each(['GET /me', 'GET /contacts'])('does not open %s', async (route) => {
     const { accessToken } = await verified((await people.signUp('Ana')).address);
     expect(await ask(route, undefined, accessToken)).toMatchObject({ code: 'DEVICE_NEEDED' });
+  });
+
+  it('registers no device once the time to choose is over, even with a fresh token', async () => {
+    const session = await verified();
+    await server.skip(DEVICE_CHOICE_LIFETIME_MS - MINUTE_MS);
+    const renewed = await refresh(session);
+    server.moveClock(2 * MINUTE_MS);
+    expect(await register({ ...session, ...renewed })).toMatchObject({ code: 'UNAUTHORIZED' });
   });
 
   it('cannot pass as the account’s device', async () => {

@@ -90,6 +90,7 @@ test("after an account's deletion its plan can be restored, and its coins cannot
   await ana.client.deleteAccount();
   await notify('DID_RENEW', sales[1], RENEWING);
   for (const sale of sales) await show(anew, sale);
+  await notify('REFUND', refunded(sales[0]));
   expect([await coinsOf(anew), await planOf(anew)]).toMatchObject([0, { state: 'active' }]);
 });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { startLocalPlay } from '@waxwing/dev/stores/local-play';
 import { DAY_MS, HOUR_MS } from '@waxwing/shared/time';
+import { noop } from 'es-toolkit';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { planOf, present, startBillingTests } from './setup';
 
@@ -72,6 +73,23 @@ describe('coins', () => {
     sale.pay();
     await server.skip(HOUR_MS);
     expect([await coinsOf(ana), sale.isConsumed()]).toEqual([100, true]);
+  });
+
+  test('that are pending stay unfinished on the phone', async () => {
+    const finished = [];
+    const billing = { store: 'play', onUpdate: () => noop };
+    const ana = await buyer('Ana', billing);
+    const { token: receipt, pay } = sellCoins(ana, { purchaseState: 'PENDING' });
+    const purchase = {
+      productId: 'coins_100',
+      receipt,
+      finish: async () => finished.push(receipt),
+    };
+    billing.purchase = async () => ({ status: 'purchased', purchase });
+
+    expect([await ana.messenger.shop.buy('coins_100'), finished]).toEqual(['pending', []]);
+    pay();
+    expect([await ana.messenger.shop.buy('coins_100'), finished]).toEqual(['delivered', [receipt]]);
   });
 
   test('survive an outage of Play, before the credit and after it', async () => {

@@ -103,6 +103,16 @@ test('an old message can be unsent but not edited, and the unsend outwaits a lon
   await atBen.has(id, { content: { type: 'retracted', by: 'author' } });
 });
 
+test('an edit that a modified app sends too late changes nothing', async () => {
+  const { ana, atAna, atBen } = await talk('direct');
+  const target = await atAna.say('Yesterday');
+  await atBen.has(target);
+  await letTimePass(EDIT_WINDOW_MS + MINUTE_MS, ana);
+  await atAna.messages.send(atAna.chat, { type: 'edit', target, body: 'Today' });
+  await atBen.has(await atAna.say('Done'));
+  expect(await atBen.lines()).toEqual(['Yesterday', 'Done']);
+});
+
 test('a change that the server refuses leaves the message as the others have it', async () => {
   const { ana, ben, atBen } = await talk('group');
   const id = await atBen.say('As it was');

@@ -1,12 +1,14 @@
 import { MAX_MENTIONS } from '@waxwing/shared/messages/limits';
+import { sendSignal } from '@waxwing/shared/messages/signals';
 import { DAY_MS } from '@waxwing/shared/time';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { seatOf } from '../../support/groups';
 import { befriend } from '../../support/people';
+import { openRawSocket } from '../../support/raw-socket';
 import { directWith, sideOf, startConversations } from './setup';
 
-const { talk, trio, signUp, queued, drained } = await startConversations();
+const { server, talk, trio, signUp, queued, drained } = await startConversations();
 
 describe('a mention', () => {
   test('gets through a mute, for that member only', async () => {
@@ -53,6 +55,24 @@ describe('typing', () => {
 
     await atBen.has(await atAna.say('Here it is'));
     expect(typistsAt(ben)).toEqual([]);
+  });
+
+  test('reaches no device but those of the contact that it names', async () => {
+    const [{ ana, ben }, cleo] = await Promise.all([talk('direct'), signUp('Cleo')]);
+    const openAs = async (person) => {
+      const token = await person.api.accessToken();
+      person.goOffline();
+      return openRawSocket(server, token);
+    };
+    const [atAna, atBen, atCleo] = await Promise.all([ana, ben, cleo].map(openAs));
+    const copies = [cleo, ben].map(({ deviceId }) => ({ to: deviceId, ciphertext: 'AAAA' }));
+    const data = { userId: ben.userId, copies };
+    await atAna.ask({ type: 'request', id: randomUUID(), name: sendSignal.name, data });
+
+    await atBen.collect('notice');
+    atCleo.send({ type: 'ping' });
+    await atCleo.collect('pong');
+    expect(atCleo.all('notice')).toEqual([]);
   });
 
   test.each([

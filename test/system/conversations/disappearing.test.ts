@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@waxwing/shared/time';
 import { expect, test } from 'vitest';
 import { allSee } from '../../support/groups';
 import { befriend } from '../../support/people';
+import { damage } from '../direct/wire';
 import { sideOf, startConversations } from './setup';
 
 const { talk, signUp, addTablet, letTimePass } = await startConversations();
@@ -50,6 +51,34 @@ test('reading on one device starts the countdown on the other', async () => {
   await atAna.is({ unread: 0 });
   await letTimePass(PAST_THE_HOUR_MS, ana);
   await atAna.shows('(lifetime)');
+});
+
+test('a message that comes after the news of my reading it elsewhere counts down too', async () => {
+  const { ana, ben, atAna, atBen } = await talk('direct');
+  const atTablet = sideOf(await addTablet(ana), atAna.chat);
+  await atBen.conversations.setLifetime(atBen.chat, HOUR_MS);
+  await atAna.is({ lifetimeMs: HOUR_MS });
+  ana.goOffline();
+  const id = await atBen.say('Fleeting');
+  ben.goOffline();
+  await atTablet.has(id);
+  await atTablet.conversations.markRead(atAna.chat);
+
+  ana.wire.meddleOnce(damage);
+  ana.goOnline();
+  await atAna.is({ seenElsewhereUpTo: expect.any(Number) });
+  ben.goOnline();
+  await atAna.has(id);
+  await letTimePass(PAST_THE_HOUR_MS, ana);
+  await atAna.shows('(lifetime)');
+});
+
+test('a member cannot set a group’s lifetime by a post', async () => {
+  const { atAna, atBen } = await talk('group');
+  await atBen.messages.send(atBen.chat, { type: 'lifetime', lifetimeMs: MINUTE_MS });
+  await atAna.has(await atBen.say('Done'));
+  expect(await atAna.lines()).toEqual(['Done']);
+  expect((await atAna.conversations.get(atAna.chat)).lifetimeMs).toBeFalsy();
 });
 
 test('only admins set a group’s lifetime, and a newcomer’s posts keep to it', async () => {

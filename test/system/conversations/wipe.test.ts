@@ -9,7 +9,10 @@ const { server, talk, addTablet, letTimePass } = await startConversations();
 const storedFor = async ({ sql }, { chat }) =>
   (await sql.query('SELECT shelf FROM records', []))
     .map(({ shelf }) => shelf)
-    .filter((shelf) => /^(messages|search|reactions)\//.test(shelf) && shelf.endsWith(chat.id));
+    .filter(
+      (shelf) =>
+        /^(messages|search|reactions|direct-amendments)\//.test(shelf) && shelf.endsWith(chat.id),
+    );
 
 describe.each(['direct', 'group'])('a wipe of a %s chat', (kind) => {
   test('takes messages, previews, quotes, reactions and search results from both phones', async () => {

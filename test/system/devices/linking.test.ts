@@ -1,5 +1,10 @@
+import { deviceLists } from '@waxwing/api/db/schema/accounts';
 import { deviceLinks } from '@waxwing/api/db/schema/devices';
+import { signDeviceList, signRootList, verifyChain } from '@waxwing/crypto/devices/chain';
+import { generateDeviceKeys, publicKeysOf } from '@waxwing/crypto/devices/keys';
+import { nodePrimitives as primitives } from '@waxwing/dev/stand-ins/node-parts';
 import { DEVICE_CHOICE_LIFETIME_MS, MAX_DEVICES } from '@waxwing/shared/accounts/limits';
+import { getHandoverWindow } from '@waxwing/shared/devices/endpoints';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { linesIn } from '../../support/groups';
@@ -45,6 +50,14 @@ describe('a linked device', () => {
     }
     expect(await ana.messenger.ownDevices.lastSeen()).toHaveProperty(tablet.deviceId);
     expect(await server.dump()).not.toContain('Tablet');
+  });
+
+  it('takes no name from a contact', async () => {
+    const { ana, ben, withAna, withBen } = await friends();
+    const names = [{ id: ana.deviceId, name: 'Not yours' }];
+    await ben.messenger.messages.send(withAna, { type: 'device-names', names });
+    await sideOf(ana, withBen).has(await sideOf(ben, withAna).say('Done'));
+    expect(await ana.messenger.ownDevices.list()).toMatchObject([{ name: undefined }]);
   });
 
   it('can link the next, up to five in all', async () => {
@@ -105,6 +118,37 @@ describe('a link code', () => {
       .set({ grant: deviceLinks.offer })
       .where(eq(deviceLinks.deviceId, tablet.state.application.deviceId));
     await reaches(tablet, { status: 'signedOut', cause: 'linkFailed' });
+  });
+
+  it('stops a chain that the server puts in place of the one in the grant', async () => {
+    const { ana, tablet, code } = await applied();
+    const { userId, keys } = tablet.state.installation.identity;
+    const forger = await generateDeviceKeys(primitives);
+    const root = await signRootList(primitives, forger, userId);
+    const next = await signDeviceList(primitives, forger, {
+      userId,
+      previous: (await verifyChain(primitives, userId, [root])).head,
+      devices: [forger, keys].map(publicKeysOf),
+    });
+    await tablet.restart(async () => {
+      await ana.enterLinkCode(code);
+      await server.db.delete(deviceLists).where(eq(deviceLists.userId, userId));
+      const forged = [root, next].map((list, position) => ({ userId, position, list }));
+      await server.db.insert(deviceLists).values(forged);
+    });
+    await reaches(tablet, { status: 'signedOut', cause: 'linkFailed' });
+  });
+
+  it('opens a handover to the device that it was typed on, and to no other', async () => {
+    const { ana, tablet, code } = await applied();
+    const ben = await people.signUp('Ben');
+    const { deviceId } = tablet.state.application;
+    await tablet.restart(async () => {
+      await ana.enterLinkCode(code);
+      const windowFor = ({ api }) => api.call(getHandoverWindow, { deviceId });
+      expect(await windowFor(ana)).toHaveProperty('next');
+      await expect(windowFor(ben)).rejects.toEqual(refusal('HANDOVER_ENDED'));
+    });
   });
 
   it('expires', async () => {

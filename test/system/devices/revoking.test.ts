@@ -4,14 +4,15 @@ import { findKeyPath } from '@waxwing/api/groups/seals';
 import { unlockStore } from '@waxwing/client/account/installation';
 import { readSessions } from '@waxwing/client/direct/shelves';
 import { readHolding } from '@waxwing/client/groups/holding';
-import { signRootList } from '@waxwing/crypto/devices/chain';
-import { generateDeviceKeys } from '@waxwing/crypto/devices/keys';
+import { signDeviceList, signRootList } from '@waxwing/crypto/devices/chain';
+import { generateDeviceKeys, publicKeysOf } from '@waxwing/crypto/devices/keys';
 import { followKeyPath } from '@waxwing/crypto/groups/group-key';
 import { loadKeys } from '@waxwing/crypto/stored-keys';
 import { nodePrimitives as primitives } from '@waxwing/dev/stand-ins/node-parts';
 import { getAccount } from '@waxwing/shared/accounts/endpoints';
+import { revokeDevices } from '@waxwing/shared/devices/endpoints';
 import { ENVELOPE_LIFETIME_MS } from '@waxwing/shared/relay/limits';
-import { DAY_MS } from '@waxwing/shared/time';
+import { DAY_MS, HOUR_MS } from '@waxwing/shared/time';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { sideOf } from '../conversations/setup';
@@ -31,7 +32,39 @@ async function leadToKey({ sealing }, caller, { roster, seat }) {
   return (await Promise.all(sealing.map(follow))).some(Boolean);
 }
 
+it('a revocation is refused if it adds a device, or if another device signed it', async () => {
+  const ana = await people.signUp('Ana');
+  const tablet = await people.link(ana);
+  const { userId, keys } = ana.identity;
+  const { head: previous } = await ana.messenger.devices.refresh(userId);
+  async function submit(signer, ...listed) {
+    const devices = listed.map(publicKeysOf);
+    const list = await signDeviceList(primitives, signer, { userId, previous, devices });
+    return ana.api.call(revokeDevices, { list });
+  }
+
+  const refusal = { code: 'BAD_DEVICE_LIST' };
+  const newcomer = await generateDeviceKeys(primitives);
+  await expect(submit(keys, keys, newcomer)).rejects.toMatchObject(refusal);
+  await expect(submit(tablet.identity.keys, keys)).rejects.toMatchObject(refusal);
+  await submit(keys, keys);
+  await reaches(tablet, { status: 'signedOut', cause: 'revoked' });
+});
+
 describe('a revoked device', () => {
+  it('is believed for what it sent before, and for nothing later', async () => {
+    const { ana, ben } = await pair();
+    const { deviceId } = await people.link(ana);
+    const { devices } = ben.messenger;
+    await devices.refresh(ana.userId);
+    const before = server.clock();
+    await ana.messenger.ownDevices.revoke(deviceId);
+    await devices.refresh(ana.userId);
+
+    expect(await devices.writer(ana.userId, deviceId, before)).toMatchObject({ id: deviceId });
+    expect(await devices.writer(ana.userId, deviceId, before + HOUR_MS)).toBeUndefined();
+  });
+
   it('reads nothing new, even with all its keys and the server’s help', async () => {
     const { ana, ben, group, withAna, withBen } = await friends();
     const tablet = await people.link(ana);

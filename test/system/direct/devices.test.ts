@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { deviceLists } from '@waxwing/api/db/schema/accounts';
 import { unlockStore } from '@waxwing/client/account/installation';
 import { createCore } from '@waxwing/client/core';
@@ -27,14 +28,15 @@ async function addBareDevice(person) {
   const notes = [];
   const note = z.object({ type: z.literal('note'), text: z.string() });
   core.handlers.onContent(note, (_tx, { text }) => notes.push(text));
-  const channels = { direct: createDirectChannel(core, new Devices(core)) };
+  const devices = new Devices(core);
+  const channels = { direct: createDirectChannel(core, devices) };
   core.inbox.start(channels);
   await core.outbox.start(channels);
   core.inBackground(core.socket.run(closing.signal));
 
   const send = ({ userId }, content, options) =>
     core.outbox.deliver({ conversation: { kind: 'direct', id: userId }, content, ...options });
-  return { ...core.identity, wire, notes, send, network: core.parts.network };
+  return { ...core.identity, wire, devices, notes, send, network: core.parts.network };
 }
 
 const note = (text) => ({ type: 'note', text });
@@ -83,6 +85,18 @@ describe('accounts with several devices', () => {
     expect(ana.wire.repairs).toEqual([]);
   });
 
+  it('resend nothing to a contact’s device that was linked after the message', async () => {
+    const { ana, ben, atAna } = await pair();
+    const id = await atAna.say('Before the tablet');
+    await atAna.marks(id, 'delivered');
+    const tablet = await addBareDevice(ben);
+    await tablet.send(ana, { type: 'resend-request', unopened: [id] });
+    await drained(ana);
+    await atAna.marks(await atAna.say('Anything queued has gone before this'), 'delivered');
+
+    expect(ana.wire.repairs).toEqual([]);
+  });
+
   it('can write to their own other devices alone', async () => {
     const { ana, ben } = await pair();
     const [laptop, tablet] = [await addBareDevice(ana), await addBareDevice(ana)];
@@ -90,6 +104,18 @@ describe('accounts with several devices', () => {
 
     await expect.poll(() => tablet.notes).toEqual(['between us']);
     expect(ben.wire.received).toEqual([]);
+  });
+
+  it('take nothing from a contact that was written to another account', async () => {
+    const { ana, ben } = await pair();
+    const [writer, reader] = [await addBareDevice(ana), await addBareDevice(ben)];
+    const other = { userId: randomUUID() };
+    const known = writer.devices.known.bind(writer.devices);
+    writer.devices.known = (userId) => known(userId === other.userId ? ben.userId : userId);
+    await writer.send(other, note('for another'), { lasting: true });
+    await writer.send(ben, note('for Ben'));
+    await expect.poll(() => reader.notes).toContain('for Ben');
+    expect(reader.notes).toEqual(['for Ben']);
   });
 
   it('see one key change when the server hides a list that a message names', async () => {

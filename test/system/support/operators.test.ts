@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { auditTrail, suspensions } from '@waxwing/api/db/schema/support';
-import { getAccount, requestCode } from '@waxwing/shared/accounts/endpoints';
+import { getAccount, requestCode, verifyCode } from '@waxwing/shared/accounts/endpoints';
 import * as office from '@waxwing/shared/support/operator-endpoints';
 import { HOUR_MS, MINUTE_MS } from '@waxwing/shared/time';
 import { readBalances, sendGift } from '@waxwing/shared/wallet/endpoints';
@@ -131,8 +131,8 @@ describe('a suspension', () => {
     await set(true, 'A repeat');
     await expectRefusal(ben.api.call(getAccount, {}), 'ACCOUNT_SUSPENDED');
     await expect.poll(connectionOf(ben)).toMatchObject({ status: 'offline', suspended: true });
-    const otherPhone = await people.install('Ben', { address: ben.address });
-    await expectRefusal(otherPhone.enterCode(), 'ACCOUNT_SUSPENDED');
+    const entered = { ...(await codeFrom(requestCode, ben.address)), attemptId: randomUUID() };
+    await expectRefusal(http.send(verifyCode, entered), 'ACCOUNT_SUSPENDED');
 
     await say(ana, ben, 'Are you there?');
     await set(false, 'Appeal upheld');

@@ -110,6 +110,20 @@ test('after 24 hours, what is unclaimed goes back to the sender, once', async ()
   ]);
 });
 
+test('a bag gives nothing from the moment that it expires, before its refund', async () => {
+  const { members, claim } = await bagAmong(['Ana', 'Ben'], 6, 2);
+  server.moveClock(24 * HOUR_MS);
+  expect(await claim(members[1])).toEqual({ state: 'expired', remainingShares: 2 });
+});
+
+test('a share that the sender won from their own bag cannot be reversed', async () => {
+  const { members, claim } = await bagAmong(['Ana', 'Ben'], 6, 2);
+  await claim(members[0]);
+  const [{ id }] = (await members[0].messenger.wallet.statement({ account: 'coins' })).entries;
+  const reversing = context.transact((tx) => reverseTransfer(context, tx, { id, reason: 'Odd' }));
+  expect(await codeOf(reversing)).toBe('NOT_REVERSIBLE');
+});
+
 test('dissolving a group refunds its bags, and a reversed claim goes to the sender too', async () => {
   const { members, groupId, claim } = await bagAmong(['Ana', 'Ben'], 60, 2);
   const [ana, ben] = members;
