@@ -111,6 +111,9 @@ export class Person extends Phone {
   }
 }
 
+export const chatWith = ({ userId }: { userId: string }) =>
+  ({ kind: 'direct', id: userId }) as const;
+
 export async function befriend(asker: Person, asked: Person) {
   await asker.messenger.contacts.request(asked.publicId);
   await asked.sees(asker, 'pending_in');

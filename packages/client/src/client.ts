@@ -16,7 +16,8 @@ import {
   register,
   withNewKeys,
 } from './account/sign-in';
-import { expire, start, withAccount } from './account/signed-in';
+import { expire, withAccount } from './account/signed-in';
+import { start } from './account/starting';
 import { SIGNED_OUT, WITH_SESSION, type Attempt, type ClientState } from './account/state';
 import { StateMachine } from './account/state-machine';
 import type { Api } from './api/api';

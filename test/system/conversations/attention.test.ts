@@ -4,9 +4,9 @@ import { DAY_MS } from '@waxwing/shared/time';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { seatOf } from '../../support/groups';
-import { befriend } from '../../support/people';
+import { befriend, chatWith } from '../../support/people';
 import { openRawSocket } from '../../support/raw-socket';
-import { directWith, sideOf, startConversations } from './setup';
+import { sideOf, startConversations } from './setup';
 
 const { server, talk, trio, signUp, queued, drained } = await startConversations();
 
@@ -86,7 +86,7 @@ describe('typing', () => {
     ben.messenger.typing.typists.subscribe((userIds) => userIds.forEach((id) => shown.add(id)));
     ana.messenger.typing.announce(atAna.chat);
     await atAna.say('After the typing');
-    cleo.messenger.typing.announce(directWith(ben));
+    cleo.messenger.typing.announce(chatWith(ben));
     await expect.poll(() => [...shown]).toEqual([cleo.userId]);
   });
 });
@@ -94,10 +94,10 @@ describe('typing', () => {
 test('a pinned chat stays above newer ones', async () => {
   const { chat, ana, ben, atAna, atBen } = await trio();
   const order = async () => (await atAna.conversations.list()).map(({ kind }) => kind);
-  await sideOf(ana, directWith(ben)).say('Older');
+  await sideOf(ana, chatWith(ben)).say('Older');
   await atAna.has(await atBen.say('Newer'));
   expect(await order()).toEqual([chat.kind, 'direct']);
-  await atAna.conversations.pin(directWith(ben), true);
+  await atAna.conversations.pin(chatWith(ben), true);
   expect(await order()).toEqual(['direct', chat.kind]);
 });
 

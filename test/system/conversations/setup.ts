@@ -4,7 +4,7 @@ import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import type { Messenger } from '@waxwing/client/messenger';
 import { expect } from 'vitest';
 import { makeGroup } from '../../support/groups';
-import { befriend, type Person } from '../../support/people';
+import { befriend, chatWith, type Person } from '../../support/people';
 import { startChats } from '../direct/chat';
 
 /** Of the system lines, only those that these tests are about. */
@@ -49,8 +49,6 @@ export function sideOf(device: { messenger: Messenger }, chat: ConversationRef) 
   };
 }
 
-export const directWith = ({ userId }: Person): ConversationRef => ({ kind: 'direct', id: userId });
-
 export async function startConversations() {
   const chats = await startChats();
 
@@ -59,8 +57,8 @@ export async function startConversations() {
     const { ana, ben } = await chats.pair();
     const group = kind === 'group' ? groupChat(await makeGroup(ana, [ben])) : undefined;
     const [atAna, atBen] = [
-      sideOf(ana, group ?? directWith(ben)),
-      sideOf(ben, group ?? directWith(ana)),
+      sideOf(ana, group ?? chatWith(ben)),
+      sideOf(ben, group ?? chatWith(ana)),
     ];
     return { ana, ben, atAna, atBen };
   }

@@ -3,8 +3,7 @@ import { groupChat } from '@waxwing/client/groups/shelves';
 import { randomBytes } from 'node:crypto';
 import { expect } from 'vitest';
 import { makeGroup } from '../../support/groups';
-import type { Person } from '../../support/people';
-import { directWith } from '../conversations/setup';
+import { chatWith, type Person } from '../../support/people';
 import { startChats } from '../direct/chat';
 
 export const photo = (bytes: number) => ({
@@ -37,7 +36,7 @@ export async function startDeviceTests() {
   async function friends() {
     const { ana, ben } = await chats.pair();
     const group = groupChat(await makeGroup(ana, [ben]));
-    return { ana, ben, group, withAna: directWith(ana), withBen: directWith(ben) };
+    return { ana, ben, group, withAna: chatWith(ana), withBen: chatWith(ben) };
   }
 
   const secondPhoneOf = ({ nickname, address }: Person) => people.install(nickname, { address });

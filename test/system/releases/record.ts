@@ -4,13 +4,11 @@ import { memoryStore } from '@waxwing/dev/stand-ins/memory-store';
 import { createLocalAppStore } from '@waxwing/dev/stores/local-app-store';
 import { LocalBilling } from '@waxwing/dev/stores/local-billing';
 import { makeGroup, post, settled } from '../../support/groups';
-import { befriend, createPeople, type Person } from '../../support/people';
+import { befriend, chatWith, createPeople, type Person } from '../../support/people';
 import { startTestServer } from '../../support/server';
 import { AUTH_SECRET, copyStorage, PHOTO, shownOn, writeSample } from './sample';
 
 const { version } = createRequire(import.meta.url)('../../../package.json') as { version: string };
-
-const chatWith = ({ userId }: Person) => ({ kind: 'direct', id: userId }) as const;
 
 async function say(from: Person, to: Person, text: string) {
   const id = await from.messenger.messages.sendText(chatWith(to), text);

@@ -5,10 +5,10 @@ import { HOUR_MS } from '@waxwing/shared/time';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createThrowawayDatabase } from '../../support/database';
 import { joinByLink, linesIn, messagesIn } from '../../support/groups';
-import { createPeople } from '../../support/people';
+import { chatWith, createPeople } from '../../support/people';
 import { startTestServer } from '../../support/server';
 import { planOf } from '../billing/setup';
-import { directWith, sideOf } from '../conversations/setup';
+import { sideOf } from '../conversations/setup';
 import { expectBalancedBooks } from '../wallet/books';
 import { holds } from '../wallet/setup';
 import { AUTH_SECRET, PHOTO, readSample, restoreStorage, sampledVersions, shownOn } from './sample';
@@ -81,9 +81,9 @@ describe.each(sampledVersions())('what version %s stored', (version) => {
     const [ana, ben, tablet] = restored;
     for (const phone of restored) phone.goOnline();
     const direct = [
-      sideOf(ana, directWith(ben)),
-      sideOf(ben, directWith(ana)),
-      sideOf(tablet, directWith(ben)),
+      sideOf(ana, chatWith(ben)),
+      sideOf(ben, chatWith(ana)),
+      sideOf(tablet, chatWith(ben)),
     ];
     const group = restored.map((phone) => sideOf(phone, groupChat(groupId)));
     for (const { lines } of direct) {

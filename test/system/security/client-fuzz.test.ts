@@ -12,7 +12,8 @@ import { chunk } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { makeGroup } from '../../support/groups';
-import { directWith, sideOf } from '../conversations/setup';
+import { chatWith } from '../../support/people';
+import { sideOf } from '../conversations/setup';
 import { modifiedApp, startGroupTests } from '../groups/setup';
 import { mutationsOf } from './mutations';
 import { junk } from './world';
@@ -48,8 +49,8 @@ async function postOf(content) {
 
 const CHATS = {
   direct: {
-    atAna: sideOf(ana, directWith(ben)),
-    atBen: sideOf(ben, directWith(ana)),
+    atAna: sideOf(ana, chatWith(ben)),
+    atBen: sideOf(ben, chatWith(ana)),
     seal: (content) => letterOf(encode({ to: ben.userId, ...heads, body: { content } })),
   },
   group: {

@@ -8,8 +8,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { makeGroup, messagesIn, textsIn } from '../../support/groups';
 import { giveCoins } from '../../support/wallet';
+import { chatWith } from '../../support/people';
 import { codeOf } from '../groups/setup';
-import { chatWith, holds, ITEMS, presentsIn, shows, startWallets } from './setup';
+import { holds, ITEMS, presentsIn, shows, startWallets } from './setup';
 
 const { server, people, cast, coinsOf } = await startWallets();
 const { context } = server;

@@ -3,9 +3,9 @@ import { HOUR_MS } from '@waxwing/shared/time';
 import { maxBy, sumBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { allSee } from '../../support/groups';
-import { befriend } from '../../support/people';
+import { befriend, chatWith } from '../../support/people';
 import { codeOf } from '../groups/setup';
-import { chatWith, holds, ITEMS, shows, startWallets } from './setup';
+import { holds, ITEMS, shows, startWallets } from './setup';
 
 const { server, people, group, coinsOf } = await startWallets();
 const { context } = server;

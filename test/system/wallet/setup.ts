@@ -1,6 +1,5 @@
 import { balancesOf } from '@waxwing/api/wallet/statement';
 import { groupChat } from '@waxwing/client/groups/shelves';
-import type { ConversationRef } from '@waxwing/client/messaging/channel';
 import { isPresent } from '@waxwing/client/wallet/content';
 import { GIFT_ITEMS } from '@waxwing/shared/wallet/gift-items';
 import { keyBy } from 'es-toolkit';
@@ -13,8 +12,6 @@ import { giveCoins } from '../../support/wallet';
 import { expectBalancedBooks } from './books';
 
 export const ITEMS = keyBy(GIFT_ITEMS, ({ id }) => id);
-
-export const chatWith = ({ userId }: Person): ConversationRef => ({ kind: 'direct', id: userId });
 
 export const presentsIn = async (person: Person, conversationId: string) =>
   (await messagesIn(person, conversationId)).filter(({ content }) => isPresent(content));

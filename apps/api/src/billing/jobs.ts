@@ -8,11 +8,15 @@ import { takeBackVoided } from './play/voided';
 import type { Stores } from './stores';
 
 const playJobs = (context: Context, play: PlayApi): Job[] => [
-  { name: 'check-play-purchases', everyMs: MINUTE_MS, run: () => runDueChecks(context, play) },
-  { name: 'take-back-voided', everyMs: HOUR_MS, run: () => takeBackVoided(context, play) },
+  { name: 'check Play purchases', everyMs: MINUTE_MS, run: () => runDueChecks(context, play) },
+  {
+    name: 'take back voided purchases',
+    everyMs: HOUR_MS,
+    run: () => takeBackVoided(context, play),
+  },
 ];
 
 export const billingJobs = (context: Context, { play }: Stores): Job[] => [
   ...(play ? playJobs(context, play) : []),
-  { name: 'settle-expired-tiers', everyMs: MINUTE_MS, run: () => settleExpiredTiers(context) },
+  { name: 'settle expired tiers', everyMs: MINUTE_MS, run: () => settleExpiredTiers(context) },
 ];

@@ -4,6 +4,7 @@ import { STATEMENT_PAGE_SIZE } from '@waxwing/shared/wallet/limits';
 import { and, desc, eq, inArray, isNotNull, lt, sql, type Column } from 'drizzle-orm';
 import { alias, unionAll } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/connection';
+import { pageOf } from '../db/page';
 import { users } from '../db/schema/accounts';
 import { groups } from '../db/schema/groups';
 import { balances, giftTransfers, ledger, luckyBags } from '../db/schema/wallet';
@@ -57,6 +58,5 @@ export async function readStatement(db: Database, userId: string, query: Stateme
     )
     .where(inArray(ledger.id, newestIds(db, userId, query)))
     .orderBy(desc(ledger.id));
-  const entries = rows.slice(0, STATEMENT_PAGE_SIZE);
-  return { entries, next: rows.length > entries.length ? entries.at(-1)?.id : undefined };
+  return pageOf(rows, STATEMENT_PAGE_SIZE, ({ id }) => id);
 }

@@ -1,12 +1,9 @@
-import { isListed, verifyChain } from '@waxwing/crypto/devices/chain';
 import { proveDeletion } from '@waxwing/crypto/devices/keys';
 import { toBase64 } from '@waxwing/shared/bytes';
-import { deleteAccount, getRevocation } from '@waxwing/shared/devices/endpoints';
+import { deleteAccount } from '@waxwing/shared/devices/endpoints';
 import { isRefusal } from '@waxwing/shared/errors';
-import { readOwnChain } from '../devices/pins';
-import { reportFault } from '../faults';
 import { saveFarewell, signFarewell } from './farewell';
-import { eraseInstallation, unlockStore, type Installation } from './installation';
+import { eraseInstallation } from './installation';
 import type { SessionContext } from './session';
 import { SIGNED_OUT, type ClientState, type StateOf } from './state';
 
@@ -41,20 +38,4 @@ export async function closeAccount(context: SessionContext, state: SignedIn): Pr
   await session.api.call(deleteAccount, { proof }).catch(ignoreEndedSession);
   await erase(context, state);
   return { status: 'signedOut', cause: 'deleted' };
-}
-
-async function isRevoked({ parts, http }: SessionContext, { identity, storageKey }: Installation) {
-  const { userId, deviceId } = identity;
-  const { lists } = await http.send(getRevocation, { deviceId });
-  const offered = await verifyChain(parts.primitives, userId, lists);
-  const store = await unlockStore(parts, storageKey);
-  const pinned = await readOwnChain(store, parts.primitives, identity);
-  return offered.hashes.includes(pinned.head) && !isListed(offered, deviceId);
-}
-
-/** Says whether it did. Only a chain that goes on from this device's own pin is proof. */
-export async function eraseIfRevoked(context: SessionContext, installation: Installation) {
-  const isProven = (await isRevoked(context, installation).catch(reportFault)) === true;
-  if (isProven) await eraseInstallation(context.parts);
-  return isProven;
 }

@@ -11,9 +11,9 @@ import {
 import { parseCode } from '@waxwing/shared/accounts/typed';
 import { toBase64 } from '@waxwing/shared/bytes';
 import { isRefusal } from '@waxwing/shared/errors';
-import { randomId } from './random-id';
 import { installFor, loadInstallation, markUsed, renewIdentity } from './installation';
-import { eraseIfRevoked } from './leaving';
+import { randomId } from './random-id';
+import { eraseIfRevoked } from './revocation';
 import { AccountSession, type SessionContext } from './session';
 import { openSession } from './signed-in';
 import type { Attempt, ClientState } from './state';
