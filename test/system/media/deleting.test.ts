@@ -137,3 +137,12 @@ test("an account's attachments go with it", async () => {
 
   expect(await isOnServer(id)).toBe(false);
 });
+
+test("a group's files outlast a deleted account, since their going would show whose they were", async () => {
+  const [ana, ben] = await people.contacts('Ana', 'Ben');
+  const id = await share(ben, ana, groupChat(await makeGroup(ana, [ben])));
+
+  await ben.client.deleteAccount();
+
+  expect(await isOnServer(id)).toBe(true);
+});
