@@ -2,6 +2,7 @@ import type { Context } from '@waxwing/api/context';
 import { groupMembers } from '@waxwing/api/db/schema/groups';
 import { isIn, lockGroup } from '@waxwing/api/groups/membership';
 import { enqueue } from '@waxwing/api/groups/queue';
+import { announceRequests } from '@waxwing/api/groups/requests';
 import { parseInviteLink } from '@waxwing/crypto/groups/invite-link';
 import { toBase64 } from '@waxwing/shared/bytes';
 import { Refusal } from '@waxwing/shared/errors';
@@ -17,6 +18,7 @@ export const queueExtras = (context: Context, groupId: string, extras: Extra[]) 
   context.transact(async (tx) => {
     const { roster } = await lockGroup(context, tx, groupId);
     for (const some of chunk(extras, MAX_SEATS_PER_ENTRY)) await enqueue(context, tx, roster, some);
+    if (roster.settings.approveJoins) await announceRequests(context, tx, groupId);
     return roster;
   });
 

@@ -31,7 +31,9 @@ it('names the author of a post by seat, also offline and after a restart', async
   await cleo.restart();
 
   expect(senderId).toBe(await seatOf(ben, groupId));
-  expect(await cleo.messenger.groups.nicknames(groupId, [senderId])).toEqual({ [senderId]: 'Ben' });
+  expect(await cleo.messenger.groups.profiles(groupId, [senderId])).toMatchObject({
+    [senderId]: { nickname: 'Ben' },
+  });
   expect(await cleo.messenger.groups.get(groupId)).toMatchObject({
     name: 'Birders',
     memberCount: 3,

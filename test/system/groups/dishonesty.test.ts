@@ -1,16 +1,18 @@
 import { primitives } from '@waxwing/api/primitives';
+import { oneUseKeysOf } from '@waxwing/client/groups/shelves';
+import { queueOf } from '@waxwing/client/messaging/queue';
 import { followKeyPath, groupKeySealer, stepKey, stepSalt } from '@waxwing/crypto/groups/group-key';
 import { openPost } from '@waxwing/crypto/groups/post';
 import { generateSeatKeys, signSealingKey, sponsorSeat } from '@waxwing/crypto/groups/seat';
 import { loadKeys } from '@waxwing/crypto/stored-keys';
 import { toBase64 } from '@waxwing/shared/bytes';
-import { writeEntry } from '@waxwing/shared/groups/endpoints';
+import { readLog, writeEntry } from '@waxwing/shared/groups/endpoints';
 import { MEMBER_ENTRY_RATE } from '@waxwing/shared/groups/limits';
 import { DAY_MS } from '@waxwing/shared/time';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { allSee, makeGroup, post, seatOf, settled, textsIn } from '../../support/groups';
-import { codeOf, modifiedApp, startGroupTests } from './setup';
+import { codeOf, modifiedApp, startGroupTests, storeOf } from './setup';
 
 const { cast, logOf } = await startGroupTests('Ana', 'Ben', 'Mallory', 'Nina');
 const [ana, ben, mallory, nina] = cast;
@@ -89,6 +91,37 @@ describe('a modified app', () => {
     const data = { groupId, index: app.roster.key.index };
     nina.tap.sendAsPhone({ type: 'request', id, name: 'group.key', data });
     await expect.poll(() => nina.tap.frames).toContainEqual({ type: 'reply', id, data: {} });
+  });
+
+  it('cannot read the log past its own removal', async () => {
+    await groups.remove(groupId, [app.seat.id]);
+    await groups.changeSettings(groupId, { name: 'Without Mallory' });
+    const { entries } = await mallory.api.call(readLog, { groupId, from: 0 });
+    expect(entries.at(-1).entry.change.type).toBe('remove');
+  });
+
+  it("cannot pass off keys to a contact as those of the contact's own devices", async () => {
+    const keys = { ...app.keys, links: app.keys.signing };
+    const postKeys = { ...app.keys.signing[0], postId: randomUUID(), madeAt: 0 };
+    const conversation = { kind: 'direct', id: ana.userId };
+    const planted = [
+      { type: 'seatKeys', groupId, keys },
+      { type: 'oneUseKeys', groupId, keys: postKeys },
+    ];
+    const store = await storeOf(mallory);
+    await mallory.restart(() =>
+      store.write((tx) => {
+        for (const [position, content] of planted.entries()) {
+          const item = { id: randomUUID(), kind: 'msg', conversation, content };
+          tx.put(queueOf(ana.userId), { ...item, position, failures: 0 });
+        }
+      }),
+    );
+    await mallory.messenger.messages.sendText(conversation, 'behind them');
+    await expect.poll(() => textsIn(ana, mallory.userId)).toEqual(['behind them']);
+
+    expect((await modifiedApp(ana, groupId)).keys.links).toEqual([]);
+    expect(await (await storeOf(ana)).list(oneUseKeysOf(groupId))).toEqual([]);
   });
 
   it('cannot post as another member', async () => {
@@ -190,6 +223,10 @@ describe('a dishonest server', () => {
   });
 
   it("gets no key by swapping a member's sealing key, and that member recovers", async () => {
+    await groups.add(groupId, [nina.userId]);
+    await allSee([nina], groupId, { state: 'active' });
+    // After this rekey, Ana remembers having checked Ben's real key.
+    await groups.remove(groupId, [await seatOf(nina, groupId)]);
     const bensSeat = await seatOf(ben, groupId);
     const sealingKey = await signSealingKey(
       primitives,

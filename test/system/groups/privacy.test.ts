@@ -119,6 +119,16 @@ describe('anonymous chat', () => {
     expect(await logOf(groupId)).toEqual(log);
   });
 
+  it("puts no alias on an edit, which would link one day's to the next", async () => {
+    await server.skip(DAY_MS - 5 * MINUTE_MS);
+    const { id } = await whisper(ben);
+    await skipToNextDay();
+    await ben.messenger.messages.edit(groupChat(groupId), id, 'reworded');
+    await expect.poll(() => textsIn(ana, groupId)).toEqual(['reworded']);
+    const edit = ana.tap.frames.findLast(({ post }) => post?.amendment);
+    expect([edit.alias, edit.from, edit.post.profile]).toEqual([undefined, undefined, undefined]);
+  });
+
   it("does not let a modified app use another's alias or add a name", async () => {
     const { anonymousAlias: bens } = await whisper(ben);
     const app = await modifiedApp(cleo, groupId);

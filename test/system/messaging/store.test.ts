@@ -6,7 +6,7 @@ import { memorySql } from '@waxwing/dev/stand-ins/memory-sql';
 import { noop, orderBy, range } from 'es-toolkit';
 import fc from 'fast-check';
 import nodeCrypto from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 const primitives = createNodePrimitives(nodeCrypto);
 const key = primitives.randomBytes(32);
@@ -102,4 +102,22 @@ test('a transaction reads its own changes exactly as they are then saved', async
     },
   );
   await fc.assert(matchesModel, { seed: 1, numRuns: 150 });
+});
+
+test('watchers hear of writes in bulk together, and of any other at once', async () => {
+  const { store } = await emptyStore();
+  const drafts = { ...notes, name: 'drafts' };
+  const heard = [];
+  store.watch((shelfNames) => heard.push(shelfNames));
+
+  for (const at of range(3)) {
+    await store.write((tx) => tx.put(notes, { id: `note ${at}`, at }), { inBulk: true });
+  }
+  await store.write((tx) => tx.put(drafts, { id: 'draft', at: 0 }));
+  expect(heard).toEqual([['drafts']]);
+  store.endBulk();
+  expect(heard).toEqual([['drafts'], ['notes']]);
+
+  await store.write((tx) => tx.delete(notes, 'note 0'), { inBulk: true });
+  await vi.waitUntil(() => heard.length === 3, { timeout: 30_000 });
 });

@@ -1,6 +1,7 @@
 import { Refusal } from '@waxwing/shared/errors';
 import type { OwnAlias } from '@waxwing/shared/groups/endpoints';
 import { ALIAS_LIFETIME_DAYS } from '@waxwing/shared/groups/limits';
+import { inForce } from '@waxwing/shared/groups/roster';
 import { DAY_MS } from '@waxwing/shared/time';
 import { and, eq, lte, max, sql } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
@@ -41,11 +42,10 @@ export async function drawAlias(
   const { member, roster } = await requireMember(db, groupId, { userId });
   if (!roster.settings.anonymousAllowed) throw new Refusal('ANONYMOUS_OFF');
   const day = dayOf(clock());
-  const mutedUntil = member.aliasMutedUntil ?? 0;
   return {
     alias: await aliasFor(db, { groupId, userId, day }),
     expiresAt: (day + 1) * DAY_MS,
-    mutedUntil: mutedUntil > clock() ? mutedUntil : undefined,
+    mutedUntil: inForce(member.aliasMutedUntil, clock()),
   };
 }
 

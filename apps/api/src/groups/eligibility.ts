@@ -1,6 +1,6 @@
 import { Refusal } from '@waxwing/shared/errors';
 import { MAX_GROUPS_PER_ACCOUNT } from '@waxwing/shared/groups/limits';
-import type { Roster } from '@waxwing/shared/groups/roster';
+import { inForce, type Roster } from '@waxwing/shared/groups/roster';
 import { and, count, eq, gte, ne } from 'drizzle-orm';
 import type { Database } from '../db/connection';
 import { isAnyOf } from '../db/many';
@@ -48,8 +48,8 @@ export async function openDoor(
     if (member?.state === 'active') return new Refusal('ALREADY_A_MEMBER');
     if (!byAdmin && member?.banned) return new Refusal('REMOVED_FROM_GROUP');
     // A new seat would start unmuted.
-    const until = member?.seat.mutedUntil ?? 0;
-    if (!byAdmin && until > now) return new Refusal('MUTED', { until });
+    const until = inForce(member?.seat.mutedUntil, now);
+    if (!byAdmin && until) return new Refusal('MUTED', { until });
     if (roster.size >= roster.memberCap) return new Refusal('FULL');
     if (member?.state === 'requested') return undefined;
     if (atLimit.has(userId)) return new Refusal('TOO_MANY_GROUPS');

@@ -2,6 +2,7 @@ import { Refusal } from '@waxwing/shared/errors';
 import { MAX_UNSEND_CHARACTERS } from '@waxwing/shared/groups/limits';
 import type { PostHeader } from '@waxwing/shared/groups/post-header';
 import { isUnsend, refusePost, refusePostKey, slowModeFor } from '@waxwing/shared/groups/posting';
+import { inForce } from '@waxwing/shared/groups/roster';
 import { keyBy, uniqBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { isAnyOf } from '../db/many';
@@ -39,8 +40,8 @@ const waitAfter = ({ roster, seat }: Sender, { anonymous, amendment }: PostHeade
 function refuseOffTheLog(sender: Sender, header: PostHeader, now: number): Refusal | undefined {
   if (isUnsend(header)) return undefined;
   const { anonymous } = header;
-  const mutedUntil = sender.aliasMutedUntil ?? 0;
-  if (anonymous && now < mutedUntil) return new Refusal('ALIAS_MUTED', { until: mutedUntil });
+  const mutedUntil = inForce(sender.aliasMutedUntil, now);
+  if (anonymous && mutedUntil) return new Refusal('ALIAS_MUTED', { until: mutedUntil });
   const waitMs = waitAfter(sender, header);
   const until = ((anonymous ? sender.lastAnonymousAt : sender.lastNamedAt) ?? 0) + waitMs;
   return waitMs > 0 && now < until ? new Refusal('SLOW_MODE', { until }) : undefined;

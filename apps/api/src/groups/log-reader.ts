@@ -17,7 +17,7 @@ interface LogQuery {
 }
 
 /** Members, someone who may have to seat themselves, and former members as far as their leaving. */
-export async function requireReader(db: Database, groupId: string, caller: Caller) {
+async function requireReader(db: Database, groupId: string, caller: Caller) {
   const standing = await findStanding(db, groupId, caller);
   if (!standing) throw new Refusal('NOT_A_MEMBER');
   const { roster, member } = standing;
@@ -26,6 +26,13 @@ export async function requireReader(db: Database, groupId: string, caller: Calle
   if (state === 'member' || state === 'awaiting-key') return { roster, seatId };
   if (leftAt) return { roster, seatId, readsUntil: leftAt };
   throw new Refusal('NOT_A_MEMBER');
+}
+
+/** Those who may have to seal a group key: readers, but for former members. */
+export async function requireSealer(db: Database, groupId: string, caller: Caller) {
+  const { roster, readsUntil } = await requireReader(db, groupId, caller);
+  if (readsUntil) throw new Refusal('NOT_A_MEMBER');
+  return roster;
 }
 
 const isWithin = ({ groupId, before }: LogQuery, readsUntil?: number) =>

@@ -1,5 +1,5 @@
 import { Refusal } from '@waxwing/shared/errors';
-import { actingRole, isAdmin, type Role, type Roster } from '@waxwing/shared/groups/roster';
+import { isAdmin } from '@waxwing/shared/groups/roster';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/connection';
@@ -58,31 +58,4 @@ export async function requireAdmin(db: Database, groupId: string, who: Who) {
   const standing = await requireMember(db, groupId, who);
   if (!isAdmin(standing.member.seat)) throw new Refusal('ADMINS_ONLY');
   return standing;
-}
-
-export interface HeldMembership {
-  userId: string;
-  seatId: string;
-  role: Role;
-  /** Present only while the mute lasts. */
-  mutedUntil?: number;
-  joinedAt: number;
-  roster: Roster;
-}
-
-/**
- * For other subjects: the active member with this account or seat, or a refusal. It locks the
- * group, so the answer stays true until `tx` ends.
- */
-export async function holdMembership(
-  { relay, clock }: Context,
-  tx: Transaction,
-  groupId: string,
-  who: Who,
-): Promise<HeldMembership> {
-  await relay.lock(tx, [groupId]);
-  const { member, roster } = await requireMember(tx, groupId, who);
-  const { userId, seatId, seat, joinedAt } = member;
-  const mutedUntil = (seat.mutedUntil ?? 0) > clock() ? seat.mutedUntil : undefined;
-  return { userId, seatId, role: actingRole(seat), mutedUntil, joinedAt, roster };
 }

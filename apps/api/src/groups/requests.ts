@@ -1,4 +1,3 @@
-import { Refusal } from '@waxwing/shared/errors';
 import { requestDeclined, requestsChanged } from '@waxwing/shared/groups/events';
 import { MAX_SEATS_PER_ENTRY } from '@waxwing/shared/groups/limits';
 import { and, eq, isNotNull, isNull, ne, sql, type SQL } from 'drizzle-orm';
@@ -8,7 +7,7 @@ import { users } from '../db/schema/accounts';
 import { groupMembers } from '../db/schema/groups';
 import type { Transaction } from '../db/transaction';
 import { deviceIdsOf } from '../users/queries';
-import { requireReader } from './log-reader';
+import { requireSealer } from './log-reader';
 import { disclose, profileColumns } from './members';
 import { isIn, requireAdmin } from './membership';
 
@@ -92,8 +91,7 @@ export async function listRequests(context: Context, caller: Caller, groupId: st
 }
 
 export async function listWaiting(context: Context, caller: Caller, groupId: string) {
-  const { roster, readsUntil } = await requireReader(context.db, groupId, caller);
-  if (readsUntil) throw new Refusal('NOT_A_MEMBER');
+  const roster = await requireSealer(context.db, groupId, caller);
   if (roster.settings.approveJoins) return { newcomers: [] };
   const waiting = await oldestRequests(context, groupId, isNotNull(sponsoringLink));
   return { newcomers: waiting.map(({ newcomer }) => newcomer) };

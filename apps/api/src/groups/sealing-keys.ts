@@ -6,7 +6,7 @@ import type { Caller, Context } from '../context';
 import { isAnyOf } from '../db/many';
 import { groupMembers } from '../db/schema/groups';
 import { primitives } from '../primitives';
-import { requireReader } from './log-reader';
+import { requireSealer } from './log-reader';
 import { isMember, lockGroup, requireMember } from './membership';
 
 /** The columns that publish a sealing key, provided that the seat has signed it. */
@@ -40,8 +40,7 @@ export async function findSealingKeys(
   caller: Caller,
   { groupId, seatIds }: { groupId: string; seatIds: string[] },
 ) {
-  const { readsUntil } = await requireReader(db, groupId, caller);
-  if (readsUntil) throw new Refusal('NOT_A_MEMBER');
+  await requireSealer(db, groupId, caller);
   const keys = await db
     .select({ seatId: groupMembers.seatId, sealingKey: groupMembers.sealingKey })
     .from(groupMembers)

@@ -1,20 +1,12 @@
 import { draftFounding } from '@waxwing/crypto/groups/founding';
-import {
-  declineRequests,
-  drawAlias,
-  foundGroup,
-  listRequests,
-  muteAlias,
-} from '@waxwing/shared/groups/endpoints';
-import { requestsChanged } from '@waxwing/shared/groups/events';
+import { drawAlias, foundGroup, muteAlias } from '@waxwing/shared/groups/endpoints';
 import { MEMBER_CAP } from '@waxwing/shared/groups/limits';
 import { checkGroupName } from '@waxwing/shared/groups/typed';
 import { Mutex } from 'async-mutex';
-import { mapValues, memoize } from 'es-toolkit';
-import mitt from 'mitt';
+import { memoize } from 'es-toolkit';
 import type { Core } from '../core';
 import type { Devices } from '../devices/devices';
-import { addContacts, approve } from './admitting';
+import { addContacts } from './adding';
 import { enact } from './amend';
 import { createChannel } from './channel';
 import type { GroupContext } from './context';
@@ -27,9 +19,10 @@ import { createMembers } from './members';
 import { createModeration } from './moderation';
 import { eraseOneUseKeysWithPosts, receiveOneUseKeys } from './one-use-keys';
 import { readProfiles } from './profiles';
+import { createRequests } from './requests';
 import { WarmSeats } from './stored-seats';
 import { Upkeep } from './upkeep';
-import { readGroups, type Group } from './view';
+import { readGroup } from './view';
 import { Waiting } from './waiting';
 
 export type Groups = ReturnType<typeof createGroups>['groups'];
@@ -43,24 +36,6 @@ async function found(context: GroupContext, typedName: string, memberCap: number
   await context.api.call(foundGroup, submission);
   await context.waiting.forLog(groupId, 0);
   return groupId;
-}
-
-function createRequests(context: GroupContext) {
-  const { api, socket } = context;
-  const events = mitt<{ changed: string }>();
-  socket.onNotice(requestsChanged, ({ groupId }) => events.emit('changed', groupId));
-  return {
-    list: (groupId: string) => api.call(listRequests, { groupId }),
-    approve: (groupId: string, seatIds: string[]) => approve(context, groupId, seatIds),
-    approveAll: (groupId: string) => approve(context, groupId),
-    decline: (groupId: string, seatIds: string[]) =>
-      api.call(declineRequests, { groupId, seatIds }),
-    /** Calls back when a group's list has changed on the server. Returns the way to stop. */
-    watch(listener: (groupId: string) => void) {
-      events.on('changed', listener);
-      return () => events.off('changed', listener);
-    },
-  };
 }
 
 export function createGroups(core: Core, devices: Devices) {
@@ -79,12 +54,8 @@ export function createGroups(core: Core, devices: Devices) {
   eraseOneUseKeysWithPosts(core);
 
   const groups = {
-    get: async (groupId: string): Promise<Group | undefined> =>
-      (await readGroups(core, [groupId]))[0],
-    getMany: (groupIds: readonly string[]) => readGroups(core, groupIds),
+    get: (groupId: string) => readGroup(core, groupId),
     profiles: (groupId: string, seatIds: string[]) => readProfiles(core, groupId, seatIds),
-    nicknames: async (groupId: string, seatIds: string[]) =>
-      mapValues(await readProfiles(core, groupId, seatIds), ({ nickname }) => nickname),
 
     create: (name: string, memberCap = MEMBER_CAP) => found(context, name, memberCap),
     add: (groupId: string, userIds: string[]) => addContacts(context, groupId, userIds),

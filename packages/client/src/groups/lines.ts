@@ -13,7 +13,7 @@ interface Several {
   count: number;
 }
 
-/** `by` and `seatId` are seats, whose names `groups.nicknames` has. */
+/** `by` and `seatId` are seats, whose names `groups.profiles` has. */
 export type GroupLine =
   | { kind: 'founded'; by: string }
   | ({ kind: 'added'; by: string } & Several)

@@ -5,7 +5,7 @@ import {
   listMembers,
   type MemberProfile,
 } from '@waxwing/shared/groups/endpoints';
-import type { Role, Seat } from '@waxwing/shared/groups/roster';
+import { inForce, type Role, type Seat } from '@waxwing/shared/groups/roster';
 import type { Core } from '../core';
 import { readHolding } from './holding';
 import { keepProfiles, keptProfiles } from './profiles';
@@ -27,7 +27,7 @@ export interface Member extends MemberProfile {
 }
 
 export const describeSeat = (seat: Seat, now: number) => ({
-  mutedUntil: (seat.mutedUntil ?? 0) > now ? seat.mutedUntil : undefined,
+  mutedUntil: inForce(seat.mutedUntil, now),
   claim: seat.claim && { maturesAt: claimMaturesAt(seat) },
 });
 

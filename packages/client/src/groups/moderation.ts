@@ -9,7 +9,8 @@ import { admitWaiting } from './admitting';
 import { amend, enact } from './amend';
 import type { GroupContext } from './context';
 import { readHolding, requireSeat } from './holding';
-import { rekeyIfDue, type OnProgress } from './key-change';
+import { rekeyIfDue } from './key-change';
+import type { OnProgress } from './sealing';
 
 async function remove(
   context: GroupContext,

@@ -8,6 +8,7 @@ import { readKeys } from './keyring';
 import { narrate, type Happening } from './narrate';
 import { Replica } from './replica';
 import {
+  checkedKeysOf,
   groupChat,
   groupRecords,
   pendingJoins,
@@ -132,8 +133,12 @@ export class Reading {
     const { history } = this.context;
     const { groupId, at, settings } = record.roster;
     tx.put(groupRecords, record);
-    if (record.ending) tx.clear(seatShelvesOf(groupId));
-    else this.replica.seats.save(tx);
+    if (record.ending) {
+      tx.clear(seatShelvesOf(groupId));
+      tx.clear(checkedKeysOf(groupId));
+    } else {
+      this.replica.seats.save(tx);
+    }
     const wasSeated = this.base?.seat?.id === record.seatId;
     if (wasSeated || !(record.seat ?? record.ending)) return;
 

@@ -5,8 +5,9 @@ import { Refusal } from '@waxwing/shared/errors';
 import { readCheckpoint, readLog } from '@waxwing/shared/groups/endpoints';
 import type { LoggedEntry } from '@waxwing/shared/groups/entries';
 import type { Roster } from '@waxwing/shared/groups/roster';
+import { breather } from '@waxwing/shared/slices';
+import { delay } from 'es-toolkit';
 import type { Core } from '../core';
-import { breather } from './slices';
 import { StoredSeats } from './stored-seats';
 
 /** This device's own copy of a roster, which takes nothing that fails the log's checks. */
@@ -22,6 +23,8 @@ export class Replica {
   /** From the latest checkpoint, to just before a time in the stream or else to the log's end. */
   static async download(core: Core, groupId: string, before?: number) {
     const { seatId, checkpoint } = await core.api.call(readCheckpoint, { groupId, before });
+    // Parsing 10,000 seats and hashing them each take a few frames, so the screen draws in between.
+    if (checkpoint) await delay(0);
     const opened = checkpoint && (await openCheckpoint(core.parts.primitives, groupId, checkpoint));
     const replica = new Replica(core, groupId, new StoredSeats(groupId), opened?.roster);
     await replica.seats.apply({ joined: checkpoint?.seats ?? [], changed: [], departed: [] });
@@ -54,8 +57,8 @@ export class Replica {
     before?: number,
     take: (logged: LoggedEntry) => Promise<unknown> = (logged) => this.take(logged),
   ) {
-    const { api, parts } = this.core;
-    const breathe = breather(parts.clock);
+    const { api } = this.core;
+    const breathe = breather();
     for (let more = true; more;) {
       const page = await api.call(readLog, { groupId: this.groupId, from: this.nextIndex, before });
       for (const logged of page.entries) {

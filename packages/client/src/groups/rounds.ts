@@ -1,6 +1,7 @@
 import { Refusal } from '@waxwing/shared/errors';
 import { followGroup, listMemberships, type Membership } from '@waxwing/shared/groups/endpoints';
 import { KEY_PERIOD_MS } from '@waxwing/shared/groups/limits';
+import { breather } from '@waxwing/shared/slices';
 import { HOUR_MS } from '@waxwing/shared/time';
 import { isPassing, reportFault } from '../faults';
 import type { Shelf } from '../store/shelf';
@@ -13,7 +14,6 @@ import { replaceSealingKey, secureSeat, shareWithNewDevices, startOverIfKeyless 
 import { pruneKeys } from './pruning';
 import { Reading } from './reading';
 import { groupRecords, type GroupRecord } from './shelves';
-import { breather } from './slices';
 
 /** By now a new seat's keys and first frames have either arrived or never will. */
 const IN_FLIGHT_MS = HOUR_MS;
@@ -82,7 +82,7 @@ async function noteVanished(
 
 /** Compares each of my groups with the server's list, and mends what the stream cannot. */
 export async function makeRounds(context: GroupContext) {
-  const { api, store, parts, signal, choreLock } = context;
+  const { api, store, signal, choreLock } = context;
   // Before the server's list, or a group that I join meanwhile would seem to be missing from it.
   const seated = (await store.list(groupRecords)).filter(({ seat }) => seat);
   const { memberships } = await api.call(listMemberships, {});
@@ -92,7 +92,7 @@ export async function makeRounds(context: GroupContext) {
   });
 
   const adopting = new Set(await store.list(adoptions));
-  const breathe = breather(parts.clock);
+  const breathe = breather();
   let unfinished = false;
   for (const membership of memberships) {
     const { groupId, state } = membership;

@@ -49,6 +49,13 @@ export const seatShelvesOf = (groupId: string): Shelf<{ shelf: string; seats: Se
   keyOf: ({ shelf }) => shelf,
 });
 
+export const checkedKeysOf = (
+  groupId: string,
+): Shelf<{ part: number; keys: [seatId: string, bothKeys: string][] }> => ({
+  name: `group-checked-keys/${groupId}`,
+  keyOf: ({ part }) => String(part),
+});
+
 export const nicknamesOf = (groupId: string): Shelf<SeatProfile & { seatId: string }> => ({
   name: `group-names/${groupId}`,
   keyOf: ({ seatId }) => seatId,

@@ -53,25 +53,23 @@ function refuse(record: GroupRecord, anonymous: boolean, at: number, lastPostAt 
 const asBlock = (refusal?: Refusal): PostBlock | undefined =>
   refusal && { code: refusal.code, until: refusal.details.until };
 
-export async function readGroups({ store, now }: Core, groupIds: readonly string[]) {
-  const records = await store.getMany(groupRecords, groupIds);
-  const paces = await store.getMany(lastPosts, groupIds);
-  return [...records].map(([id, record]): Group => {
-    const { roster, seat } = record;
-    const pace = paces.get(id);
-    return {
-      ...roster.settings,
-      ...(seat && describeSeat(seat, now())),
-      id,
-      name: cleanName(roster.settings.name),
-      description: record.description?.text ?? '',
-      memberCount: roster.size,
-      memberCap: roster.memberCap,
-      mySeatId: record.seatId,
-      myRole: seat ? actingRole(seat) : 'member',
-      state: stateOf(record),
-      postBlock: asBlock(refuse(record, false, now(), pace?.namedAt)),
-      anonymousPostBlock: asBlock(refuse(record, true, now(), pace?.anonymousAt)),
-    };
-  });
+export async function readGroup({ store, now }: Core, id: string): Promise<Group | undefined> {
+  const record = await store.get(groupRecords, id);
+  if (!record) return undefined;
+  const { roster, seat } = record;
+  const pace = await store.get(lastPosts, id);
+  return {
+    ...roster.settings,
+    ...(seat && describeSeat(seat, now())),
+    id,
+    name: cleanName(roster.settings.name),
+    description: record.description?.text ?? '',
+    memberCount: roster.size,
+    memberCap: roster.memberCap,
+    mySeatId: record.seatId,
+    myRole: seat ? actingRole(seat) : 'member',
+    state: stateOf(record),
+    postBlock: asBlock(refuse(record, false, now(), pace?.namedAt)),
+    anonymousPostBlock: asBlock(refuse(record, true, now(), pace?.anonymousAt)),
+  };
 }

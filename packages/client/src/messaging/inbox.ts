@@ -80,16 +80,13 @@ export class Inbox {
   private async drain(channels: Channels, stream: string, lane: Lane) {
     const isOwn = stream === this.intake.deviceId;
     const page = lane.queue.splice(0, PAGE_FRAMES);
+    const channel = channels[isOwn ? 'direct' : 'group'];
+    const inBulk = lane.queue.length > 0 || (page.at(-1)?.seq ?? 0) < lane.backlogEnd;
     lane.running = true;
     for (let failures = 1; !this.signal.aborted; failures++) {
       lane.alarm.reset();
       try {
-        lane.position = await takePage(
-          this.intake,
-          channels[isOwn ? 'direct' : 'group'],
-          stream,
-          page,
-        );
+        lane.position = await takePage(this.intake, channel, stream, page, inBulk);
         break;
       } catch (error) {
         this.report(error);
@@ -98,6 +95,7 @@ export class Inbox {
     }
     lane.running = false;
     if (this.signal.aborted) return;
+    if (!inBulk) this.intake.store.endBulk();
 
     const acknowledge = () => {
       clearTimeout(lane.ackTimer);

@@ -49,6 +49,7 @@ export async function takePage(
   channel: Channel,
   stream: string,
   frames: readonly StreamFrame[],
+  inBulk: boolean,
 ): Promise<number> {
   const { deviceId, store, handlers } = intake;
   const position = (await store.get(cursorsOf(deviceId), stream))?.seq ?? 0;
@@ -63,14 +64,15 @@ export async function takePage(
   });
   if (!take && page.length > 1) {
     // Something in the page cannot be read. One by one, the others still can.
-    for (const frame of page) await takePage(intake, channel, stream, [frame]);
+    for (const frame of page) await takePage(intake, channel, stream, [frame], inBulk);
     return seq;
   }
 
-  await store.write(async (tx) => {
+  const save = async (tx: Transaction) => {
     await prefetchMessages(tx, page);
     if (take) for (const frame of page) await takeFrame(tx, handlers, take, frame);
     tx.put(cursorsOf(deviceId), { stream, seq });
-  });
+  };
+  await store.write(save, { inBulk });
   return seq;
 }

@@ -4,18 +4,23 @@ import { migrate } from './migrations';
 import { StorageError } from './records';
 import { DROP_SNAPSHOT, PortableRecords } from './snapshot';
 import { Transaction } from './transaction';
+import { Watchers } from './watchers';
 
 /** The local database, which is the truth about everything that the app shows. */
 export class Store extends PortableRecords {
   private readonly writer = new Mutex();
-  private readonly listeners = new Set<(shelfNames: string[]) => void>();
+  private readonly watchers = new Watchers();
   private closed = false;
 
   /**
    * Runs `work` alone and saves all of its changes or none, so sending and receiving never
    * overwrite each other. It must not wait for the network, nor for another write.
+   * Watchers hear of writes `inBulk` together, every few seconds or at `endBulk`.
    */
-  async write<Result>(work: (tx: Transaction) => Promise<Result> | Result) {
+  async write<Result>(
+    work: (tx: Transaction) => Promise<Result> | Result,
+    { inBulk = false } = {},
+  ) {
     const tx = new Transaction(this);
     const { result, changes } = await this.writer.runExclusive(async () => {
       if (this.closed) throw new StorageError('The local database is closed.');
@@ -26,19 +31,24 @@ export class Store extends PortableRecords {
     });
     for (const effect of tx.effects) effect();
     const shelfNames = changes.map(({ shelf }) => shelf.name);
-    if (shelfNames.length > 0) this.listeners.forEach((listener) => listener(shelfNames));
+    if (inBulk) this.watchers.tellLater(shelfNames);
+    else this.watchers.tell(shelfNames);
     return result;
+  }
+
+  endBulk() {
+    this.watchers.tellAll();
   }
 
   /** Calls back after each write with the shelves that it changed. Returns the way to stop. */
   watch(listener: (shelfNames: string[]) => void) {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+    return this.watchers.add(listener);
   }
 
   /** Lets the writes that have begun finish, and refuses any other. */
   async close() {
     await this.writer.runExclusive(() => (this.closed = true));
+    this.endBulk();
   }
 }
 

@@ -62,6 +62,23 @@ it('seals to no key that the seat did not sign, or that would give the secret aw
   expect(await sealWith({ ...mine, sealing: lowOrder })).toBeUndefined();
 });
 
+it('skips the check only for the very keys of the very seat that it has checked', async () => {
+  const checked = new Map();
+  const sealer = () => groupKeySealer(primitives, { groupId, groupKey }, checked);
+  const signed = await signSealingKey(primitives, groupId, mine);
+  const unsigned = { ...signed, signature: toBase64(new Uint8Array(64)) };
+  expect(await (await sealer())(seat, unsigned)).toBeUndefined();
+  await (
+    await sealer()
+  )(seat, signed);
+
+  const sealAgain = await sealer();
+  const replaced = { ...seat, signingKey: toBase64(theirs.signing.publicKey) };
+  expect(await sealAgain(seat, unsigned)).toBeDefined();
+  expect(await sealAgain(replaced, signed)).toBeUndefined();
+  expect(await sealAgain(seat, await signSealingKey(primitives, groupId, theirs))).toBeUndefined();
+});
+
 it('opens a description under each key that wraps it, and under no other', async () => {
   const { text, key } = await sealDescription(primitives, { groupId, groupKey }, 'Be kind 🐦');
   const later = { groupId, groupKey: generateGroupKey(primitives) };

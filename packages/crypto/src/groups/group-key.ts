@@ -33,13 +33,22 @@ export type SealToSeat = (
   sealingKey: SealingKey,
 ) => Promise<string | undefined>;
 
+/** By seat id: its signing key and then the sealing key that this was found to have signed. */
+export type CheckedKeys = Map<string, string>;
+
+/** A signature costs more than a seal, so it checks none that is in `checked`, and adds the rest. */
 export async function groupKeySealer(
   primitives: Primitives,
   { groupId, groupKey }: { groupId: string; groupKey: Uint8Array },
+  checked: CheckedKeys = new Map(),
 ): Promise<SealToSeat> {
   const sealTo = await hpkeSealer(primitives, SEAL_LABEL, groupKey);
   return async ({ id, signingKey }, sealingKey) => {
-    if (!(await sealingKeyHolds(primitives, groupId, signingKey, sealingKey))) return undefined;
+    const bothKeys = signingKey + sealingKey.publicKey;
+    if (checked.get(id) !== bothKeys) {
+      if (!(await sealingKeyHolds(primitives, groupId, signingKey, sealingKey))) return undefined;
+      checked.set(id, bothKeys);
+    }
     return unlessForged(async () =>
       toBase64(await sealTo(readBase64(sealingKey.publicKey), [groupId, id])),
     );

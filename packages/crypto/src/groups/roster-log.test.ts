@@ -155,6 +155,16 @@ describe('rights', () => {
     expect(await vacate(owner, admin)).toBe('accepted');
   });
 
+  it("appoints only a seat's present key, which is what a joiner will trust", async () => {
+    const change = { type: 'appoint', ...trusted(other), signingKey: keyOf(member), role: 'admin' };
+    expect(await codeOf(log.write(owner, change))).toBe('BAD_ENTRY');
+  });
+
+  it('makes a rekey due when someone leaves a small group', async () => {
+    await log.write(other, { type: 'leave' });
+    expect(log.roster.rekeyDue).toBe(true);
+  });
+
   it('lets a provisional seat do nothing with the keys that its maker knows', async () => {
     const invitee = await log.admit(member);
     const appointment = { type: 'appoint', ...trusted(invitee), role: 'admin' };
@@ -191,6 +201,11 @@ describe('the chain', () => {
     }
   });
 
+  it('refuses an entry that is dated back, as to before a mute or into a claim', async () => {
+    log.now = log.roster.at - 1;
+    expect(await codeOf(log.write(owner, { type: 'wipe' }))).toBe('BAD_ENTRY');
+  });
+
   it('does not take the founding of one group for that of another', async () => {
     const [founding] = (await Log.found()).entries;
     expect(await codeOf(beginLog(primitives, log.roster.groupId, founding))).toBe('BAD_ENTRY');
@@ -207,6 +222,11 @@ describe('admission', () => {
     }
     await log.write(owner, { type: 'links', revoke: [keyOf(log.link)] });
     expect(await codeOf(log.write(owner, newKey('step', late)))).toBe('BAD_ENTRY');
+  });
+
+  it('refuses a seat for which a provisional one has signed', async () => {
+    const person = await log.applicant(await log.admit(member));
+    expect(await codeOf(log.write(owner, newKey('step', person)))).toBe('BAD_ENTRY');
   });
 
   it('lets the holder of a link seat themselves by a rekey, but not by a step', async () => {
@@ -253,6 +273,18 @@ describe('starting over', () => {
     expect(await confirm(returned, returned)).toBe('accepted');
   });
 
+  it('lets only an admin veto', async () => {
+    await log.withNewKey(owner, 'startOver');
+    const veto = { type: 'veto', seatId: owner.seatId };
+    expect(await codeOf(log.write(member, veto))).toBe('ADMINS_ONLY');
+  });
+
+  it('lets a seat that awaits the key not make one of its own', async () => {
+    await approveJoins();
+    const keyless = await log.withNewKey(member, 'startOver');
+    expect(await codeOf(log.write(keyless, newKey('rekey')))).toBe('MEMBER_NOT_READY');
+  });
+
   it('keeps a veto through waiting and through starting over again', async () => {
     await log.withNewKey(owner, 'startOver');
     await log.write(admin, { type: 'veto', seatId: owner.seatId });
@@ -278,6 +310,10 @@ describe('checkpoints', () => {
     const checkpoint = await log.checkpoint(await log.withNewKey(member, 'replaceKey'));
     expect(checkpoint.lineage).toHaveLength(4);
     expect(await open(checkpoint)).toEqual({ roster: log.roster, proven: true });
+  });
+
+  it('takes none from an ordinary member', async () => {
+    expect(await codeOf(log.checkpoint(member))).toBe('ADMINS_ONLY');
   });
 
   it('refuses a snapshot with a seat added or promoted', async () => {

@@ -2,7 +2,7 @@ import type { Change, ChangeOf, LoggedEntry, RosterEntry } from '@waxwing/shared
 import { getsGroupKey, type Roster, type Seat } from '@waxwing/shared/groups/roster';
 import type { Primitives } from '../primitives';
 import { chainHash, entryHolds, groupIdOf, isAnchored } from './entry';
-import { changeKey, makerOf, seatFor } from './rules/arrivals';
+import { changeKey, makerOf, seatsFor } from './rules/arrivals';
 import { leave, remove, vacate } from './rules/departures';
 import * as moderation from './rules/moderation';
 import { demand, type Effect, type GroupState, type Scene } from './rules/scene';
@@ -102,8 +102,7 @@ async function findAuthor(primitives: Primitives, { seats }: GroupState, entry: 
   const [seated] = await seats.find([entry.author]);
   if (seated || entry.change.type !== 'rekey') return seated;
   const byLink = entry.change.newcomers.filter((newcomer) => !makerOf(newcomer));
-  const arriving = await Promise.all(byLink.map((newcomer) => seatFor(primitives, newcomer)));
-  return arriving.find(({ id }) => id === entry.author);
+  return (await seatsFor(primitives, byLink)).find(({ id }) => id === entry.author);
 }
 
 function signerOf(author: Seat, change: Change): string | undefined {

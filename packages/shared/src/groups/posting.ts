@@ -1,6 +1,6 @@
 import { Refusal } from '../errors';
 import type { PostHeader } from './post-header';
-import { getsGroupKey, isAdmin, type Roster, type Seat } from './roster';
+import { inForce, isAdmin, isReady, type Roster, type Seat } from './roster';
 
 interface PostKind {
   anonymous?: boolean;
@@ -10,6 +10,9 @@ interface PostKind {
 /** Taking a post back says nothing new, so no mute or setting stands in its way. */
 export const isUnsend = ({ amendment }: PostKind) => amendment === 'unsend';
 
+/** Only under their own name, or an alias that got through would show its author to be an admin. */
+const speaksAsAdmin = (author: Seat, anonymous = false) => isAdmin(author) && !anonymous;
+
 /** Why the log forbids this seat a post at this time. The server, readers and composer all ask. */
 export function refusePost(
   { settings, dissolved }: Pick<Roster, 'settings' | 'dissolved'>,
@@ -18,12 +21,10 @@ export function refusePost(
   at: number,
 ): Refusal | undefined {
   if (dissolved) return new Refusal('DISSOLVED');
-  if (author.invitedBy || !getsGroupKey(author)) return new Refusal('MEMBER_NOT_READY');
-  if (author.mutedUntil && at < author.mutedUntil && !isUnsend(kind)) {
-    return new Refusal('MUTED', { until: author.mutedUntil });
-  }
-  // Not under an alias, or a post that got through would show its author to be an admin.
-  return isAdmin(author) && !kind.anonymous ? undefined : refuseBySettings(settings, kind);
+  if (!isReady(author)) return new Refusal('MEMBER_NOT_READY');
+  const until = inForce(author.mutedUntil, at);
+  if (until && !isUnsend(kind)) return new Refusal('MUTED', { until });
+  return speaksAsAdmin(author, kind.anonymous) ? undefined : refuseBySettings(settings, kind);
 }
 
 export function refuseBySettings(
@@ -45,6 +46,5 @@ export function refusePostKey(
   return rekeyDue ? new Refusal('REKEY_DUE') : undefined;
 }
 
-/** Admins are exempt only under their own name, or a quick alias would show itself to be one. */
 export const slowModeFor = (settings: Roster['settings'], author: Seat, anonymous: boolean) =>
-  isAdmin(author) && !anonymous ? 0 : settings.slowModeMs;
+  speaksAsAdmin(author, anonymous) ? 0 : settings.slowModeMs;

@@ -73,6 +73,13 @@ export const isAdmin = (holder: Seat): boolean => actingRole(holder) !== 'member
 
 export const getsGroupKey = (holder: Seat): boolean => !holder.claim?.keyless;
 
+/** Neither provisional nor keyless, and so able to post, invite and change the key. */
+export const isReady = (holder: Seat): boolean => !holder.invitedBy && getsGroupKey(holder);
+
+/** The end of a mute, if it is still to come. */
+export const inForce = (mutedUntil: number | null | undefined, now: number) =>
+  mutedUntil && now < mutedUntil ? mutedUntil : undefined;
+
 const RANKS: Record<Role, number> = { member: 0, admin: 1, owner: 2 };
 
 export const outranks = (actor: Role, subject: Role): boolean => RANKS[actor] > RANKS[subject];

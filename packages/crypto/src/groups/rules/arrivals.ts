@@ -1,5 +1,6 @@
 import type { ChangeOf, Newcomer } from '@waxwing/shared/groups/entries';
-import { getsGroupKey, isAdmin, type Seat } from '@waxwing/shared/groups/roster';
+import { isAdmin, isReady, type Seat } from '@waxwing/shared/groups/roster';
+import { mapInSlices } from '@waxwing/shared/slices';
 import { uniq, uniqBy } from 'es-toolkit';
 import type { Primitives } from '../../primitives';
 import { seatIdOf, voucherHolds } from '../seat';
@@ -13,6 +14,9 @@ export async function seatFor(primitives: Primitives, newcomer: Newcomer): Promi
   return { id, signingKey, role: 'member', invitedBy: makerOf(newcomer) };
 }
 
+export const seatsFor = (primitives: Primitives, newcomers: Newcomer[]) =>
+  mapInSlices(newcomers, (newcomer) => seatFor(primitives, newcomer));
+
 const makersOf = ({ seats }: GroupState, newcomers: Newcomer[]) =>
   seats.find(uniq(newcomers.flatMap((newcomer) => makerOf(newcomer) ?? [])));
 
@@ -25,15 +29,13 @@ export async function keepVouched(
   const { groupId, links } = group.roster;
   const sponsorKeys = new Map(links.map(({ key }) => [key, key]));
   for (const maker of await makersOf(group, newcomers)) {
-    if (!maker.invitedBy && getsGroupKey(maker)) sponsorKeys.set(maker.id, maker.signingKey);
+    if (isReady(maker)) sponsorKeys.set(maker.id, maker.signingKey);
   }
-  const verdicts = await Promise.all(
-    newcomers.map(async (newcomer) => {
-      const { voucher } = newcomer;
-      const key = sponsorKeys.get('seat' in voucher ? voucher.seat : voucher.link);
-      return key !== undefined && voucherHolds(primitives, groupId, key, newcomer);
-    }),
-  );
+  const verdicts = await mapInSlices(newcomers, async (newcomer) => {
+    const { voucher } = newcomer;
+    const key = sponsorKeys.get('seat' in voucher ? voucher.seat : voucher.link);
+    return key !== undefined && voucherHolds(primitives, groupId, key, newcomer);
+  });
   return newcomers.filter((_, position) => verdicts[position]);
 }
 
@@ -50,8 +52,7 @@ async function admit(scene: Scene, newcomers: Newcomer[]): Promise<Effect> {
   demand(roster.size + newcomers.length <= roster.memberCap, 'FULL');
 
   const vouched = await keepVouched(primitives, scene, newcomers);
-  const arriving = await Promise.all(vouched.map((newcomer) => seatFor(primitives, newcomer)));
-  const joined = uniqBy(arriving, ({ id }) => id);
+  const joined = uniqBy(await seatsFor(primitives, vouched), ({ id }) => id);
   const taken = await seats.find(joined.map(({ id }) => id));
   demand(joined.length === newcomers.length && taken.length === 0, 'BAD_ENTRY');
 

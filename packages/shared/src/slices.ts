@@ -1,4 +1,3 @@
-import type { Clock } from '@waxwing/shared/time';
 import { delay, range } from 'es-toolkit';
 
 /** Enough to keep the threads that check signatures busy: about 10 ms of their work on a phone. */
@@ -8,13 +7,13 @@ const ITEMS_IN_FLIGHT = 32;
 const BUSY_MS = 8;
 
 /** Gives a pause for long work to await often, so that the screen keeps drawing. */
-export function breather(clock: Clock) {
+export function breather() {
   // Set ahead of need: if the work let the thread go by itself meanwhile, there is no wait.
-  const arm = () => ({ at: clock(), turn: delay(0) });
+  const arm = () => ({ at: Date.now(), turn: delay(0) });
   let armed = arm();
   return async () => {
     const awaited = armed;
-    if (Math.abs(clock() - awaited.at) < BUSY_MS) return;
+    if (Math.abs(Date.now() - awaited.at) < BUSY_MS) return;
     await awaited.turn;
     if (armed === awaited) armed = arm();
   };
@@ -22,11 +21,10 @@ export function breather(clock: Clock) {
 
 /** Maps several items at a time, and gives up the thread whenever it has held it for a frame. */
 export async function mapInSlices<Item, Result>(
-  clock: Clock,
   items: readonly Item[],
   work: (item: Item) => Promise<Result>,
 ): Promise<Result[]> {
-  const breathe = breather(clock);
+  const breathe = breather();
   const results: Result[] = [];
   const unstarted = [...items.entries()].reverse();
   async function takeTurns() {
