@@ -6,6 +6,7 @@ import type { Caller, Context } from '../context';
 import type { Database } from '../db/connection';
 import { attachmentParts, attachments } from '../db/schema/media';
 import type { Transaction } from '../db/transaction';
+import { oneFor } from '../one-for';
 import { lockUser } from '../users/queries';
 
 /** An older upload starts again, or it would expire long before the message that announces it. */
@@ -81,12 +82,18 @@ export async function savePart(
   }
 }
 
+const partQueryFor = oneFor((db: Database) => {
+  const { attachmentId, position, bytes } = attachmentParts;
+  return db
+    .select({ bytes })
+    .from(attachmentParts)
+    .where(and(eq(attachmentId, sql.placeholder('id')), eq(position, sql.placeholder('position'))))
+    .prepare('read_attachment_part');
+});
+
 /** Knowing the random id is the right to read it. No answer says whose it is. */
 export async function readPart({ db }: Context, { id, position }: PartName) {
-  const [part] = await db
-    .select({ bytes: attachmentParts.bytes })
-    .from(attachmentParts)
-    .where(and(eq(attachmentParts.attachmentId, id), eq(attachmentParts.position, position)));
+  const [part] = await partQueryFor(db).execute({ id, position });
   if (!part) throw new Refusal('ATTACHMENT_GONE');
   return part.bytes;
 }
