@@ -96,6 +96,7 @@ export class Ringer {
     const call = current.getState();
     this.settled.add(callId);
     if (call?.id === callId && call.phase.status === 'incoming') {
+      this.dropEntry();
       current.setState({ ...call, phase: ended(reason) }, true);
     }
   }

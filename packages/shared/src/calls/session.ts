@@ -16,13 +16,7 @@ export const conversationIdOf = (userId: string, { kind, id }: CallChat) =>
 export const callFailure = z.enum(['lost', 'noRelay']);
 export type CallFailure = z.infer<typeof callFailure>;
 
-export const callOutcome = z.enum([
-  'completed',
-  'missed',
-  'declined',
-  'busy',
-  ...callFailure.options,
-]);
+const callOutcome = z.enum(['completed', 'missed', 'declined', 'busy', ...callFailure.options]);
 export type CallOutcome = z.infer<typeof callOutcome>;
 
 /** A key made for one call, signed by the device or the seat. */
