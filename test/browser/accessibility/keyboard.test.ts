@@ -50,6 +50,13 @@ test('a sheet takes the focus, keeps it in both directions, and gives it back', 
   await expect.poll(focused).toBe('More options');
 });
 
+test('a tap beside a sheet closes it', async () => {
+  await button(ben, 'More options').click();
+  await sheet.waitFor();
+  await page.mouse.click(10, 10);
+  await expect.poll(() => sheet.count()).toBe(0);
+});
+
 test('what a long press offers is there for a keyboard too', async () => {
   await history(ben).getByRole('article').filter({ hasText: 'Second' }).press('Shift+Enter');
   await sheet.getByRole('button', { name: 'Reply' }).press('Enter');

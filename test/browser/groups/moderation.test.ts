@@ -143,6 +143,26 @@ test('an admin mutes an alias and deletes its post, and its author can still pos
   await message(ben, 'Still here').waitFor();
 });
 
+test('an admin lifts the mute of an alias early, from what is left of its post', async () => {
+  await longPress(message(ben, 'An admin deleted this message'));
+  await choose(ben, /^Mute Anonymous #\d+$/);
+  await choose(ben, 'Unmute');
+  await words(ben, /is no longer muted$/).waitFor();
+  await button(cleo, /Tap to retry.*anonymous/).click();
+  await message(ben, 'Who did that?').waitFor();
+});
+
+test('offline, Members lists those whom the phone knows, and all of them once it is back', async () => {
+  await goToInfo(ana);
+  await ana.goOffline();
+  await row(ana, 'Members').click();
+  await words(ana, /^These are the members that your phone knows/).waitFor();
+  await row(ana, 'Cleo').waitFor();
+  await reviewScreen(ana, 'members-offline');
+  await ana.goOnline();
+  await words(ana, cleo.publicId).waitFor();
+});
+
 test('a mute that outlasts today gives its date, and the composer returns when it runs out', async () => {
   await goToInfo(ana, 'Members', 'Cleo');
   await act(ana, 'Mute member', '1 day');

@@ -53,20 +53,6 @@ test('a voice note travels, plays to its end, pauses and seeks', async () => {
   await button(ben, 'Play').waitFor();
 });
 
-test('during a call, a voice note neither plays nor records', async () => {
-  await button(ana, 'Voice call').click();
-  await button(ana, 'Minimise call').click();
-  const refusal = ana.page.getByText('Voice notes can be played and recorded after the call.');
-  for (const control of ['Play', 'Record a voice note']) {
-    await button(ana, control).click();
-    await refusal.waitFor();
-    await refusal.waitFor({ state: 'detached' });
-    expect(await button(ana, 'Pause').or(ana.page.getByRole('timer')).count()).toBe(0);
-  }
-  await button(ben, 'Decline').click();
-  await button(ana, 'Voice call').waitFor();
-});
-
 test('a discarded recording is neither sent nor stored', async () => {
   const stored = async () => [
     await contentsOn(ben, ana),
@@ -88,6 +74,20 @@ test('leaving in mid-recording asks first', async () => {
   await button(ben, 'Discard').click();
 
   await expect.poll(() => ben.page.getByText(/^Voice note · 0:\d\d$/).isVisible()).toBe(true);
+});
+
+test('during a call, a voice note neither plays nor records', async () => {
+  await button(ana, 'Voice call').click();
+  await button(ana, 'Minimise call').click();
+  const refusal = ana.page.getByText('Voice notes can be played and recorded after the call.');
+  for (const control of ['Play', 'Record a voice note']) {
+    await button(ana, control).click();
+    await refusal.waitFor();
+    await refusal.waitFor({ state: 'detached' });
+    expect(await button(ana, 'Pause').or(ana.page.getByRole('timer')).count()).toBe(0);
+  }
+  await button(ben, 'Decline').click();
+  await button(ana, 'Voice call').waitFor();
 });
 
 test('a denied microphone offers "Open settings", and nothing is recorded', async () => {

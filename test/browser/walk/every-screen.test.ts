@@ -229,12 +229,15 @@ describe.each(WALKS)('in $name', async ({ locale, textScale, screen }) => {
     await press('Family', t('common.more'));
     await choose(t('groups.info'));
     await see('GroupInfo', t('groups.controls.member'));
-    await visit(t('groups.members.title'), 'Members');
+    await visit(t('groups.members.title'), 'Members', t('groups.members.offline'));
     await home();
     await press(t('tabs.Me'));
-    await visit(t('wallet.accounts.coins.name'), 'CoinHistory');
+    await visit(t('wallet.accounts.coins.name'), 'CoinHistory', t('wallet.entries.purchase'));
     await visit(t('shop.coins.title'), 'CoinShop');
+    await openLink(formatIdLink(friends.mei.publicId));
+    await see('IdLink', t('common.needsConnection'));
     await phone.goOnline();
+    await read(t('contacts.message'));
   });
 
   test('a suspension is explained', async () => {

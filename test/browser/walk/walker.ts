@@ -23,7 +23,7 @@ export function createWalker(phone: BrowserPhone, locale: string) {
   });
 
   function control(firstWords: string) {
-    const name = new RegExp(`^${escapeRegExp(firstWords)}([\\s,،]|$)`);
+    const name = new RegExp(`^${escapeRegExp(firstWords)}([\\s,،、，]|$)`);
     return ROLES.map((role) => page.getByRole(role, { name }))
       .reduce((others, one) => others.or(one))
       .last();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -44,7 +44,10 @@ export function Sheet({ visible, title, header, children, footer, onClose, onHid
     <Modal
       aria-label={title}
       isVisible={visible}
-      onBackdropPress={onClose}
+      // The library's own is a stop with no name, for a keyboard and for a screen reader.
+      customBackdrop={
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      }
       onBackButtonPress={onClose}
       onModalWillShow={() => Keyboard.dismiss()}
       {...{ [HIDDEN_EVENT]: () => onHidden?.() }}
@@ -91,6 +94,7 @@ export function Sheet({ visible, title, header, children, footer, onClose, onHid
 
 const styles = StyleSheet.create({
   modal: { margin: 0, justifyContent: 'flex-end' },
+  backdrop: { flex: 1, backgroundColor: 'black' },
   sheet: { flexShrink: 1 },
   footer: { borderTopWidth: size.hairline },
   title: { marginHorizontal: space.l, marginTop: space.xl, marginBottom: space.s },

@@ -7,12 +7,17 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import type { Member } from '@waxwing/client/groups/members';
-import { seatShelvesOf } from '@waxwing/client/groups/shelves';
+import { nicknamesOf, seatShelvesOf } from '@waxwing/client/groups/shelves';
 import type { Group } from '@waxwing/client/groups/view';
-import { uniqBy } from 'es-toolkit';
+import { isRefusal } from '@waxwing/shared/errors';
+import { foldForSearch } from '@waxwing/shared/messages/search-text';
+import { sortBy, uniqBy } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useMessenger } from '../hooks/services';
+import { useIsOffline } from '../hooks/use-is-offline';
+import { useLocalQuery } from '../hooks/use-local-query';
 import { useRefetchAt } from '../hooks/use-refetch-at';
+import { orKnown } from './or-known';
 
 // The server answers these, and a large group changes all the time. So a change only marks an
 // answer as outdated, and it is asked for again after a pause.
@@ -46,10 +51,23 @@ const joinPages = ({ pages }: InfiniteData<{ members: Member[] }>) =>
     ({ seatId }) => seatId,
   );
 
+/** Those whose names this phone has kept, admins first, while the server cannot be asked. */
+function useKnownMembers(groupId: string, error: unknown) {
+  const enabled = useIsOffline() || isRefusal(error, 'UNREACHABLE');
+  const { data } = useLocalQuery({
+    key: ['known members', groupId],
+    shelves: [nicknamesOf(groupId), seatShelvesOf(groupId)],
+    enabled,
+    read: async ({ groups }) =>
+      sortBy(await groups.members.known(groupId), [({ role }) => role === 'member', 'nickname']),
+  });
+  return enabled ? data : undefined;
+}
+
 export function useMembers({ id, protection }: Group, search = '') {
   const { groups } = useMessenger();
   useOutdatedBySeats('members', id);
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: ['members', id, protection, search],
     initialPageParam: 0,
     queryFn: ({ pageParam: offset }) => groups.members.page(id, { search, offset }),
@@ -60,6 +78,12 @@ export function useMembers({ id, protection }: Group, search = '') {
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
+  const wanted = foldForSearch(search);
+  const known = useKnownMembers(id, query.error);
+  return orKnown(
+    query,
+    known?.filter(({ nickname }) => foldForSearch(nickname).includes(wanted)),
+  );
 }
 
 export function useMember({ id, protection }: Group, seatId: string) {
@@ -72,7 +96,11 @@ export function useMember({ id, protection }: Group, seatId: string) {
     gcTime: 0,
   });
   useRefetchAt(query, query.data?.mutedUntil);
-  return query;
+  const known = useKnownMembers(id, query.error);
+  return orKnown(
+    query,
+    known?.find((member) => member.seatId === seatId),
+  );
 }
 
 /** For admins. */

@@ -10,7 +10,7 @@ export const devices = {
   removeNamed: 'Remove {{name}}',
   removeTitle: 'Remove {{name}}?',
   removeMessage:
-    'It can read nothing new from now on, and erases its chats the next time it connects.',
+    'It can read nothing new from now on, and erases its chats the next time it connects. Invite links that you made stop working.',
   removed: '{{name}} was removed',
 
   link: {

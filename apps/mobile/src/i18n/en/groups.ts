@@ -190,6 +190,8 @@ export const groups = {
     aliasHint:
       'Its author cannot post anonymously for this long, under any alias. Nobody learns who they are.',
     done: '{{name}} is muted for {{duration}}',
+    lift: 'Unmute',
+    lifted: '{{name}} is no longer muted',
   },
   removal: {
     several_one: 'Remove {{count, number}} member',

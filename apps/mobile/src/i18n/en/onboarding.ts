@@ -33,7 +33,7 @@ export const onboarding = {
   startOverHistory: 'Messages on your other devices do not come along.',
   startOverSignsOut: 'Your other devices are signed out.',
   startOverRoles:
-    'In groups that you run, your role returns when another admin confirms it, or after 48 hours.',
+    'In groups that you run, your role returns when another admin confirms it, or after 48 hours. Your invite links stop working.',
   startOverTells: 'Your contacts see that your security key changed.',
   startOver: 'Start over',
 

@@ -41,7 +41,7 @@ export function LegalRows() {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  links: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   link: { minHeight: size.target, justifyContent: 'center', paddingHorizontal: space.s },
   underlined: { textDecorationLine: 'underline' },
 });

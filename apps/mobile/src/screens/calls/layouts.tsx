@@ -62,15 +62,20 @@ export function Grid({ call }: { call: Call }) {
   );
 }
 
+function hindranceOf({ blocked, connected }: Participant) {
+  if (blocked) return 'blocked';
+  return connected ? undefined : 'connecting';
+}
+
 function MemberTile({ call, other, size }: { call: Call; other: Participant; size: AvatarSize }) {
   const profile = useSeatProfile(call.chat.id, other.member);
   return (
     <Tile
       name={profile?.nickname ?? ''}
       picture={other.picture}
-      muted={!other.microphone}
+      muted={!other.microphone && !other.blocked}
       speaking={call.speaking === other.member}
-      hindrance={other.connected ? undefined : 'connecting'}
+      hindrance={hindranceOf(other)}
     >
       <Avatar id={other.member} avatarId={profile?.avatarId} size={size} />
     </Tile>

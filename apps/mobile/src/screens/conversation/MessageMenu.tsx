@@ -26,7 +26,8 @@ export function MessageMenu({ chat, message, text, report, visit }: MessageMenuP
   const { t } = useTranslation();
   const { messages, now } = useMessenger();
   const copy = useCopy();
-  const mayAnswer = useTakesPart(chat) && isShared(message);
+  const takesPart = useTakesPart(chat);
+  const mayAnswer = takesPart && isShared(message);
   const mayEdit = mayAnswer && message.mine && isEditable(message, now());
   const deleteForMe = useAction(() => messages.deleteForMe(chat, message.id));
   const deleteForEveryone = useDeleteForEveryone({ chat, message });
@@ -43,7 +44,7 @@ export function MessageMenu({ chat, message, text, report, visit }: MessageMenuP
       icon: 'edit',
       onPress: () => visit.startEdit(message),
     },
-    mayAnswer && muteAlias,
+    takesPart && muteAlias,
     report,
     {
       label: t('conversation.deleteForMe'),

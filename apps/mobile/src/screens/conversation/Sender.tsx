@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Author, ConversationRef } from '@waxwing/client/messaging/channel';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../brand/Avatar';
 import { Icon } from '../../components/Icon';
@@ -10,9 +11,11 @@ import { space } from '../../theme/tokens';
 
 /** Who wrote a post in a group. A member's name opens their card. */
 export function Sender({ chat, author }: { chat: ConversationRef; author: Author }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const nickname = useAuthorName(chat, author);
   const seatId = author.senderId;
+  // My anonymous post has no alias until the server has taken it.
+  const nickname = useAuthorName(chat, author) || (seatId ? '' : t('groups.posting.anonymous'));
   const profile = useSeatProfile(chat.id, seatId);
   const name = <PersonName person={{ ...profile, nickname }} variant="strongCaption" />;
   return seatId ? (

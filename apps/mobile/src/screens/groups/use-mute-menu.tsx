@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@waxwing/shared/time';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { MenuHint } from '../../components/MenuHint';
 import { useAction } from '../../hooks/use-action';
@@ -13,6 +14,8 @@ interface Speaker {
   name: string;
   hint: string;
   mute: (durationMs: number) => Promise<unknown>;
+  /** For an alias, of which nobody can ask whether it is muted. */
+  unmute?: () => Promise<unknown>;
 }
 
 /** Asks for how long, and then mutes. */
@@ -23,14 +26,21 @@ export function useMuteMenu() {
     await mute(forMs);
     showToast(t('groups.mute.done', { name, duration: formats.duration(forMs) }));
   });
+  const lift = useAction(async ({ name, unmute }: Speaker) => {
+    await unmute?.();
+    showToast(t('groups.mute.lifted', { name }));
+  });
   const show = (speaker: Speaker) =>
     showMenu({
       title: t('groups.mute.title', { name: speaker.name }),
       content: <MenuHint>{speaker.hint}</MenuHint>,
-      choices: DURATIONS_MS.map((forMs) => ({
-        label: formats.duration(forMs),
-        onPress: () => run({ ...speaker, forMs }),
-      })),
+      choices: compact([
+        ...DURATIONS_MS.map((forMs) => ({
+          label: formats.duration(forMs),
+          onPress: () => run({ ...speaker, forMs }),
+        })),
+        speaker.unmute && { label: t('groups.mute.lift'), onPress: () => lift.run(speaker) },
+      ]),
     });
   return { show, busy };
 }

@@ -79,7 +79,9 @@ export function EmojiGrid(props: MessageProps) {
 const useStyles = themedStyles((theme) => ({
   inset: { paddingHorizontal: space.s, paddingBottom: space.s },
   tab: {
+    minWidth: size.target,
     minHeight: size.target,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.s,
     borderBottomWidth: 2,

@@ -118,6 +118,11 @@ function Line({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.m },
   // The button reaches into the gaps around the line, which stays nearly as low.
-  leading: { marginVertical: -space.s, marginStart: -space.m, marginEnd: space.xs },
+  leading: {
+    marginTop: -space.s,
+    marginBottom: -space.xs,
+    marginStart: -space.m,
+    marginEnd: space.xs,
+  },
   words: { flex: 1 },
 });

@@ -26,6 +26,7 @@ export function useMuteAliasChoice(
         name,
         hint: t('groups.mute.aliasHint'),
         mute: (durationMs) => groups.muteAlias(chat.id, { alias, sentAt }, durationMs),
+        unmute: () => groups.unmuteAlias(chat.id, { alias, sentAt }),
       }),
   };
 }
