@@ -110,6 +110,20 @@ describe('a direct chat', () => {
     await atAna.shows('one', 'two', 'three');
   });
 
+  it('says nothing of expiry when only the ack was lost', async () => {
+    const { ben, atAna, atBen } = await pair();
+    ben.wire.loses = 'sends';
+    await atAna.say('Safe travels');
+    await atBen.shows('Safe travels');
+    ben.goOffline();
+    await server.skip(8 * DAY_MS);
+
+    ben.wire.loses = 'nothing';
+    ben.goOnline();
+    await atAna.say('Welcome home');
+    await atBen.shows('Safe travels', 'Welcome home');
+  });
+
   it('says once that thousands of messages expired, and opens the next unaided', async () => {
     const { ben, atAna, atBen } = await pair();
     await atAna.marks(await atAna.say('Safe travels'), 'delivered');

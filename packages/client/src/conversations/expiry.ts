@@ -2,7 +2,15 @@ import { envelopesMissed, envelopesUndelivered } from '@waxwing/shared/relay/eve
 import type { Core } from '../core';
 import type { ConversationRef } from '../messaging/channel';
 import type { Transaction } from '../store/transaction';
-import { conversations, messagesOf } from './shelves';
+import { conversations, deletedOf, messagesOf } from './shelves';
+
+/** A stream is read in order, so a device that took the last of the discarded lost only its ack. */
+async function hasTaken(tx: Transaction, conversationId: string, sentAt: number) {
+  const atThatTime = { after: { rank: sentAt - 1 }, before: { rank: sentAt + 1 } };
+  const standing = await tx.list(messagesOf(conversationId), atThatTime);
+  const deleted = await tx.list(deletedOf(conversationId), atThatTime);
+  return standing.some(({ mine }) => !mine) || deleted.length > 0;
+}
 
 /** Shows both sides what the relay discarded: one line to the reader, a resend tap to the sender. */
 export function showExpiry({ handlers, history }: Core) {
@@ -16,9 +24,9 @@ export function showExpiry({ handlers, history }: Core) {
     if (!isSaid) await history.addLine(tx, chat, { kind: 'expired' }, { sentAt });
   }
 
-  handlers.onEvent(envelopesMissed, (tx, { from, sentAt }) =>
-    noteMissed(tx, { kind: 'direct', id: from }, sentAt),
-  );
+  handlers.onEvent(envelopesMissed, async (tx, { from: id, sentAt }) => {
+    if (!(await hasTaken(tx, id, sentAt))) await noteMissed(tx, { kind: 'direct', id }, sentAt);
+  });
 
   handlers.onGap = async (tx, { stream, lostMessages, sentAt }) => {
     const group = lostMessages ? await tx.get(conversations, stream) : undefined;
