@@ -59,6 +59,7 @@ export const checkedKeysOf = (
 export const nicknamesOf = (groupId: string): Shelf<SeatProfile & { seatId: string }> => ({
   name: `group-names/${groupId}`,
   keyOf: ({ seatId }) => seatId,
+  warm: true,
 });
 
 /** The keys by which I can prove that I wrote an anonymous post. */

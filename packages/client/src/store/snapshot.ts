@@ -36,9 +36,7 @@ export class PortableRecords extends WarmRecords {
 
   /** The records after the first `from`, up to `to`, within so much room. At least one. */
   async readSnapshot(from: number, to: number, characters: number): Promise<PlacedRecord[]> {
-    let count = Math.min(to - from, MAX_READ_ROWS);
-    while (count > 1 && (await this.sizeOfSpan(from, count)) > characters)
-      count = Math.ceil(count / 2);
+    const count = await this.countFitting(from, Math.min(to - from, MAX_READ_ROWS), characters);
     const rows = await this.query<Row & { shelf: string; rank: number }>(
       `SELECT shelf, key, rank, sealed FROM snapshot WHERE ${IN_SPAN} ORDER BY position`,
       [from, from + count],
@@ -67,6 +65,19 @@ export class PortableRecords extends WarmRecords {
       families.map((family) => [`DELETE FROM records WHERE ${IN_FAMILY}`, boundsOf(family)]),
     );
     this.forgetAll();
+  }
+
+  /** Doubles from one record, since measuring a record means reading it. */
+  private async countFitting(from: number, most: number, characters: number) {
+    let count = 1;
+    let size = await this.sizeOfSpan(from, count);
+    while (count < most) {
+      const more = Math.min(count, most - count);
+      size += await this.sizeOfSpan(from + count, more);
+      if (size > characters) break;
+      count += more;
+    }
+    return count;
   }
 
   private async sizeOfSpan(from: number, count: number) {
