@@ -3,9 +3,14 @@ import type { Transaction } from './transaction';
 
 /**
  * A statement that every commit of envelopes runs, so that building and planning it each time would
- * cost more than its work. A call sends it at once, and calls run in the order made.
+ * cost more than its work. Its first parameter is a list, as JSON. Calls run in the order made.
  */
 export const prepared =
   <Row extends QueryResultRow>(name: string, text: string) =>
-  async (tx: Transaction, list: readonly unknown[]) =>
-    (await tx.client.query<Row>({ name, text, values: [JSON.stringify(list)] })).rows;
+  async ({ client }: Transaction, list: readonly unknown[], ...more: string[]) => {
+    // Statements that follow in this turn share the write, and PostgreSQL wakes once.
+    const { stream } = client.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return (await client.query<Row>({ name, text, values: [JSON.stringify(list), ...more] })).rows;
+  };

@@ -4,7 +4,7 @@ import { sumBy } from 'es-toolkit';
 import { prepared } from '../db/prepared';
 import type { envelopes } from '../db/schema/relay';
 import type { Transaction } from '../db/transaction';
-import type { Bus } from './bus';
+import type { Bus, Row } from './bus';
 
 /** More than this is fetched by the page, or it would swell Redis's buffers and slow readers'. */
 const MAX_WAKE_UP_BYTES = 1024 * 1024;
@@ -24,11 +24,13 @@ export interface Delivery {
   urgency?: Urgency;
 }
 
+type Columns = Omit<typeof envelopes.$inferInsert, 'frame'>;
+
 interface Head {
   id: string;
   head: number;
   lastSentAt: number;
-  added: (typeof envelopes.$inferInsert)[];
+  added: Row[];
 }
 
 /** Everyone locks in one order, groups before devices, so that writers do not deadlock. */
@@ -39,14 +41,18 @@ const lockHeads = prepared<Omit<Head, 'added'>>(
    ORDER BY kind DESC, id FOR NO KEY UPDATE`,
 );
 
+/** Frames come one a line, since JSON within JSON would be escaped and parsed twice over. */
 const writeRows = prepared(
   'write rows',
   `WITH added AS (
      INSERT INTO envelopes
        (stream_id, seq, kind, sent_at, lasting, id, sender_id, recipient_id, last_for, urgency, frame)
-     SELECT * FROM json_to_recordset($1) AS given(
-       "streamId" uuid, seq bigint, kind text, "sentAt" bigint, lasting boolean, id uuid,
-       "senderId" uuid, "recipientId" uuid, "lastFor" uuid[], urgency text, frame text
+     SELECT * FROM ROWS FROM (
+       json_to_recordset($1) AS (
+         "streamId" uuid, seq bigint, kind text, "sentAt" bigint, lasting boolean, id uuid,
+         "senderId" uuid, "recipientId" uuid, "lastFor" uuid[], urgency text
+       ),
+       string_to_table($2, chr(10))
      )
      RETURNING stream_id, seq, sent_at
    )
@@ -57,6 +63,9 @@ const writeRows = prepared(
 
 /** Numbers and writes rows for the streams that a transaction has locked. */
 export class StreamWriter {
+  private readonly columns: Columns[] = [];
+  private readonly frames: string[] = [];
+
   private constructor(
     private readonly tx: Transaction,
     private readonly heads: Map<string, Head>,
@@ -85,7 +94,10 @@ export class StreamWriter {
     if (!head) return;
     const seq = ++head.head;
     head.lastSentAt = sentAt;
-    head.added.push({
+    const text = JSON.stringify({ stream, seq, sentAt, ...frame });
+    head.added.push({ seq, frame: text, lastFor });
+    this.frames.push(text);
+    this.columns.push({
       streamId: stream,
       seq,
       kind: frame.type === 'event' ? 'event' : frame.kind,
@@ -96,23 +108,20 @@ export class StreamWriter {
       sentAt,
       lasting,
       lastFor: lastFor?.slice(),
-      frame: JSON.stringify({ stream, seq, sentAt, ...frame }),
     });
   }
 
   flush(bus: Bus) {
     const moved = [...this.heads.values()].filter(({ added }) => added.length > 0);
     if (moved.length === 0) return;
-    const rows = moved.flatMap(({ added }) => added);
-    this.tx.sendAhead(writeRows(this.tx, rows));
+    this.tx.sendAhead(writeRows(this.tx, this.columns, this.frames.join('\n')));
     // A turn later, because a sender's ack must not wait for 10,000 readers.
     this.tx.afterCommit(() => setImmediate(() => announce(bus, moved)));
   }
 }
 
 function announce(bus: Bus, moved: readonly Head[]) {
-  for (const { id, head, added } of moved) {
-    const rows = added.map(({ seq, frame, lastFor }) => ({ seq, frame, lastFor }));
+  for (const { id, head, added: rows } of moved) {
     const fits = sumBy(rows, ({ frame }) => frame.length) <= MAX_WAKE_UP_BYTES;
     bus.publish(id, fits ? { type: 'rows', rows } : { type: 'moved', head });
   }

@@ -3,7 +3,7 @@ import { uuid } from '@waxwing/shared/fields';
 import { clientFrame, type ClientFrame, type ServerFrame } from '@waxwing/shared/relay/frames';
 import { CONNECT_RATE, MAX_FRAMES_PER_MESSAGE } from '@waxwing/shared/relay/limits';
 import { SECOND_MS } from '@waxwing/shared/time';
-import { attempt } from 'es-toolkit';
+import { attempt, compact } from 'es-toolkit';
 import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
@@ -71,8 +71,8 @@ export class Connection {
       const message = `A message holds at most ${MAX_FRAMES_PER_MESSAGE} frames.`;
       this.outlet.send(errorFrame(new Refusal('TOO_LARGE', { message })));
     } else {
-      const answers = frames.map((frame) => this.onFrame(frame));
-      void this.workload.carry(answers, message.length);
+      const answers = compact(frames.map((frame) => this.onFrame(frame)));
+      if (answers.length > 0) void this.workload.carry(answers, message.length);
     }
   }
 
@@ -108,39 +108,44 @@ export class Connection {
     return !flood;
   }
 
-  private async onFrame(input: unknown) {
+  /** Answers with a promise only for a frame that takes time. */
+  private onFrame(input: unknown) {
     try {
-      const answer = await this.answer(parseOrRefuse(compiledFrame, input, 'BAD_FRAME'));
-      if (answer) this.outlet.send(JSON.stringify(answer));
+      return this.answer(parseOrRefuse(compiledFrame, input, 'BAD_FRAME'))
+        ?.then((answer) => {
+          if (answer instanceof Refusal) this.refuse(input, answer);
+          else if (answer) this.outlet.send(JSON.stringify(answer));
+        })
+        .catch((error: unknown) => this.refuse(input, error));
     } catch (error) {
-      const refusal = asRefusal(error, this.services.context.log);
-      if (this.caller) this.outlet.send(errorFrame(refusal, identified.safeParse(input).data?.id));
-      else this.outlet.close(refusal);
+      this.refuse(input, error);
+      return undefined;
     }
   }
 
-  private async answer(frame: ClientFrame): Promise<ServerFrame | undefined> {
+  private refuse(input: unknown, error: unknown) {
+    const refusal = asRefusal(error, this.services.context.log);
+    if (this.caller) this.outlet.send(errorFrame(refusal, identified.safeParse(input).data?.id));
+    else this.outlet.close(refusal);
+  }
+
+  private answer(frame: ClientFrame): Promise<ServerFrame | Refusal | undefined> | undefined {
     const { caller } = this;
     const { context, hub, requests, commit } = this.services;
     if (frame.type === 'hello') return this.greet(frame.token);
     if (!caller) throw new Refusal('BAD_FRAME', { message: 'Say hello, and wait for ready.' });
     switch (frame.type) {
-      case 'envelope': {
-        const answer = await commit({ caller, envelope: frame });
-        if (answer instanceof Refusal) throw answer;
-        return answer;
-      }
+      case 'envelope':
+        return commit({ caller, envelope: frame });
       case 'ack':
         hub.acknowledge(caller.deviceId, frame.stream, frame.seq);
         return undefined;
       case 'request':
-        return {
-          type: 'reply',
-          id: frame.id,
-          data: await requests.answer(frame.name, frame.data, caller),
-        };
+        return requests
+          .answer(frame.name, frame.data, caller)
+          .then((data) => ({ type: 'reply', id: frame.id, data }));
       case 'ping':
-        return { type: 'pong', now: context.clock() };
+        return Promise.resolve({ type: 'pong', now: context.clock() });
     }
   }
 
