@@ -2,6 +2,7 @@ import { DAY_MS } from '@waxwing/shared/time';
 import { expect, test } from 'vitest';
 import { startPhones } from '../../support/browser';
 import { befriend } from '../../support/browser/people';
+import { reviewScreen } from '../access';
 import { controlsOf } from '../accounts/controls';
 import {
   button,
@@ -135,4 +136,21 @@ test('the Coin shop sells at once, waits for approval, takes a cancel, and close
   await controlsOf(mei).sees('Purchases need a connection.');
   expect(await button(mei, /^Buy/).isDisabled()).toBe(true);
   await controlsOf(mei).review('coin-shop-offline');
+});
+
+test('a store with nothing on sale says so, and can be asked again', async () => {
+  const ana = await phones.signUp('Ana');
+  const restock = await ana.page.evaluateHandle(() => {
+    const { billing } = window.phone.platform;
+    const { listProducts } = billing;
+    billing.listProducts = () => Promise.resolve([]);
+    return () => (billing.listProducts = listProducts);
+  });
+  await ana.page.getByRole('tab', { name: 'Me' }).click();
+  await button(ana, 'Coin shop').click();
+  await words(ana, /^The store offers nothing/).waitFor();
+  await reviewScreen(ana, 'coin-shop-empty');
+  await restock.evaluate((work) => void work());
+  await button(ana, 'Try again').click();
+  await button(ana, /^Buy 100 coins/).waitFor();
 });

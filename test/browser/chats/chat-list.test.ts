@@ -69,3 +69,14 @@ test('a chat with a former contact keeps its name, says why I cannot write, and 
   await ben.run(({ signedIn }, id) => signedIn().messenger.contacts.accept(id), ana.userId);
   await field(ana, 'Message').waitFor();
 });
+
+test('what arrives while another screen covers its chat stays unread', async () => {
+  await button(ana, 'More options').click();
+  await choose(ana, 'View contact');
+  for (const text of ['Still there?', 'Hello?']) {
+    await sendWithoutScreens(ben, ana, text);
+    await ana.page.locator('[role=region]').getByText(text).waitFor({ state: 'attached' });
+  }
+  await ana.run(({ screens }) => screens.returnToChats());
+  await expect.poll(() => mark('Ben', '2 unread').count()).toBe(1);
+});

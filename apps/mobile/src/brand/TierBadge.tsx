@@ -16,23 +16,32 @@ const LOOKS = {
   blackgold: { plate: fills.ink, rim: fills.gold, ink: fills.gold, emblem: 'M4 0 8 4 4 8 0 4Z' },
 };
 
-export function TierBadge({ tier }: { tier: PaidTier }) {
+/** `compact` leaves black gold only its emblem, since its words would crowd out a name. */
+export function TierBadge({ tier, compact }: { tier: PaidTier; compact?: boolean }) {
   const { t } = useTranslation();
   const { plate, rim, ink, emblem } = LOOKS[tier];
+  const label = t(`shop.badges.${tier}`);
+  const isBare = compact && tier === 'blackgold';
   return (
-    <View style={[styles.plate, { backgroundColor: plate, borderColor: rim }]}>
+    <View
+      {...(isBare && { role: 'img', 'aria-label': label })}
+      style={[styles.plate, { backgroundColor: plate, borderColor: rim }]}
+    >
       <Svg width={8} height={8} viewBox="0 0 8 8" aria-hidden>
         <Path d={emblem} fill={ink} />
       </Svg>
-      <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={[styles.letters, { color: ink }]}>
-        {t(`shop.badges.${tier}`)}
-      </Text>
+      {!isBare && (
+        <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={[styles.letters, { color: ink }]}>
+          {label}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   plate: {
+    minHeight: space.l,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,

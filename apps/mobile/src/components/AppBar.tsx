@@ -42,7 +42,7 @@ export function AppBar({ title, actions, onBack }: AppBarProps) {
           <Text
             role="heading"
             variant={isTab ? 'title' : 'subtitle'}
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}

@@ -7,11 +7,16 @@ import { Text, type TextProps } from './Text';
 
 export interface PersonNameProps extends Omit<TextProps, 'children' | 'style'> {
   person: Badge & { nickname: string };
-  withoutBadge?: boolean;
+  badge?: 'full' | 'compact' | 'none';
 }
 
 /** A name that stands alone, with a member's colour and badge. Only a title takes a second line. */
-export function PersonName({ person, withoutBadge, variant = 'strong', ...text }: PersonNameProps) {
+export function PersonName({
+  person,
+  badge = 'full',
+  variant = 'strong',
+  ...text
+}: PersonNameProps) {
   const tier = useTier(person);
   const paidTier = tier === 'none' ? undefined : tier;
   const isTitle = variant === 'title';
@@ -26,7 +31,7 @@ export function PersonName({ person, withoutBadge, variant = 'strong', ...text }
       >
         {person.nickname}
       </Text>
-      {paidTier && !withoutBadge && <TierBadge tier={paidTier} />}
+      {paidTier && badge !== 'none' && <TierBadge tier={paidTier} compact={badge === 'compact'} />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Tappable, type TappableProps } from '../../components/Tappable';
 import { Text } from '../../components/Text';
+import { useIsNarrow } from '../../hooks/use-is-narrow';
 import { useFormats } from '../../i18n/formats';
 import { themedStyles } from '../../theme/theme';
 import { size, space } from '../../theme/tokens';
@@ -23,13 +24,14 @@ interface ChatRowFrameProps extends TappableProps {
 export function ChatRowFrame({ chat, at, now, marks, children, ...press }: ChatRowFrameProps) {
   const styles = useStyles();
   const formats = useFormats();
+  const isNarrow = useIsNarrow();
   return (
     <Tappable style={styles.row} {...press}>
       <ChatAvatar chat={chat} />
       <View style={styles.lines}>
         <View style={styles.line}>
           <View style={styles.name}>
-            <ChatName chat={chat} />
+            <ChatName chat={chat} badge={isNarrow ? 'compact' : 'full'} />
             {marks}
           </View>
           {at > 0 && (

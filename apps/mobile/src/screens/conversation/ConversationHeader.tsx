@@ -36,7 +36,7 @@ export function ConversationHeader({ chat }: { chat: ConversationRef }) {
           <View style={styles.words}>
             <ChatName
               chat={chat}
-              withoutBadge
+              badge="none"
               variant={isNarrow ? 'button' : 'subtitle'}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             />

@@ -103,7 +103,7 @@ const useStyles = themedStyles((theme) => ({
     paddingTop: space.s,
   },
   inset: { marginStart: space.l },
-  tabs: { flexDirection: 'row', gap: space.l },
+  tabs: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l },
   tab: {
     minWidth: size.target,
     minHeight: size.target,
