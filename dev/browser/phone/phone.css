@@ -27,7 +27,7 @@ textarea {
   field-sizing: content;
 }
 
-/* A chat is an inverted list, newest first. An iPhone reads it as it is drawn, and so does this. */
+/* A chat is an inverted list, newest first. This has it read and tabbed as it is drawn. */
 [role='region'] > div {
   reading-flow: source-order;
 }
