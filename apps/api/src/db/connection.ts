@@ -24,8 +24,8 @@ export function connect(
   log: Logger,
   planning: keyof typeof PLANNING = 'free',
 ) {
-  // Compiling a plan takes longer than any of our queries runs.
-  const options = ['jit=off', ...PLANNING[planning]];
+  // Compiling a plan, or starting workers for it, takes longer than any of our queries runs.
+  const options = ['jit=off', 'max_parallel_workers_per_gather=0', ...PLANNING[planning]];
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
