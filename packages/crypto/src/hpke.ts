@@ -57,29 +57,20 @@ async function schedule(
   return { key, nonce, associatedData: encode(context) };
 }
 
-/**
- * Gives a way to seal one plaintext to any number of recipients, all under one ephemeral key. Two
- * who show the same public key get the same AEAD key and nonce, which is why the plaintext is fixed.
- * A seal is the encapsulated key and then the ciphertext, with no version or padding.
- */
-export async function hpkeSealer(primitives: Primitives, label: string, plaintext: Uint8Array) {
-  const ephemeral = await primitives.generateAgreementKeys();
-  const ephemeralKey = ephemeral.publicKey;
-  return async (recipientKey: Uint8Array, context: unknown): Promise<Uint8Array> => {
-    const agreed = await primitives.agree(ephemeral, recipientKey).catch(failWith('bad-key'));
-    const encapsulation = { agreed, ephemeralKey, recipientKey };
-    const input = await schedule(primitives, encapsulation, label, context);
-    return concatBytes(ephemeralKey, await primitives.encrypt(input, plaintext));
-  };
-}
-
-export const hpkeSeal = async (
+/** Returns the encapsulated key and then the ciphertext, with no version or padding. */
+export async function hpkeSeal(
   primitives: Primitives,
   recipientKey: Uint8Array,
   label: string,
   context: unknown,
   plaintext: Uint8Array,
-) => (await hpkeSealer(primitives, label, plaintext))(recipientKey, context);
+): Promise<Uint8Array> {
+  const ephemeral = await primitives.generateAgreementKeys();
+  const ephemeralKey = ephemeral.publicKey;
+  const agreed = await primitives.agree(ephemeral, recipientKey).catch(failWith('bad-key'));
+  const input = await schedule(primitives, { agreed, ephemeralKey, recipientKey }, label, context);
+  return concatBytes(ephemeralKey, await primitives.encrypt(input, plaintext));
+}
 
 export async function hpkeOpen(
   primitives: Primitives,

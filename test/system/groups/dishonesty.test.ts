@@ -1,7 +1,7 @@
 import { primitives } from '@waxwing/api/primitives';
 import { oneUseKeysOf } from '@waxwing/client/groups/shelves';
 import { queueOf } from '@waxwing/client/messaging/queue';
-import { followKeyPath, groupKeySealer, stepKey, stepSalt } from '@waxwing/crypto/groups/group-key';
+import { followKeyPath, sealGroupKey, stepKey, stepSalt } from '@waxwing/crypto/groups/group-key';
 import { openPost } from '@waxwing/crypto/groups/post';
 import { generateSeatKeys, signSealingKey, sponsorSeat } from '@waxwing/crypto/groups/seat';
 import { loadKeys } from '@waxwing/crypto/stored-keys';
@@ -179,8 +179,7 @@ describe('a modified app', () => {
         signing: app.signing,
         sealing: loadKeys(keys.sealing.at(-1)),
       });
-      const sealTo = await groupKeySealer(primitives, { groupId, groupKey });
-      const seal = await sealTo(seat, sealingKey);
+      const seal = await sealGroupKey(primitives, { groupId, groupKey }, seat, sealingKey);
       const entry = await signEntry({
         type: 'rekey',
         commitment: roster.key.commitment,

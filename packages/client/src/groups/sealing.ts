@@ -1,5 +1,5 @@
 import { wrapDescriptionKey } from '@waxwing/crypto/groups/description';
-import { commitTo, groupKeySealer, type CheckedKeys } from '@waxwing/crypto/groups/group-key';
+import { commitTo, sealGroupKey, type CheckedKeys } from '@waxwing/crypto/groups/group-key';
 import { fromBase64 } from '@waxwing/shared/bytes';
 import { findSealingKeys } from '@waxwing/shared/groups/endpoints';
 import type { Newcomer } from '@waxwing/shared/groups/entries';
@@ -71,7 +71,7 @@ export class Sealing {
   private async sealMissing(groupId: string, recipients: Seat[], onProgress: OnProgress) {
     const { core, groupKey, checked } = this;
     const { api, parts } = core;
-    const sealTo = await groupKeySealer(parts.primitives, { groupId, groupKey }, checked);
+    const key = { groupId, groupKey, checked };
     const missing = recipients.filter((seat) => !this.seals.has(holderOf(seat)));
     const total = recipients.length;
     let done = total - missing.length;
@@ -83,7 +83,7 @@ export class Sealing {
         const published = new Map(keys.map(({ seatId, sealingKey }) => [seatId, sealingKey]));
         await mapInSlices(batch, async (seat) => {
           const sealingKey = published.get(seat.id);
-          const seal = sealingKey && (await sealTo(seat, sealingKey));
+          const seal = sealingKey && (await sealGroupKey(parts.primitives, key, seat, sealingKey));
           if (seal) this.seals.set(holderOf(seat), seal);
         });
         onProgress({ done: (done += batch.length), total });

@@ -2,7 +2,7 @@ import { toBase64 } from '@waxwing/shared/bytes';
 import type { Submission } from '@waxwing/shared/groups/endpoints';
 import type { Primitives } from '../primitives';
 import { groupIdOf, signEntry } from './entry';
-import { commitTo, generateGroupKey, groupKeySealer } from './group-key';
+import { commitTo, generateGroupKey, sealGroupKey } from './group-key';
 import { generateSeatKeys, seatIdOf, signSealingKey, type SeatKeys } from './seat';
 
 export interface Founding {
@@ -27,8 +27,7 @@ export async function draftFounding(
   const author = { seatId: seat.id, keys: seatKeys.signing };
   const entry = await signEntry(primitives, { groupId }, author, change);
   const sealingKey = await signSealingKey(primitives, groupId, seatKeys);
-  const sealTo = await groupKeySealer(primitives, { groupId, groupKey });
-  const seal = await sealTo(seat, sealingKey);
+  const seal = await sealGroupKey(primitives, { groupId, groupKey }, seat, sealingKey);
   const submission: Submission = { entry, sealingKey, seals: seal ? [[seat.id, seal]] : [] };
   return { groupId, groupKey, seatKeys, submission };
 }

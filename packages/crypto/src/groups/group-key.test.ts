@@ -12,7 +12,7 @@ import {
   commitTo,
   followKeyPath,
   generateGroupKey,
-  groupKeySealer,
+  sealGroupKey,
   stepKey,
   stepSalt,
 } from './group-key';
@@ -25,7 +25,8 @@ const mine = await generateSeatKeys(primitives);
 const theirs = await generateSeatKeys(primitives);
 const seat = { id: nodeCrypto.randomUUID(), signingKey: toBase64(mine.signing.publicKey) };
 
-const sealTo = await groupKeySealer(primitives, { groupId, groupKey });
+const sealTo = (to, sealingKey, checked) =>
+  sealGroupKey(primitives, { groupId, groupKey, checked }, to, sealingKey);
 const sealWith = async (seatKeys) =>
   sealTo(seat, await signSealingKey(primitives, groupId, seatKeys));
 
@@ -64,19 +65,16 @@ it('seals to no key that the seat did not sign, or that would give the secret aw
 
 it('skips the check only for the very keys of the very seat that it has checked', async () => {
   const checked = new Map();
-  const sealer = () => groupKeySealer(primitives, { groupId, groupKey }, checked);
+  const seal = (to, sealingKey) => sealTo(to, sealingKey, checked);
   const signed = await signSealingKey(primitives, groupId, mine);
   const unsigned = { ...signed, signature: toBase64(new Uint8Array(64)) };
-  expect(await (await sealer())(seat, unsigned)).toBeUndefined();
-  await (
-    await sealer()
-  )(seat, signed);
+  expect(await seal(seat, unsigned)).toBeUndefined();
+  await seal(seat, signed);
 
-  const sealAgain = await sealer();
   const replaced = { ...seat, signingKey: toBase64(theirs.signing.publicKey) };
-  expect(await sealAgain(seat, unsigned)).toBeDefined();
-  expect(await sealAgain(replaced, signed)).toBeUndefined();
-  expect(await sealAgain(seat, await signSealingKey(primitives, groupId, theirs))).toBeUndefined();
+  expect(await seal(seat, unsigned)).toBeDefined();
+  expect(await seal(replaced, signed)).toBeUndefined();
+  expect(await seal(seat, await signSealingKey(primitives, groupId, theirs))).toBeUndefined();
 });
 
 it('opens a description under each key that wraps it, and under no other', async () => {

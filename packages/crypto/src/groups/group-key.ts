@@ -3,7 +3,7 @@ import type { KeyPath } from '@waxwing/shared/groups/endpoints';
 import type { Newcomer, SealingKey } from '@waxwing/shared/groups/entries';
 import type { Roster, Seat } from '@waxwing/shared/groups/roster';
 import { KEY_BYTES } from '../encoding';
-import { hpkeOpen, hpkeSealer } from '../hpke';
+import { hpkeOpen, hpkeSeal } from '../hpke';
 import { derive } from '../labelled';
 import type { KeyPair, Primitives } from '../primitives';
 import { digestOf, readBase64 } from './base64';
@@ -27,32 +27,32 @@ export const stepSalt = (primitives: Primitives, previous: string, newcomers: Ne
 export const stepKey = (primitives: Primitives, groupKey: Uint8Array, salt: string) =>
   derive(primitives, groupKey, 'group key step', salt);
 
-/** Gives nothing to a seat whose sealing key it did not sign, or that is not a usable key. */
-export type SealToSeat = (
-  seat: Pick<Seat, 'id' | 'signingKey'>,
-  sealingKey: SealingKey,
-) => Promise<string | undefined>;
-
 /** By seat id: its signing key and then the sealing key that this was found to have signed. */
 export type CheckedKeys = Map<string, string>;
 
-/** A signature costs more than a seal, so it checks none that is in `checked`, and adds the rest. */
-export async function groupKeySealer(
+interface KeyToSeal {
+  groupId: string;
+  groupKey: Uint8Array;
+  /** A signature costs as much as a seal, so these are not checked again, and the rest are added. */
+  checked?: CheckedKeys;
+}
+
+/** Gives nothing to a seat whose sealing key it did not sign, or that is not a usable key. */
+export async function sealGroupKey(
   primitives: Primitives,
-  { groupId, groupKey }: { groupId: string; groupKey: Uint8Array },
-  checked: CheckedKeys = new Map(),
-): Promise<SealToSeat> {
-  const sealTo = await hpkeSealer(primitives, SEAL_LABEL, groupKey);
-  return async ({ id, signingKey }, sealingKey) => {
-    const bothKeys = signingKey + sealingKey.publicKey;
-    if (checked.get(id) !== bothKeys) {
-      if (!(await sealingKeyHolds(primitives, groupId, signingKey, sealingKey))) return undefined;
-      checked.set(id, bothKeys);
-    }
-    return unlessForged(async () =>
-      toBase64(await sealTo(readBase64(sealingKey.publicKey), [groupId, id])),
-    );
-  };
+  { groupId, groupKey, checked }: KeyToSeal,
+  { id, signingKey }: Pick<Seat, 'id' | 'signingKey'>,
+  sealingKey: SealingKey,
+): Promise<string | undefined> {
+  const bothKeys = signingKey + sealingKey.publicKey;
+  if (checked?.get(id) !== bothKeys) {
+    if (!(await sealingKeyHolds(primitives, groupId, signingKey, sealingKey))) return undefined;
+    checked?.set(id, bothKeys);
+  }
+  return unlessForged(async () => {
+    const recipient = readBase64(sealingKey.publicKey);
+    return toBase64(await hpkeSeal(primitives, recipient, SEAL_LABEL, [groupId, id], groupKey));
+  });
 }
 
 /** The key, if it is the one that the log commits every member to. */
