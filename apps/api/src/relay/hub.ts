@@ -1,13 +1,14 @@
 import { Refusal } from '@waxwing/shared/errors';
 import type { ServerFrame } from '@waxwing/shared/relay/frames';
 import { SECOND_MS } from '@waxwing/shared/time';
+import { chunk } from 'es-toolkit';
 import type { Context } from '../context';
 import { batched } from '../db/batcher';
 import type { Bus, DeviceChange } from './bus';
 import { CursorLog } from './cursor-log';
 import { Feeds } from './feeds';
 import { createPageReader } from './pages';
-import { readFollows, readHeads, type Follow } from './positions';
+import { findChanged, readFollows, readHeads, type Follow } from './positions';
 import { isBehind, lastReadable, placeAfter, Pump, type Feed, type Outlet } from './pump';
 
 /** The longest that a lost wake-up delays a message. Each check reads every stream that we hold. */
@@ -37,7 +38,10 @@ export class Hub {
       onBehind: (pump) => this.fill(pump),
       onDeviceChanged: (deviceId, change) => this.onDeviceChanged(deviceId, change),
     });
-    this.timer = setTimeout(() => this.recheckAll(), RECHECK_EVERY_MS);
+    this.timer = setTimeout(
+      () => this.inBackground(this.recheckAll().finally(() => this.timer.refresh())),
+      RECHECK_EVERY_MS,
+    );
   }
 
   /** Greets a device and starts on its backlog. Its earlier socket, in any process, is closed. */
@@ -119,9 +123,20 @@ export class Hub {
     feed.readers.add(reader);
   }
 
-  private recheckAll() {
-    const checks = [...this.feeds.held.values()].map((feed) => this.recheck(feed));
-    this.inBackground(Promise.all(checks).finally(() => this.timer.refresh()));
+  /** Nearly all are as we know them, so PostgreSQL compares, and names only the others. */
+  private async recheckAll() {
+    for (const feeds of chunk([...this.feeds.held.values()], MAX_IDS_PER_QUERY)) {
+      const known = feeds.map(({ id, head }) => ({
+        id,
+        head,
+        revision: this.pumps.get(id)?.revision,
+      }));
+      const changed = await findChanged(this.context.db, known);
+      for (const feed of feeds) {
+        if (changed.has(feed.id)) this.inBackground(this.recheck(feed));
+        else this.fillReadersOf(feed);
+      }
+    }
   }
 
   /** Finds in PostgreSQL whatever a lost wake-up would have told us. */
@@ -133,6 +148,10 @@ export class Hub {
       this.fill(owner);
     }
     feed.head = Math.max(feed.head, stream?.head ?? 0);
+    this.fillReadersOf(feed);
+  }
+
+  private fillReadersOf(feed: Feed) {
     for (const reader of feed.readers) if (isBehind(reader)) this.fill(reader.pump);
   }
 

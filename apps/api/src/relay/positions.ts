@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { Database } from '../db/connection';
-import { isAnyOf } from '../db/many';
+import { given, isAnyOf } from '../db/many';
 import { cursors, streams } from '../db/schema/relay';
 
 export type Follow = Awaited<ReturnType<typeof readFollows>>[number][number];
@@ -34,4 +34,16 @@ export async function readHeads(db: Database, streamIds: readonly string[]) {
     .where(isAnyOf(streams.id, streamIds));
   const byId = new Map(rows.map((row) => [row.id, row]));
   return streamIds.map((id) => byId.get(id));
+}
+
+/** The streams that have moved on, been revised or gone. */
+export async function findChanged(
+  db: Database,
+  known: readonly { id: string; head: number; revision: number | undefined }[],
+) {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    SELECT id FROM ${given(known, { id: 'uuid', head: 'bigint', revision: 'integer' })}
+    LEFT JOIN streams USING (id)
+    WHERE streams.head IS DISTINCT FROM given.head OR streams.revision <> given.revision`);
+  return new Set(rows.map(({ id }) => id));
 }

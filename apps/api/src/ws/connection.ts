@@ -25,6 +25,16 @@ const MAX_HELLO_BYTES = 4096;
 const compiledFrame = z.compile(clientFrame, { strict: true });
 const identified = z.object({ id: uuid });
 
+/** Counts bytes as they come, because ws would gather megabytes before it showed us a message. */
+function watchStranger(socket: WebSocket, transport: Duplex) {
+  let bytes = 0;
+  const count = ({ length }: Buffer) => {
+    if ((bytes += length) > MAX_HELLO_BYTES) socket.terminate();
+  };
+  transport.prependListener('data', count);
+  return () => void transport.off('data', count);
+}
+
 export interface SocketServices {
   context: Context;
   hub: Hub;
@@ -42,24 +52,17 @@ export class Connection {
   private caller: Caller | undefined;
   private sessionId: string | undefined;
   private helloTimer: NodeJS.Timeout | undefined;
+  private stopWatching: (() => void) | undefined;
 
   constructor(
-    readonly socket: WebSocket,
+    private readonly socket: WebSocket,
+    transport: Duplex,
     private readonly services: SocketServices,
   ) {
     this.outlet = new SocketOutlet(socket);
     this.workload = new Workload(socket);
     this.helloTimer = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS);
-  }
-
-  /** Counts bytes as they come, because ws would gather megabytes before it showed us a message. */
-  watchStranger(transport: Duplex) {
-    let bytes = 0;
-    const count = ({ length }: Buffer) => {
-      if (this.caller) transport.off('data', count);
-      else if ((bytes += length) > MAX_HELLO_BYTES) this.socket.terminate();
-    };
-    transport.prependListener('data', count);
+    this.stopWatching = watchStranger(socket, transport);
   }
 
   onMessage(message: Buffer) {
@@ -159,6 +162,8 @@ export class Connection {
     const caller = callerOf(session);
     await context.limiter.spend('connect', caller.deviceId, CONNECT_RATE);
     if (this.socket.readyState !== this.socket.OPEN) return;
+    this.stopWatching?.();
+    this.stopWatching = undefined;
     this.caller = caller;
     this.sessionId = session.id;
     await hub

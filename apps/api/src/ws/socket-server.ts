@@ -2,7 +2,7 @@ import { MAX_SOCKET_MESSAGE_BYTES, SOCKET_PATH } from '@waxwing/shared/relay/lim
 import { MINUTE_MS, SECOND_MS } from '@waxwing/shared/time';
 import { chunk, delay, noop } from 'es-toolkit';
 import type { Server } from 'node:http';
-import { WebSocketServer } from 'ws';
+import { WebSocketServer, type WebSocket } from 'ws';
 import { Connection, type SocketServices } from './connection';
 
 /** A peer that is silent for two of these, through a ping, is gone. */
@@ -16,7 +16,7 @@ const DRAIN_STEP_MS = 100;
 const GOODBYE_TIMEOUT_MS = SECOND_MS;
 
 export function serveSockets(server: Server, services: SocketServices) {
-  const connections = new Set<Connection>();
+  const connections = new Map<WebSocket, Connection>();
   const sockets = new WebSocketServer({
     server,
     path: SOCKET_PATH,
@@ -25,24 +25,30 @@ export function serveSockets(server: Server, services: SocketServices) {
     autoPong: false,
   });
 
+  // All sockets share these, since closures for each would add a tenth to an idle connection.
+  function onMessage(this: WebSocket, message: Buffer) {
+    connections.get(this)?.onMessage(message);
+  }
+  function onPing(this: WebSocket, data: Buffer) {
+    connections.get(this)?.onPing(data);
+  }
+  function onPong(this: WebSocket) {
+    connections.get(this)?.onPong();
+  }
+  function onClose(this: WebSocket) {
+    connections.get(this)?.onClose();
+    connections.delete(this);
+  }
+
   // ws repeats the HTTP server's errors, and has answered a socket's own with a close code.
   sockets.on('error', noop).on('connection', (socket, request) => {
-    const connection = new Connection(socket, services);
-    connection.watchStranger(request.socket);
-    connections.add(connection);
-    socket
-      .on('message', (message: Buffer) => connection.onMessage(message))
-      .on('ping', (data) => connection.onPing(data))
-      .on('pong', () => connection.onPong())
-      .on('error', noop)
-      .on('close', () => {
-        connections.delete(connection);
-        connection.onClose();
-      });
+    connections.set(socket, new Connection(socket, request.socket, services));
+    socket.on('message', onMessage).on('ping', onPing).on('pong', onPong);
+    socket.on('error', noop).on('close', onClose);
   });
 
   const heartbeat = setInterval(() => {
-    for (const connection of connections) connection.onHeartbeat();
+    for (const connection of connections.values()) connection.onHeartbeat();
   }, HEARTBEAT_MS);
 
   return {
@@ -53,12 +59,12 @@ export function serveSockets(server: Server, services: SocketServices) {
       clearInterval(heartbeat);
       const allClosed = new Promise((resolve) => sockets.close(resolve));
       const perStep = Math.ceil(connections.size / Math.max(spreadMs / DRAIN_STEP_MS, 1));
-      for (const some of chunk([...connections], Math.max(perStep, 1))) {
-        for (const { socket } of some) socket.close(GOING_AWAY);
+      for (const some of chunk([...connections.keys()], Math.max(perStep, 1))) {
+        for (const socket of some) socket.close(GOING_AWAY);
         await delay(Math.min(spreadMs, DRAIN_STEP_MS));
       }
       const impatience = setTimeout(
-        () => connections.forEach(({ socket }) => socket.terminate()),
+        () => connections.forEach((_, socket) => socket.terminate()),
         GOODBYE_TIMEOUT_MS,
       );
       await allClosed;
