@@ -21,11 +21,8 @@ export const profileColumns = {
   account: { id: users.id, publicId: users.publicId },
 };
 
-/** Looks each account up by key: the planner counts a group's former members, and would scan all. */
-function selectProfiles(db: Database) {
-  const account = db.select().from(users).where(eq(users.id, groupMembers.userId)).limit(1);
-  return db.select(profileColumns).from(groupMembers).crossJoinLateral(account.as('users'));
-}
+const selectProfiles = (db: Database) =>
+  db.select(profileColumns).from(groupMembers).innerJoin(users, eq(users.id, groupMembers.userId));
 
 type ProfileRow = Awaited<ReturnType<typeof selectProfiles>>[number];
 

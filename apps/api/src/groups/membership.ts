@@ -1,6 +1,6 @@
 import { Refusal } from '@waxwing/shared/errors';
 import { isAdmin } from '@waxwing/shared/groups/roster';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/connection';
 import { groupMembers, groups } from '../db/schema/groups';
@@ -18,12 +18,15 @@ export const isMember = (groupId: string, who: Who) =>
     'userId' in who ? eq(groupMembers.userId, who.userId) : eq(groupMembers.seatId, who.seatId),
   );
 
-export const isIn = (groupId: string, state: MemberRow['state']) =>
+export const isIn = (groupId: string | SQL, state: MemberRow['state']) =>
   and(eq(groupMembers.groupId, groupId), eq(groupMembers.state, state));
 
-/** For reading all members at once, along an index that leaves out everyone who has gone. */
+/**
+ * For reading all members at once, along an index that leaves out everyone who has gone. The subquery
+ * hides the id from the planner, which would count an old group's former members, and scan.
+ */
 export const isSeatedIn = (groupId: string) =>
-  and(isIn(groupId, 'active'), isNull(groupMembers.leftAt));
+  and(isIn(sql`(SELECT ${groupId}::uuid)`, 'active'), isNull(groupMembers.leftAt));
 
 /** Every change to a group takes the lock of its stream, and so falls between two of its posts. */
 export async function lockGroup({ relay, clock }: Context, tx: Transaction, groupId: string) {
