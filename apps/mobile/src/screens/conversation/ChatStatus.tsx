@@ -10,7 +10,7 @@ import { useContact } from '../../queries/contacts';
 import { useConversation, useIsTyping } from '../../queries/conversations';
 import { useGroupOf } from '../../queries/groups';
 import { MAX_BAR_FONT_SCALE, space } from '../../theme/tokens';
-import { endingOf } from '../groups/standing';
+import { endingOf } from '../groups/my-place';
 
 /** The line under a chat's name. A badge stands here, since the name needs all of its own. */
 export function ChatStatus({ chat }: { chat: ConversationRef }) {

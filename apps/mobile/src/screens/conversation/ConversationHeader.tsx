@@ -15,7 +15,7 @@ import { useChatName } from '../../queries/names';
 import { showMenu, type MenuChoice } from '../../store/prompt';
 import { MAX_BAR_FONT_SCALE, size, space } from '../../theme/tokens';
 import { CallButtons } from '../calls/CallButtons';
-import { moderates } from '../groups/standing';
+import { moderates } from '../groups/my-place';
 import { useDeletionChoice, useLifetimeChoice, usePinChoice } from './chat-choices';
 import { ChatAvatar } from './ChatAvatar';
 import { ChatName } from './ChatName';

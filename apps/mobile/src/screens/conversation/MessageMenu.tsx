@@ -9,7 +9,7 @@ import { useCopy } from '../../hooks/use-copy';
 import { useGroupOf } from '../../queries/groups';
 import { askToConfirm, type MenuChoice } from '../../store/prompt';
 import { useMuteAliasChoice } from '../groups/posting/use-mute-alias-choice';
-import { moderates } from '../groups/standing';
+import { moderates } from '../groups/my-place';
 import type { MessageProps } from './bodies/message-type';
 import { ReactionBar } from './reactions/ReactionBar';
 import { useTakesPart } from './use-takes-part';

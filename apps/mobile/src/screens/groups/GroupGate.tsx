@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useGroup } from '../../queries/groups';
-import { endingOf, moderates } from './standing';
+import { endingOf, moderates } from './my-place';
 
 export type GroupScreenProps = StaticScreenProps<{ groupId: string }>;
 

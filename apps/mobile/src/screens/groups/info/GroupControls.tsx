@@ -11,7 +11,7 @@ import { useMessenger } from '../../../hooks/services';
 import { useAction } from '../../../hooks/use-action';
 import { useFormats } from '../../../i18n/formats';
 import { showMenu } from '../../../store/prompt';
-import { moderates } from '../standing';
+import { moderates } from '../my-place';
 
 const SLOW_MODES_MS = [
   0,

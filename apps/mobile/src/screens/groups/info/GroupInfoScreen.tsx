@@ -15,7 +15,7 @@ import { ReportRow } from '../../about/ReportRow';
 import { GroupGate, type GroupScreenProps } from '../GroupGate';
 import { GroupHeading } from '../GroupHeading';
 import { OwnKeyClaim } from '../members/KeyClaims';
-import { moderates } from '../standing';
+import { moderates } from '../my-place';
 import { ExitRows } from './ExitRows';
 import { GroupControls } from './GroupControls';
 

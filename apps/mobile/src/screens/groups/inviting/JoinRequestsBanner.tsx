@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { useJoinRequests } from '../../../queries/group-members';
 import { useGroupOf } from '../../../queries/groups';
-import { endingOf, moderates } from '../standing';
+import { endingOf, moderates } from '../my-place';
 
 /** Above a conversation, where an admin is far more often than in Group info. */
 export function JoinRequestsBanner({ chat }: { chat: ConversationRef }) {

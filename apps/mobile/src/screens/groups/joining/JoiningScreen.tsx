@@ -8,7 +8,7 @@ import { useAnnouncement } from '../../../hooks/use-announcement';
 import { useLeaveWhen } from '../../../hooks/use-leave-when';
 import { describeCode } from '../../../i18n/describe-error';
 import { useGroup, usePendingJoins } from '../../../queries/groups';
-import { endingOf } from '../standing';
+import { endingOf } from '../my-place';
 import { useEnterGroup } from '../use-enter-group';
 import { Doorstep } from './Doorstep';
 

@@ -21,7 +21,7 @@ import { space } from '../../../theme/tokens';
 import { ReportRow } from '../../about/ReportRow';
 import { NextStep } from '../../contacts/NextStep';
 import { GroupGate } from '../GroupGate';
-import { moderates } from '../standing';
+import { moderates } from '../my-place';
 import { KeyClaimReview } from './KeyClaims';
 import { MemberControls } from './MemberControls';
 import { RemovalProgress } from './RemovalProgress';

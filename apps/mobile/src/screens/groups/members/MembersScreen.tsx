@@ -8,7 +8,7 @@ import { Screen } from '../../../components/Screen';
 import { SearchInput } from '../../../components/SearchInput';
 import { space } from '../../../theme/tokens';
 import { GroupGate, type GroupScreenProps } from '../GroupGate';
-import { moderates } from '../standing';
+import { moderates } from '../my-place';
 import { MemberList } from './MemberList';
 import { RemovalProgress } from './RemovalProgress';
 import { useRemoval } from './use-removal';

@@ -5,7 +5,7 @@ import { useRefetchAt } from '../../../hooks/use-refetch-at';
 import { useUntil } from '../../../hooks/use-until';
 import { describeCode } from '../../../i18n/describe-error';
 import { useGroupOf, useMyAlias } from '../../../queries/groups';
-import { endingOf } from '../standing';
+import { endingOf } from '../my-place';
 
 /** What would make the server refuse a post now, under my name or under my alias. */
 export function usePostBlock(chat: ConversationRef, anonymous = false): PostBlock | undefined {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMessenger } from '../../../hooks/services';
 import { useGroupOf } from '../../../queries/groups';
 import type { MenuChoice } from '../../../store/prompt';
-import { moderates } from '../standing';
+import { moderates } from '../my-place';
 import { useMuteMenu } from '../use-mute-menu';
 
 /** For an admin, on someone else's anonymous post. */
