@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import type { QueryResultRow } from 'pg';
 import type { Transaction } from './transaction';
 
@@ -12,5 +13,11 @@ export const prepared =
     const { stream } = client.connection;
     stream.cork();
     process.nextTick(() => stream.uncork());
-    return (await client.query<Row>({ name, text, values: [JSON.stringify(list), ...more] })).rows;
+    try {
+      return (await client.query<Row>({ name, text, values: [JSON.stringify(list), ...more] }))
+        .rows;
+    } catch (cause) {
+      // As every other query fails, so that the log names it.
+      throw new DrizzleQueryError(text, [], cause as Error);
+    }
   };

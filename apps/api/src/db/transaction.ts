@@ -16,10 +16,8 @@ const DEADLOCK_DETECTED = '40P01';
 const DEADLOCK_RETRIES = 3;
 
 /** Drizzle wraps the driver's error, whose code and constraint say what went wrong. */
-export function databaseErrorOf(error: unknown): pg.DatabaseError | undefined {
-  if (error instanceof pg.DatabaseError) return error;
-  return error instanceof Error ? databaseErrorOf(error.cause) : undefined;
-}
+export const databaseErrorOf = (error: unknown) =>
+  error instanceof Error && error.cause instanceof pg.DatabaseError ? error.cause : undefined;
 
 const databaseOn = oneFor((client: pg.PoolClient) => drizzle(client));
 
